@@ -1,0 +1,42 @@
+import {z} from 'zod';
+import {defineCommand} from '../kernel/defineCommand';
+import {recordId, requiredText} from '../kernel/fields';
+
+const inConversation = z.object({conversationId: recordId});
+
+export const sendReply = defineCommand({
+  name: 'inbox.reply',
+  permission: 'inbox.reply',
+  /** The app makes the message's id, so a reply that it sends twice is stored once. */
+  input: inConversation.extend({messageId: recordId, text: requiredText(4096)}),
+});
+
+export const retryMessage = defineCommand({
+  name: 'inbox.retryMessage',
+  permission: 'inbox.reply',
+  input: z.object({messageId: recordId}),
+});
+
+export const markConversationRead = defineCommand({
+  name: 'inbox.markRead',
+  permission: 'inbox.view',
+  input: inConversation,
+});
+
+export const assignConversation = defineCommand({
+  name: 'inbox.assign',
+  permission: 'inbox.assign',
+  input: inConversation.extend({assigneeUid: recordId.nullable()}),
+});
+
+export const closeConversation = defineCommand({
+  name: 'inbox.close',
+  permission: 'inbox.close',
+  input: inConversation,
+});
+
+export const reopenConversation = defineCommand({
+  name: 'inbox.reopen',
+  permission: 'inbox.close',
+  input: inConversation,
+});

@@ -1,0 +1,33 @@
+import {defineCollection} from '../kernel/defineCollection';
+import type {Instant} from '../kernel/fields';
+import type {Permission} from './permissions';
+
+export const mostMembers = 200;
+export const mostRoles = 30;
+
+/** Its id is the uid. */
+export interface Member {
+  id: string;
+  uid: string;
+  workspaceId: string;
+  roleId: string;
+  displayName: string;
+  email: string;
+  status: 'invited' | 'active' | 'disabled';
+  joinedAt: Instant;
+}
+
+export interface Role {
+  id: string;
+  name: string;
+  permissions: Permission[];
+}
+
+export const teamCollections = {
+  members: defineCollection<Member>({
+    readers: 'members',
+    audit: {label: member => member.displayName, bookkeeping: ['uid', 'workspaceId', 'joinedAt']},
+    groupIndexes: [['uid', 'status']],
+  }),
+  roles: defineCollection<Role>({readers: 'members', audit: {label: role => role.name}}),
+};

@@ -1,0 +1,31 @@
+import type {CommandAccess} from '@domain/kernel/defineCommand';
+import {Refusal} from '@domain/kernel/Refusal';
+import type {Permission} from '@domain/team/permissions';
+import type {Database} from '../store/Database';
+import type {Actor, Scope} from '../store/Unit';
+
+export function requirePermission(actor: Actor, permission: Permission): void {
+  if (!actor.permissions.includes(permission)) {
+    throw new Refusal('forbidden');
+  }
+}
+
+/** Read afresh for each request, so a changed role or a disabled member counts at once. */
+export async function admit(
+  database: Database,
+  uid: string,
+  workspaceId: string,
+  access: CommandAccess,
+): Promise<Scope> {
+  const {workspaces, members, roles} = database.peek(workspaceId);
+  const [workspace, member] = await Promise.all([workspaces.get(workspaceId), members.get(uid)]);
+  if (!workspace || workspace.deletedAt !== null || member?.status !== 'active') {
+    throw new Refusal('forbidden');
+  }
+  const role = await roles.get(member.roleId);
+  const actor: Actor = {kind: 'member', uid, permissions: role?.permissions ?? []};
+  if (access !== 'member' && access !== 'signed-in') {
+    requirePermission(actor, access);
+  }
+  return database.scope(workspace, actor);
+}

@@ -1,0 +1,56 @@
+import {commandEnvelope} from '@domain/kernel/commandEnvelope';
+import {Refusal} from '@domain/kernel/Refusal';
+import {parseOrRefuse} from '@domain/kernel/refusalFromIssue';
+import type {Database} from '../store/Database';
+import {stableId} from '../store/stableId';
+import type {Scope, Work} from '../store/Unit';
+import {admit} from './admit';
+import type {Caller, CommandHandler} from './handle';
+
+export type CommandRouter = (caller: Caller | null, envelope: unknown) => Promise<unknown>;
+
+/** Checks the sign-in, the membership, the permission and the input, then runs the handler. */
+export function createRouter(
+  database: Database,
+  handlers: readonly CommandHandler[],
+): CommandRouter {
+  const byName = new Map(handlers.map(handler => [handler.command.name, handler]));
+
+  return async (caller, envelope) => {
+    if (!caller) {
+      throw new Refusal('signed-out');
+    }
+    const {name, workspaceId, requestId, input} = parseOrRefuse(commandEnvelope, envelope);
+    const handler = byName.get(name);
+    if (!handler) {
+      throw new Refusal('unknown-command');
+    }
+    const {command} = handler;
+    if ('forAccount' in handler) {
+      return handler.forAccount({caller, database, requestId}, parseOrRefuse(command.input, input));
+    }
+    if (!workspaceId) {
+      throw new Refusal('forbidden');
+    }
+    const scope = await admit(database, caller.uid, workspaceId, command.permission);
+    const receiptId = stableId(caller.uid, name, requestId);
+    return handler.inWorkspace(
+      {...scope, caller, commit: work => commitOnce(scope, receiptId, work)},
+      parseOrRefuse(command.input, input),
+    );
+  };
+}
+
+/** Results are sealed because some hold a secret that is shown once. */
+function commitOnce<Result>(scope: Scope, receiptId: string, work: Work<Result>): Promise<Result> {
+  const {vault} = scope.services;
+  return scope.transact(async unit => {
+    const receipt = await unit.store.receipts.get(receiptId);
+    if (receipt) {
+      return vault.open(receipt.sealed, receiptId) as Result;
+    }
+    const result = await work(unit);
+    unit.store.receipts.create({id: receiptId, sealed: vault.seal(result, receiptId)});
+    return result;
+  });
+}

@@ -1,0 +1,141 @@
+/** Takes a pending message to its provider, at most once. */
+import type {Conversation} from '@domain/inbox/conversation';
+import {afterReport} from '@domain/inbox/deliveryState';
+import type {FailureReason, Message, SendFailure} from '@domain/inbox/message';
+import {sendObstacle} from '@domain/inbox/sendingRules';
+import type {Instant} from '@domain/kernel/fields';
+import {minutes, seconds} from '@domain/time/durations';
+import {credentialsId, providerOf} from '../channels/channelAccess';
+import type {SendOutcome} from '../channels/ChannelProvider';
+import {defineJob, enqueue, schedule, unschedule, type JobDefinition} from '../jobs/defineJob';
+import {readSecret} from '../secrets/storedSecrets';
+import type {Scope, Unit} from '../store/Unit';
+
+/** No call to a provider lasts this long, so a send that began earlier has lost its worker. */
+const longestSend = minutes(2);
+const mostAttempts = 6;
+
+const pauseAfter = (attempts: number) => seconds(2) * 4 ** (attempts - 1);
+
+export const deliverMessageJob: JobDefinition<{messageId: string}> = defineJob({
+  kind: 'messages.deliver',
+  run: (scope, {messageId}) => deliver(scope, messageId),
+});
+
+const checkAgainAt = (unit: Unit, messageId: string, at: Instant) =>
+  schedule(unit, deliverMessageJob, {messageId}, {at, key: messageId});
+
+/** Sends right after the commit. The timer finishes the work if this worker dies first. */
+export function dispatch(unit: Unit, messageId: string): void {
+  checkAgainAt(unit, messageId, unit.now + minutes(1));
+  unit.afterCommit(scope => deliver(scope, messageId));
+}
+
+/** Why such a message cannot go to this conversation now, or null when it can. */
+export async function obstacleTo(
+  {store, now}: Unit,
+  conversation: Conversation,
+  {purpose = 'reply', template}: Pick<Message, 'purpose' | 'template'>,
+): Promise<FailureReason | null> {
+  const [channel, contact] = await Promise.all([
+    store.channels.get(conversation.channelId),
+    purpose === 'marketing' ? store.contacts.get(conversation.contactId) : null,
+  ]);
+  return sendObstacle({
+    conversation,
+    channel,
+    contact,
+    purpose,
+    now,
+    hasTemplate: Boolean(template),
+  });
+}
+
+async function deliver(scope: Scope, messageId: string): Promise<void> {
+  const claimed = await scope.batch(unit => claim(unit, messageId));
+  if (claimed) {
+    const {credentials, ...outgoing} = claimed;
+    const outcome = await providerOf(scope.services, outgoing.channel.type).send(
+      outgoing,
+      credentials,
+    );
+    await scope.batch(unit => recordOutcome(unit, messageId, outcome));
+  }
+}
+
+/** Marks the message as being sent. Of two workers that try, one commit conflicts and backs off. */
+async function claim(unit: Unit, messageId: string) {
+  const {store, now} = unit;
+  const message = await store.messages.get(messageId);
+  if (message?.status !== 'pending') {
+    return null;
+  }
+  if (message.sendingSince) {
+    if (now < message.sendingSince + longestSend) {
+      checkAgainAt(unit, messageId, message.sendingSince + longestSend);
+    } else {
+      fail(unit, message, {reason: 'outcome-unknown', code: null});
+    }
+    return null;
+  }
+  const [conversation, channel, credentials] = await Promise.all([
+    store.conversations.get(message.conversationId),
+    store.channels.get(message.channelId),
+    readSecret(unit, credentialsId(message.channelId)),
+  ]);
+  const obstacle = conversation && (await obstacleTo(unit, conversation, message));
+  if (obstacle || !conversation || !channel) {
+    fail(unit, message, {reason: obstacle ?? 'unreachable', code: null});
+    return null;
+  }
+  store.messages.update(message, {
+    sendingSince: now,
+    sendAttempts: (message.sendAttempts ?? 0) + 1,
+  });
+  return {message, conversation, channel, credentials, language: unit.workspace.language};
+}
+
+async function recordOutcome(unit: Unit, messageId: string, outcome: SendOutcome) {
+  const {store, now} = unit;
+  const message = await store.messages.get(messageId);
+  if (!message) {
+    return;
+  }
+  const attempts = message.sendAttempts ?? 1;
+  store.messages.update(message, {sendingSince: null});
+  if (outcome.result === 'accepted') {
+    store.messages.update(message, {
+      ...afterReport(message, {status: 'sent', at: now}),
+      providerId: outcome.providerId,
+    });
+    unschedule(unit, deliverMessageJob, messageId);
+  } else if (outcome.result === 'failed') {
+    fail(unit, message, outcome.failure);
+    await flagChannel(unit, message.channelId, outcome.channelError);
+  } else if (attempts < mostAttempts) {
+    enqueue(
+      unit,
+      deliverMessageJob,
+      {messageId},
+      {delay: outcome.retryAfter ?? pauseAfter(attempts)},
+    );
+    unschedule(unit, deliverMessageJob, messageId);
+  } else {
+    fail(unit, message, {reason: 'provider-busy', code: outcome.code});
+  }
+}
+
+function fail(unit: Unit, message: Message, failure: SendFailure) {
+  // A status webhook may already have said what became of a send whose answer we lost.
+  if (message.status === 'pending') {
+    unit.store.messages.update(message, {status: 'failed', failure, sendingSince: null});
+  }
+  unschedule(unit, deliverMessageJob, message.id);
+}
+
+async function flagChannel({store}: Unit, channelId: string, lastError: string | undefined) {
+  const channel = lastError ? await store.channels.get(channelId) : null;
+  if (channel?.status === 'connected') {
+    store.channels.update(channel, {status: 'error', lastError});
+  }
+}

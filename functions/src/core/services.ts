@@ -1,0 +1,34 @@
+import type {Auth} from 'firebase-admin/auth';
+import type {Firestore} from 'firebase-admin/firestore';
+import type {ChannelType} from '@domain/channels/channelTypes';
+import type {Instant} from '@domain/kernel/fields';
+import type {ChannelProvider} from './channels/ChannelProvider';
+import type {Vault} from './secrets/Vault';
+
+/** Entries carry ids and codes, never message text or secrets. */
+export interface Logger {
+  warn(event: string, facts: Record<string, unknown>): void;
+  error(event: string, facts: Record<string, unknown>): void;
+}
+
+/** A running count of billed Firestore operations, which the benchmark reads. */
+export interface DocumentMeter {
+  read: number;
+  written: number;
+}
+
+/** What every feature may use. A dependency of one feature is an argument of that feature. */
+export interface Services {
+  firestore: Firestore;
+  auth: Auth;
+  clock(): Instant;
+  log: Logger;
+  meter: DocumentMeter;
+  vault: Vault;
+  /** The HTTP function's public address, without a trailing slash. */
+  publicUrl: string;
+  channels: Partial<Record<ChannelType, ChannelProvider>>;
+}
+
+export const reasonOf = (error: unknown) =>
+  error instanceof Error ? error.message : String(error);

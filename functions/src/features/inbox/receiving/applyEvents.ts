@@ -1,0 +1,83 @@
+import pLimit from 'p-limit';
+import type {Channel} from '@domain/channels/records';
+import {groupBy} from '@domain/kernel/lists';
+import type {ChannelEvent} from '@server/core/channels/ChannelProvider';
+import type {Feature} from '@server/core/Feature';
+import {inTurn} from '@server/core/store/conflicts';
+import type {Scope, Unit} from '@server/core/store/Unit';
+import {receiveMessage} from './receiveMessage';
+import {receiveStatus} from './receiveStatus';
+
+const subjectsAtOnce = 10;
+
+/**
+ * Stores each event in a commit of its own: in order for one customer, side by side for several.
+ * It rejects only after every event has had its turn.
+ */
+export async function applyEvents(
+  scope: Scope,
+  features: readonly Feature[],
+  addressed: Channel,
+  events: readonly ChannelEvent[],
+) {
+  const channels = await channelsOf(scope, addressed, events);
+  const failures: unknown[] = [];
+
+  async function applyInOrder(ofOneSubject: readonly ChannelEvent[]) {
+    for (const event of ofOneSubject) {
+      const channel = channels.find(({id}) => id === event.channelId);
+      if (channel) {
+        await scope
+          .batch(unit => applyEvent(unit, features, channel, event))
+          .catch((error: unknown) => failures.push(error));
+      }
+    }
+  }
+
+  const limit = pLimit(subjectsAtOnce);
+  await Promise.all(
+    [...groupBy(events, subjectOf)].map(([subject, group]) =>
+      limit(() => inTurn(`${scope.workspace.id}/${subject}`, () => applyInOrder(group))),
+    ),
+  );
+  if (failures.length > 0) {
+    throw failures[0];
+  }
+}
+
+/** One Meta app has one webhook address for all its accounts. Only this workspace's are taken. */
+async function channelsOf(scope: Scope, addressed: Channel, events: readonly ChannelEvent[]) {
+  const otherIds = events.map(event => event.channelId).filter(id => id !== addressed.id);
+  const others =
+    otherIds.length > 0 ? await scope.batch(({store}) => store.channels.getMany(otherIds)) : [];
+  return [addressed, ...others].filter(channel => channel.status !== 'disconnected');
+}
+
+function subjectOf(event: ChannelEvent) {
+  switch (event.kind) {
+    case 'message':
+      return event.sender.handle ?? event.sender.phone;
+    case 'status':
+      return event.providerId;
+    case 'notice':
+      return event.topic;
+  }
+}
+
+async function applyEvent(
+  unit: Unit,
+  features: readonly Feature[],
+  channel: Channel,
+  event: ChannelEvent,
+): Promise<void> {
+  switch (event.kind) {
+    case 'message':
+      return receiveMessage(unit, features, channel, event);
+    case 'status':
+      return receiveStatus(unit, event);
+    case 'notice':
+      for (const feature of features) {
+        await feature.accountNotices?.[event.topic]?.(unit, event.payload, channel);
+      }
+  }
+}

@@ -1,0 +1,51 @@
+import {z} from 'zod';
+import type {WhatsappCredentials} from '@domain/channels/commands';
+import type {ChannelProvider} from '@server/core/channels/ChannelProvider';
+import type {GraphApi} from '../meta/GraphApi';
+import {sendOutcomeOf} from '../meta/sendOutcome';
+import {isSignedByMeta} from '../meta/signature';
+import {reasonOfCode} from './errors';
+import {messageBody} from './messageBody';
+import {readEvents} from './readEvents';
+
+const phoneNumber = z.object({display_phone_number: z.string(), verified_name: z.string()});
+const sendResponse = z
+  .object({messages: z.tuple([z.object({id: z.string()})])})
+  .transform(({messages}) => messages[0].id);
+
+export const createWhatsapp = (graph: GraphApi): ChannelProvider<WhatsappCredentials> => ({
+  isAuthentic: isSignedByMeta,
+  readEvents,
+
+  async identify({phoneNumberId, accessToken}) {
+    const number = await graph.callOrRefuse({
+      path: `${phoneNumberId}?fields=display_phone_number,verified_name`,
+      token: accessToken,
+      expect: phoneNumber,
+    });
+    return {
+      externalId: phoneNumberId,
+      name: number.verified_name,
+      address: number.display_phone_number,
+    };
+  },
+
+  async subscribe({businessAccountId, accessToken}) {
+    await graph.callOrRefuse({
+      path: `${businessAccountId}/subscribed_apps`,
+      token: accessToken,
+      body: {},
+      expect: z.unknown(),
+    });
+  },
+
+  async send(outgoing, {phoneNumberId, accessToken}) {
+    const answer = await graph.call({
+      path: `${phoneNumberId}/messages`,
+      token: accessToken,
+      body: messageBody(outgoing),
+      expect: sendResponse,
+    });
+    return sendOutcomeOf(answer, ({code}) => reasonOfCode(code));
+  },
+});

@@ -1,0 +1,48 @@
+const moduleNameMapper = Object.fromEntries(
+  Object.entries(require('./aliases')).map(([alias, folder]) => [
+    `^${alias}/(.*)$`,
+    `${folder}/$1`,
+  ]),
+);
+
+const inNode = {
+  moduleNameMapper,
+  transform: {'\\.ts$': ['@swc/jest', {jsc: {target: 'es2022', parser: {syntax: 'typescript'}}}]},
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      ...inNode,
+      displayName: 'domain',
+      roots: ['test/domain'],
+      setupFiles: ['./test/support/seedProperties.ts'],
+    },
+    {
+      ...inNode,
+      displayName: 'server',
+      roots: ['test/server', 'test/rules'],
+      setupFiles: ['./test/support/seedProperties.ts'],
+      globalSetup: './test/support/startDatabases.js',
+      globalTeardown: './test/support/stopDatabases.js',
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      roots: ['test/app'],
+      moduleNameMapper,
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup.js',
+        './test/app/support/nativeModules.js',
+      ],
+      transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
+      transformIgnorePatterns: [
+        'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify|@invertase|@reduxjs|react-redux|immer|nanoid|@?firebase|d3-|internmap|standard-navigation))',
+      ],
+    },
+  ],
+};
