@@ -1,0 +1,45 @@
+import type {en} from './en';
+
+export const es: typeof en = {
+  tagline: 'Cada cliente, cada canal, un solo hilo.',
+  email: 'Correo',
+  password: 'Contraseña',
+  yourName: 'Tu nombre',
+  signIn: 'Iniciar sesión',
+  signOut: 'Cerrar sesión',
+  forgot: '¿Olvidaste tu contraseña?',
+  newHere: '¿Primera vez? Crea una cuenta',
+  continueWith: {apple: 'Continuar con Apple', google: 'Continuar con Google'},
+  create: {title: 'Crea tu cuenta', passwordHint: 'Al menos 8 caracteres.', submit: 'Crear cuenta'},
+  reset: {
+    title: 'Restablece tu contraseña',
+    hint: 'Te enviaremos un enlace para elegir una nueva.',
+    submit: 'Enviar el enlace',
+    sentTitle: 'Revisa tu correo',
+    sentHint: 'Si {{email}} tiene una cuenta, el enlace va en camino.',
+    back: 'Volver a iniciar sesión',
+  },
+  verify: {
+    title: 'Verifica tu correo',
+    text: 'Abre el enlace que enviamos a {{email}}.',
+    check: 'Ya lo abrí',
+    resend: 'Reenviar',
+    sent: 'Enlace enviado',
+    verified: 'Correo verificado',
+  },
+  unsent: {
+    title_one: 'Hay una respuesta sin enviar',
+    title_other: 'Hay {{count}} respuestas sin enviar',
+    message: 'Si cierras sesión ahora, se borrarán de este dispositivo.',
+  },
+  refusals: {
+    'wrong-credentials': 'El correo y la contraseña no coinciden.',
+    'another-account': 'Esa no es la cuenta con la que iniciaste sesión.',
+    'account-disabled': 'Esta cuenta está desactivada.',
+    'email-taken': 'Este correo ya tiene una cuenta. Entra como lo hiciste antes.',
+    'popup-blocked': 'El navegador bloqueó la ventana de acceso. Inténtalo otra vez.',
+    'weak-password': 'Elige una contraseña más segura.',
+    'not-verified-yet': 'El enlace aún no se ha abierto.',
+    'email-not-verified': 'Verifica tu correo primero. Puedes hacerlo desde Más.',
+  },
+};

@@ -1,0 +1,68 @@
+import {
+  createUserWithEmailAndPassword,
+  sendEmailVerification,
+  sendPasswordResetEmail,
+  signInWithCredential,
+  signInWithEmailAndPassword,
+  updateProfile,
+  type Auth,
+  type User,
+} from 'firebase/auth';
+import type {z} from 'zod';
+import type {IdentityProvider} from '@core/device/Device';
+import {i18n} from '@core/i18n/defineTexts';
+import type {AppDependencies} from '@core/runtime/AppDependencies';
+import type {newAccount, passwordSignIn} from '@domain/account/credentials';
+import {Refusal} from '@domain/kernel/Refusal';
+import {throwAsRefusal} from './authRefusals';
+
+export const signInWithPassword = (auth: Auth, {email, password}: z.input<typeof passwordSignIn>) =>
+  signInWithEmailAndPassword(auth, email.trim(), password).catch(throwAsRefusal);
+
+export async function signInWithProvider(
+  {auth, device}: AppDependencies,
+  provider: IdentityProvider,
+) {
+  const grant = await device.askForGrant(provider);
+  const signedIn =
+    grant && (await signInWithCredential(auth, grant.credential).catch(throwAsRefusal));
+  if (signedIn && grant.name && !signedIn.user.displayName) {
+    await setName(signedIn.user, grant.name);
+  }
+}
+
+export async function createAccount(
+  auth: Auth,
+  {name, email, password}: z.input<typeof newAccount>,
+) {
+  const {user} = await createUserWithEmailAndPassword(auth, email.trim(), password).catch(
+    throwAsRefusal,
+  );
+  await Promise.all([setName(user, name), sendVerification(auth, user)]);
+}
+
+async function setName(user: User, name: string) {
+  await updateProfile(user, {displayName: name.trim()});
+  // A fresh token is the only change of a user that the SDK announces.
+  await user.getIdToken(true);
+}
+
+export function sendVerification(auth: Auth, user: User) {
+  auth.languageCode = i18n.language;
+  return sendEmailVerification(user).catch(throwAsRefusal);
+}
+
+export async function checkVerification(user: User) {
+  await user.reload().catch(throwAsRefusal);
+  if (!user.emailVerified) {
+    throw new Refusal('not-verified-yet');
+  }
+  await user.getIdToken(true);
+}
+
+export async function sendResetLink(auth: Auth, email: string) {
+  auth.languageCode = i18n.language;
+  await sendPasswordResetEmail(auth, email.trim()).catch((error: unknown) =>
+    Object(error).code === 'auth/user-not-found' ? undefined : throwAsRefusal(error),
+  );
+}

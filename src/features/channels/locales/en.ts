@@ -1,0 +1,38 @@
+export const en = {
+  title: 'Channels',
+  connectOne: 'Connect a channel',
+  reconnect: 'Reconnect',
+  testAndConnect: 'Test and connect',
+  accessToken: 'Access token',
+  appSecret: 'App secret',
+  secretsHint: 'Stored encrypted, and never shown again.',
+  empty: {title: 'No channels yet', hint: 'Connect the accounts that your customers write to.'},
+  whatsapp: {
+    title: 'Connect WhatsApp',
+    guide: 'In your app at developers.facebook.com',
+    findIds: 'Open WhatsApp › API Setup and copy the two IDs.',
+    makeToken: 'Make a permanent token for a system user, with both WhatsApp permissions.',
+    findSecret: 'Copy the app secret from App settings › Basic.',
+    phoneNumberId: 'Phone number ID',
+    businessAccountId: 'Business account ID',
+  },
+  webhook: {
+    title: 'Tell Meta where to deliver messages',
+    open: 'Open WhatsApp › Configuration in your Meta app.',
+    paste: 'Paste the callback URL and the verify token from below.',
+    subscribe: 'Subscribe to the "messages" field.',
+    url: 'Callback URL',
+    verifyToken: 'Verify token',
+  },
+  records: {channels: 'Channel'},
+  fields: {lastError: 'Last error', externalId: 'Account ID', channelId: 'Channel'},
+  values: {
+    channels: {connected: 'Connected', error: 'Needs attention', disconnected: 'Disconnected'},
+  },
+  refusals: {
+    'account-in-use': 'This account is already connected to another workspace.',
+    'token-refused': 'This token was refused. It may be incomplete or expired.',
+    'provider-unreachable': 'The provider did not answer. Try again in a moment.',
+    'provider-said': 'The provider refused: {{message}}',
+  },
+};

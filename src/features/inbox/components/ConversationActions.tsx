@@ -1,0 +1,64 @@
+import {useMembership} from '@core/session/Membership';
+import {useTeam} from '@core/session/useTeam';
+import {assignConversation, closeConversation, reopenConversation} from '@domain/inbox/commands';
+import type {Conversation} from '@domain/inbox/conversation';
+import {ActionMenu, Avatar, IconButton, PickerSheet} from '@shared/components';
+import {useCommandAction, useCustomerActions, useDisclosure} from '@shared/hooks';
+import {useInboxText} from '../locales';
+
+export function ConversationActions({conversation}: {conversation: Conversation}) {
+  const t = useInboxText();
+  const {can} = useMembership();
+  const {id: conversationId, contactId, status, assigneeUid} = conversation;
+  const assigning = useDisclosure();
+  const assign = useCommandAction(assignConversation);
+  const close = useCommandAction(closeConversation, {toast: t('closedToast')});
+  const reopen = useCommandAction(reopenConversation);
+  const customerActions = useCustomerActions({contactId, conversationId});
+  const agents = useTeam()
+    .membersWho('inbox.reply')
+    .map(({uid, displayName}) => ({
+      value: uid,
+      label: displayName,
+      leading: <Avatar name={displayName} />,
+    }));
+
+  return (
+    <>
+      {can('inbox.close') &&
+        (status === 'open' ? (
+          <IconButton
+            icon="check-circle"
+            color="primary"
+            label={t('close')}
+            disabled={close.isBusy}
+            onPress={() => close.run({conversationId})}
+          />
+        ) : (
+          <IconButton
+            icon="rotate-ccw"
+            color="primary"
+            label={t('reopen')}
+            disabled={reopen.isBusy}
+            onPress={() => reopen.run({conversationId})}
+          />
+        ))}
+      <ActionMenu
+        title={t('records.conversations')}
+        actions={[
+          can('inbox.assign') && {icon: 'user-check', label: t('assign'), onPress: assigning.open},
+          ...customerActions,
+        ]}
+      />
+      {assigning.isOpen && (
+        <PickerSheet<string | null>
+          title={t('assign')}
+          options={[...agents, {value: null, label: t('unassigned'), leading: <Avatar name="" />}]}
+          selected={assigneeUid}
+          onPick={uid => assign.run({conversationId, assigneeUid: uid})}
+          onClose={assigning.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import {useMembership} from '@core/session/Membership';
+import type {Conversation} from '@domain/inbox/conversation';
+import {useChannels} from '@features/channels/hooks/useChannels';
+import {ChannelTile, Chip, ChipBar, FilterChip} from '@shared/components';
+import {useInboxText} from '../locales';
+
+export type InboxFilter = Pick<Conversation, 'status'> &
+  Partial<Pick<Conversation, 'assigneeUid' | 'channelId'>>;
+
+export const everyOpenConversation: InboxFilter = {status: 'open'};
+
+export function InboxFilters({
+  filter,
+  onChange,
+}: {
+  filter: InboxFilter;
+  onChange(filter: InboxFilter): void;
+}) {
+  const t = useInboxText();
+  const {member} = useMembership();
+  const channels = useChannels().rows.map(({id, name, address, type}) => ({
+    value: id,
+    label: name,
+    hint: address,
+    leading: <ChannelTile type={type} size={32} />,
+  }));
+
+  const assigneeChip = (label: string, uid: string | null) => {
+    const isSelected = filter.assigneeUid === uid;
+    return (
+      <Chip
+        kind="checkbox"
+        label={label}
+        isSelected={isSelected}
+        onPress={() => onChange({...filter, assigneeUid: isSelected ? undefined : uid})}
+      />
+    );
+  };
+  const isClosed = filter.status === 'closed';
+
+  return (
+    <ChipBar>
+      {assigneeChip(t('filter.mine'), member.uid)}
+      {assigneeChip(t('unassigned'), null)}
+      <Chip
+        kind="checkbox"
+        label={t('filter.closed')}
+        isSelected={isClosed}
+        onPress={() => onChange({...filter, status: isClosed ? 'open' : 'closed'})}
+      />
+      <FilterChip
+        label={t('filter.channel')}
+        anyLabel={t('filter.anyChannel')}
+        options={channels}
+        value={filter.channelId}
+        onChange={channelId => onChange({...filter, channelId})}
+      />
+    </ChipBar>
+  );
+}

@@ -1,0 +1,28 @@
+import {useDispatch} from 'react-redux';
+import {useMembership} from '@core/session/Membership';
+import {unsent, useClientState} from '@core/state/slices';
+import {newId} from '@domain/kernel/newId';
+
+const {draftChanged, replyQueued} = unsent.actions;
+
+/** What is typed in a conversation's composer. It outlives the screen and the app. */
+export function useDraft(conversationId: string) {
+  const dispatch = useDispatch();
+  const {uid, workspaceId} = useMembership().member;
+  const text = useClientState(state => state.unsent.drafts[conversationId]?.text ?? '');
+  return {
+    text,
+    setText: (typed: string) =>
+      dispatch(draftChanged({uid, workspaceId, conversationId, text: typed})),
+    /** Moves the draft to the reply queue, which sends it when it can. */
+    send: () =>
+      dispatch(
+        replyQueued({
+          uid,
+          workspaceId,
+          queuedAt: Date.now(),
+          input: {conversationId, messageId: newId(), text: text.trim()},
+        }),
+      ),
+  };
+}

@@ -1,0 +1,21 @@
+export const en = {
+  businessName: 'Business name',
+  customerLanguage: "Your customers' language",
+  customerLanguageHint: 'For surveys, reminders and quotes.',
+  create: {
+    title: 'Create your workspace',
+    hint: 'Your team shares one workspace. You can change all of this later.',
+    submit: 'Create workspace',
+  },
+  records: {workspaces: 'Workspace'},
+  fields: {
+    country: 'Country',
+    currency: 'Currency',
+    timeZone: 'Time zone',
+    language: 'Language',
+    ownerId: 'Owner',
+    deletedAt: 'Deleted',
+    logoFileId: 'Logo',
+  },
+  refusals: {'already-an-owner': 'An account can own only one workspace.'},
+};

@@ -1,0 +1,23 @@
+import type {en} from './en';
+
+export const es: typeof en = {
+  businessName: 'Nombre del negocio',
+  customerLanguage: 'Idioma de tus clientes',
+  customerLanguageHint: 'Para encuestas, recordatorios y cotizaciones.',
+  create: {
+    title: 'Crea tu espacio de trabajo',
+    hint: 'Tu equipo comparte un mismo espacio. Podrás cambiar todo esto después.',
+    submit: 'Crear espacio',
+  },
+  records: {workspaces: 'Espacio de trabajo'},
+  fields: {
+    country: 'País',
+    currency: 'Moneda',
+    timeZone: 'Zona horaria',
+    language: 'Idioma',
+    ownerId: 'Propietario',
+    deletedAt: 'Eliminado',
+    logoFileId: 'Logotipo',
+  },
+  refusals: {'already-an-owner': 'Una cuenta solo puede ser propietaria de un espacio.'},
+};

@@ -1,0 +1,38 @@
+import {useCommand} from '@core/commands/useCommand';
+import {useLanguage} from '@core/i18n/defineTexts';
+import {useDevice} from '@core/runtime/Runtime';
+import {useAccount} from '@core/session/Account';
+import {createWorkspace, workspaceDetails} from '@domain/workspace/commands';
+import {SignOutRow} from '@features/account/components/SignOutRow';
+import {VerifyEmailNotice} from '@features/account/components/VerifyEmailNotice';
+import {Card, Screen, ScrollBody, Submit, Text, TextField} from '@shared/components';
+import {useForm} from '@shared/hooks';
+import {RegionFields} from '../components/RegionFields';
+import {useWorkspaceText} from '../locales';
+import {regionDefaults} from '../services/regions';
+
+export function CreateWorkspaceScreen() {
+  const t = useWorkspaceText();
+  const {name: ownerName, memberships, setPreferences} = useAccount();
+  const create = useCommand(createWorkspace);
+  const form = useForm(workspaceDetails, details => create({...details, ownerName}), {
+    defaults: {name: '', language: useLanguage(), ...regionDefaults(useDevice().region())},
+    onDone: ({workspaceId}) => setPreferences({activeWorkspaceId: workspaceId}),
+  });
+
+  return (
+    <Screen
+      title={t('create.title')}
+      footer={<Submit form={form} submitLabel={t('create.submit')} />}>
+      <ScrollBody>
+        <Text color="secondary">{t('create.hint')}</Text>
+        <Card>
+          <TextField form={form} name="name" label={t('businessName')} kind="name" />
+          <RegionFields form={form} />
+        </Card>
+        <VerifyEmailNotice />
+        {memberships.length === 0 && <SignOutRow />}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+import {CommonActions, StackActions, type NavigationContainerRef} from '@react-navigation/native';
+import {ScrollView, View} from 'react-native';
+import type {Labelled} from '@core/features/AppFeature';
+import {useMembership} from '@core/session/Membership';
+import {useMenu} from '@features/more/hooks/useMenu';
+import {Icon, Inline, Logo, Stack, Text, Touchable} from '@shared/components';
+import {radius, space} from '@shared/constants';
+import {themedStyles} from '@shared/theme/theme';
+import type {RootRoutes} from './routes';
+import {useTabs} from './useTabs';
+
+interface Props {
+  container: NavigationContainerRef<RootRoutes>;
+  /** The open tab, then the screens stacked on it. */
+  openRoutes: string[];
+}
+
+/** In a wide window, the tabs and the menu stand beside the screen. */
+export function Sidebar({container, openRoutes}: Props) {
+  const styles = useStyles();
+  const {workspace, member} = useMembership();
+  const tabs = useTabs();
+  const sections = useMenu().filter(({name}) => name !== 'admin');
+  const listed = [
+    ...tabs.map(tab => tab.name),
+    ...sections.flatMap(({entries}) => entries.map(entry => entry.screen)),
+  ];
+  const active = openRoutes.filter(name => listed.includes(name)).at(-1);
+
+  const openTab = (screen: string) => container.dispatch(StackActions.popTo('Tabs', {screen}));
+  const openScreen = (name: string) =>
+    container.dispatch(({routes, ...state}) =>
+      CommonActions.reset({...state, index: 1, routes: [...routes.slice(0, 1), {name}]}),
+    );
+
+  return (
+    <View role="navigation" style={styles.sidebar}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Inline gap="md" style={styles.workspace}>
+          <Logo size={36} />
+          <Stack grow gap="none">
+            <Text variant="rowTitle" numberOfLines={1}>
+              {workspace.name}
+            </Text>
+            <Text variant="meta" color="secondary" numberOfLines={1}>
+              {member.displayName}
+            </Text>
+          </Stack>
+        </Inline>
+        <View>
+          {tabs.map(tab => (
+            <SidebarLink
+              key={tab.name}
+              entry={tab}
+              isActive={tab.name === active}
+              onPress={() => openTab(tab.name)}
+            />
+          ))}
+        </View>
+        {sections.map(({name, title, entries}) => (
+          <View key={name}>
+            <Text variant="tag" color="secondary" style={styles.sectionTitle}>
+              {title}
+            </Text>
+            {entries.map(entry => (
+              <SidebarLink
+                key={entry.screen}
+                entry={entry}
+                isActive={entry.screen === active}
+                onPress={() => openScreen(entry.screen)}
+              />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+function SidebarLink({
+  entry: {icon, label, Badge},
+  isActive,
+  onPress,
+}: {
+  entry: Labelled;
+  isActive: boolean;
+  onPress(): void;
+}) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="link"
+      aria-current={isActive ? 'page' : undefined}
+      onPress={onPress}
+      style={[styles.link, isActive && styles.active]}>
+      <Icon name={icon} size={18} color={isActive ? 'primary' : 'secondary'} />
+      <Text variant="strong" color={isActive ? 'primary' : 'text'} numberOfLines={1} grow>
+        {label()}
+      </Text>
+      {Badge && <Badge />}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  sidebar: {
+    width: 232,
+    borderRightWidth: 1,
+    borderColor: palette.divider,
+    backgroundColor: palette.card,
+  },
+  content: {gap: space.md, padding: space.md},
+  workspace: {paddingHorizontal: space.xs},
+  sectionTitle: {paddingHorizontal: space.md, paddingBottom: space.xs},
+  link: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.tile,
+  },
+  active: {backgroundColor: palette.primaryTint},
+}));

@@ -1,0 +1,22 @@
+import type {Device} from '@core/device/Device';
+import {FormScroll, KeyboardFrame, Skeleton} from './components';
+
+const networkEvents = ['online', 'offline'] as const;
+
+export const browserDevice = (askForGrant: Device['askForGrant']): Device => ({
+  kind: 'portal',
+  region: () => ({
+    language: navigator.language,
+    country: /-([A-Z]{2})\b/.exec(navigator.language)?.[1],
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  }),
+  onNetworkChange(listener) {
+    networkEvents.forEach(event => window.addEventListener(event, listener));
+    return () => networkEvents.forEach(event => window.removeEventListener(event, listener));
+  },
+  askForGrant,
+  copyText: text => navigator.clipboard.writeText(text),
+  Skeleton,
+  KeyboardFrame,
+  FormScroll,
+});

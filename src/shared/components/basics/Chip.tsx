@@ -1,0 +1,70 @@
+import type {PropsWithChildren} from 'react';
+import {ScrollView, View} from 'react-native';
+import {radius, space, touchTarget} from '../../constants';
+import {themedStyles} from '../../theme/theme';
+import {Icon, type Glyph} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props {
+  label: string;
+  onPress(): unknown;
+  isSelected?: boolean;
+  icon?: Glyph;
+  /** One of several, one that toggles, one that opens a picker, or one that just acts. */
+  kind?: 'radio' | 'checkbox' | 'picker' | 'button';
+}
+
+export function Chip({label, onPress, isSelected = false, icon, kind = 'radio'}: Props) {
+  const styles = useStyles();
+  const color = isSelected ? 'onFill' : 'text';
+  const isCheckable = kind === 'radio' || kind === 'checkbox';
+  return (
+    <Touchable
+      onPress={onPress}
+      role={isCheckable ? kind : 'button'}
+      aria-checked={isCheckable ? isSelected : undefined}
+      style={styles.target}>
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={14} color={color} />}
+        <Text variant="label" color={color}>
+          {label}
+        </Text>
+        {kind === 'picker' && <Icon name="chevron-down" size={14} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** A row of filters above a list, which scrolls sideways when they do not fit. */
+export function ChipBar({children}: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  target: {minHeight: touchTarget, maxWidth: '100%', justifyContent: 'center'},
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderWidth: 1,
+    borderColor: palette.divider,
+    borderRadius: radius.chip,
+    backgroundColor: palette.card,
+  },
+  selected: {borderColor: palette.primary, backgroundColor: palette.primary},
+  bar: {flexGrow: 0, flexShrink: 0},
+  barContent: {gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm},
+}));

@@ -1,0 +1,80 @@
+import {useIsFocused} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, type ReactElement} from 'react';
+import {Freeze} from 'react-freeze';
+import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
+import type {LiveList} from '@core/live/useLiveList';
+import type {StoredRecord} from '@domain/kernel/defineCollection';
+import {space} from '../../constants';
+import {useCommonText} from '../../locales';
+import {usePalette} from '../../theme/theme';
+import {Blank, type BlankProps} from '../feedback/Blank';
+import {NotReady} from '../feedback/NotReady';
+
+interface Props<Row> {
+  list: LiveList<Row>;
+  /** Keep it stable with `useCallback`, and only rows that changed render again. */
+  renderRow(row: Row): ReactElement;
+  empty: BlankProps;
+  /** Scrolls with the rows, and shows above the empty state too. */
+  header?: ReactElement | false;
+}
+
+const keyOf = (row: StoredRecord) => row.id;
+const Gap = () => <View style={styles.gap} />;
+/** A new first row should come into view, not be scrolled past. */
+const followTop = {disabled: true};
+
+/** Every long list: virtualised and paged, with its loading, error, offline and empty states. */
+export function PagedList<Row extends StoredRecord>({list, renderRow, empty, header}: Props<Row>) {
+  const isFocused = useIsFocused();
+  const renderItem = useCallback(({item}: {item: Row}) => renderRow(item), [renderRow]);
+  const above = header ? <View style={styles.header}>{header}</View> : null;
+
+  if (list.status !== 'ready') {
+    return <NotReady status={list.status} retry={list.retry} />;
+  }
+  if (list.rows.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty} keyboardShouldPersistTaps="handled">
+        {above}
+        <Blank {...empty} />
+      </ScrollView>
+    );
+  }
+  return (
+    // In a browser, a list on a covered screen measures no height and would mount every row.
+    <Freeze freeze={!isFocused}>
+      <FlashList
+        data={list.rows}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={0.5}
+        maintainVisibleContentPosition={followTop}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={above}
+        ListFooterComponent={list.hasMore && !list.isCached ? LoadingMore : null}
+      />
+    </Freeze>
+  );
+}
+
+export function LoadingMore() {
+  const t = useCommonText();
+  return (
+    <ActivityIndicator aria-label={t('loading')} color={usePalette().primary} style={styles.more} />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The bottom clears a floating button.
+  content: {paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: 96},
+  empty: {flexGrow: 1, paddingHorizontal: space.lg, paddingTop: space.md},
+  header: {gap: space.md, marginBottom: space.md},
+  gap: {height: space.md},
+  more: {padding: space.lg},
+});

@@ -1,0 +1,3 @@
+export * from './layout.config';
+export * from './palette.config';
+export * from './typography.config';

@@ -1,0 +1,16 @@
+/** The portal's production entry. */
+import {browserLocalPersistence} from 'firebase/auth';
+import {readDeployment} from '@core/runtime/deployment';
+import {connectFirebase} from '@platform/connectFirebase';
+import {browserDevice} from '@platform/web/browserDevice';
+import {browserIdentity} from '@platform/web/identity';
+import settings from '../deployment.json';
+import {mountPortal} from './mountPortal';
+
+const deployment = readDeployment(settings);
+
+mountPortal({
+  ...connectFirebase(deployment, browserLocalPersistence),
+  publicUrl: deployment.publicUrl,
+  device: browserDevice(browserIdentity(deployment)),
+});
