@@ -1,0 +1,13 @@
+/** The functions entry for the emulators. The launcher leaves `addresses.json` beside the bundle. */
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {initializeApp} from 'firebase-admin/app';
+import {cloudFunctions} from '@server/cloudFunctions';
+import {createServer} from '@server/server';
+import type {Addresses} from '../addresses';
+import {devDependencies} from './devDependencies';
+
+export const {commands, http, newJob, dueJobs} = cloudFunctions(() => {
+  const addresses: Addresses = JSON.parse(readFileSync(join(__dirname, 'addresses.json'), 'utf8'));
+  return createServer(devDependencies(initializeApp(undefined, 'hilanda'), addresses));
+});

@@ -1,0 +1,95 @@
+import {rmSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {context} from 'esbuild';
+import {prepareFunctions} from '../../scripts/functionsBuild';
+import {functionUrl, hostsOf, projectId, usualPorts, type Addresses} from '../addresses';
+import {Backend} from '../backend/Backend';
+import {endpointOf} from '../backend/endpointOf';
+import {customerPage} from '../customers/customerPage';
+import {startStandIns} from '../standIns';
+import {aimAdminSdkAt, chooseEmulatorPorts, startEmulators} from './emulators';
+import {freePort, listen} from './listen';
+import {startPortal} from './portal';
+import {proxyTo} from './proxy';
+import {scratchFolder} from './scratchFolder';
+import {startTicker} from './ticker';
+
+export interface StackOptions {
+  /** For a developer: the usual ports, and code that reloads as it changes. */
+  isLive?: boolean;
+  functionsEntry?: string;
+  dataFolder?: string;
+  onLine?(line: string): void;
+  /** Runs first. Meanwhile webhooks and jobs go to this backend alone, so its clock rules. */
+  prepare?(backend: Backend): Promise<void>;
+}
+
+export type Stack = Awaited<ReturnType<typeof startStack>>;
+
+/** A whole deployment on loopback: the three emulators, the stand-ins and the portal. */
+export async function startStack({
+  isLive = false,
+  functionsEntry = 'dev/server/index.ts',
+  dataFolder,
+  onLine,
+  prepare,
+}: StackOptions = {}) {
+  const folder = scratchFolder();
+  const port = (name: keyof typeof usualPorts) => freePort(isLive ? usualPorts[name] : undefined);
+  const config = await chooseEmulatorPorts(isLive);
+  const hosts = hostsOf(config);
+  const standIns = await startStandIns(await port('standIns'));
+  const emulatedEndpoint = proxyTo(functionUrl(hosts.functions, 'http'));
+  let endpoint = emulatedEndpoint;
+  const publicProxy = await listen(
+    (request, response) => endpoint(request, response),
+    await port('public'),
+  );
+  const addresses: Addresses = {
+    ...hosts,
+    publicUrl: publicProxy.url,
+    standInsUrl: standIns.url,
+    smtpPort: standIns.smtpPort,
+  };
+
+  const bundler = await context(prepareFunctions(functionsEntry, join(folder, 'functions')));
+  writeFileSync(join(folder, 'functions/addresses.json'), JSON.stringify(addresses));
+  await bundler.rebuild();
+  const [emulators, portal] = await Promise.all([
+    startEmulators({folder, config, dataFolder, onLine}),
+    startPortal({addresses, folder, port: await port('portal'), isLive}),
+    isLive && bundler.watch(),
+  ]);
+
+  aimAdminSdkAt(hosts);
+  const backend = new Backend(projectId, addresses);
+  standIns.app.use(customerPage(backend));
+  if (prepare) {
+    await emulators.setTriggers(false);
+    endpoint = endpointOf(backend.server);
+    await prepare(backend);
+    endpoint = emulatedEndpoint;
+    await emulators.setTriggers(true);
+  }
+  const ticker = startTicker(backend);
+
+  return {
+    addresses,
+    portalUrl: portal.url,
+    backend,
+    ticker,
+    folder,
+    async stop() {
+      await ticker.stop();
+      await backend.stop();
+      await Promise.all([
+        emulators.stop(),
+        portal.stop(),
+        publicProxy.stop(),
+        standIns.stop(),
+        bundler.dispose(),
+      ]);
+      rmSync(folder, {recursive: true, force: true});
+    },
+  };
+}

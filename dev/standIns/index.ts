@@ -1,0 +1,18 @@
+/** Loopback servers that speak each outside service's protocol, so that the real clients run. */
+import express from 'express';
+import {listen} from '../stack/listen';
+import {Deliveries} from './Deliveries';
+import {faultInjection} from './faults';
+import {startMailServer} from './mail';
+import {metaStandIn} from './meta';
+
+export async function startStandIns(port?: number) {
+  const deliveries = new Deliveries();
+  const mail = await startMailServer();
+  const app = express()
+    .use(express.json({limit: '32mb'}), express.urlencoded({extended: false}))
+    .use(faultInjection(), deliveries.router, mail.router)
+    .use('/meta', metaStandIn(deliveries));
+  const {url, stop} = await listen(app, port);
+  return {app, url, smtpPort: mail.port, stop: () => Promise.all([stop(), mail.stop()])};
+}

@@ -1,0 +1,3 @@
+export const graphError = (code: number, message: string, subcode?: number) => ({
+  error: {code, error_subcode: subcode, message, type: 'OAuthException', fbtrace_id: 'stand-in'},
+});
