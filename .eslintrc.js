@@ -16,12 +16,22 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   ignorePatterns: ['/android', '/ios', '/build', '/functions/dist', '/test-results'],
-  settings: {'import/resolver': {typescript: {project: 'tsconfig.json'}}},
+  settings: {
+    'import/internal-regex': `^(${Object.keys(require('./aliases')).join('|')})/`,
+    'import/resolver': {typescript: {project: 'tsconfig.json'}},
+  },
   rules: {
     curly: 'error',
     'no-void': ['error', {allowAsStatement: true}],
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'import/no-duplicates': 'error',
+    'import/order': [
+      'error',
+      {
+        groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+        alphabetize: {order: 'asc', caseInsensitive: true},
+      },
+    ],
     'import/no-restricted-paths': [
       'error',
       {

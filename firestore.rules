@@ -71,6 +71,10 @@ service cloud.firestore {
       match /messages/{id} {
         allow read: if hasAny(['inbox.view']);
       }
+      match /notifications/{id} {
+        allow read: if isMember() && resource.data.uid == request.auth.uid;
+        allow get: if isOwn(id);
+      }
       match /roles/{id} {
         allow read: if isMember();
       }

@@ -69,7 +69,10 @@ export async function devPage(title: string, body: ReturnType<typeof html>): Pro
         </style>
       </head>
       <body>
-        <nav><a href="/">Write as a customer</a><a href="/mail">Mail</a></nav>
+        <nav>
+          <a href="/">Write as a customer</a><a href="/mail">Mail</a
+          ><a href="/providers">Meta and DNS</a>
+        </nav>
         <h1>${title}</h1>
         ${body}
       </body>

@@ -2,6 +2,7 @@ import {cpSync, mkdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import type {BuildOptions} from 'esbuild';
 import {dependencies} from '../package.json';
+import {buildBrowserScripts} from './browserScripts';
 
 /** Installed beside the bundle: the SDKs, and libraries that are heavy or read their own files. */
 const externals = [
@@ -19,6 +20,7 @@ const externals = [
 export function prepareFunctions(entry: string, folder: string): BuildOptions {
   mkdirSync(folder, {recursive: true});
   cpSync('assets/fonts', join(folder, 'assets/fonts'), {recursive: true});
+  buildBrowserScripts(join(folder, 'assets'));
   const manifest = {
     name: 'hilanda-functions',
     private: true,

@@ -2,11 +2,33 @@
 import {days} from '@domain/time/durations';
 import type {Backend} from '../backend/Backend';
 import {WhatsappLine} from '../customers/WhatsappLine';
+import {seedAgenda} from './agenda';
+import {seedAssistant} from './assistant';
+import {seedCampaigns} from './campaigns';
+import {seedCatalogue} from './catalogue';
+import {seedChannels} from './channels';
+import {seedContacts} from './contacts';
+import {seedHistory} from './history';
 import {seedInbox} from './inbox';
 import {sampleLogins} from './logins';
+import {seedSales} from './sales';
 import type {Sample} from './Sample';
+import {seedSelling} from './selling';
+import {seedSupport} from './support';
 
-const seeders: ((sample: Sample) => Promise<void>)[] = [seedInbox];
+const seeders: ((sample: Sample) => Promise<void>)[] = [
+  seedHistory,
+  seedInbox,
+  seedContacts,
+  seedChannels,
+  seedCatalogue,
+  seedSales,
+  seedAgenda,
+  seedSupport,
+  seedCampaigns,
+  seedAssistant,
+  seedSelling,
+];
 
 async function openShop(backend: Backend): Promise<Sample> {
   backend.clock.advance(-days(120));

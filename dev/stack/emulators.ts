@@ -1,6 +1,7 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {createWriteStream, existsSync, mkdirSync, writeFileSync} from 'node:fs';
+import {createWriteStream, existsSync, mkdirSync, mkdtempSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {createInterface} from 'node:readline';
 import template from '../../firebase.dev.json';
@@ -70,6 +71,8 @@ export async function startEmulators({folder, config, dataFolder, onLine}: Emula
       env: {
         ...process.env,
         ...offlineEnvironment,
+        // The CLI finds its hub through a file here, and must not find another stack's.
+        TMPDIR: mkdtempSync(join(tmpdir(), 'hilanda-')),
         FUNCTIONS_EMULATOR_PARALLEL: '4',
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       },

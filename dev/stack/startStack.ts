@@ -6,6 +6,7 @@ import {functionUrl, hostsOf, projectId, usualPorts, type Addresses} from '../ad
 import {Backend} from '../backend/Backend';
 import {endpointOf} from '../backend/endpointOf';
 import {customerPage} from '../customers/customerPage';
+import {providerPage} from '../providers/providerPage';
 import {startStandIns} from '../standIns';
 import {aimAdminSdkAt, chooseEmulatorPorts, startEmulators} from './emulators';
 import {freePort, listen} from './listen';
@@ -63,7 +64,7 @@ export async function startStack({
 
   aimAdminSdkAt(hosts);
   const backend = new Backend(projectId, addresses);
-  standIns.app.use(customerPage(backend));
+  standIns.app.use(customerPage(backend), providerPage(backend));
   if (prepare) {
     await emulators.setTriggers(false);
     endpoint = endpointOf(backend.server);

@@ -1,10 +1,12 @@
 /** Loopback servers that speak each outside service's protocol, so that the real clients run. */
 import express from 'express';
 import {listen} from '../stack/listen';
+import {channelStandIns} from './channels';
 import {Deliveries} from './Deliveries';
+import {dnsStandIn} from './dns';
 import {faultInjection} from './faults';
 import {startMailServer} from './mail';
-import {metaStandIn} from './meta';
+import {modelStandIn} from './model';
 
 export async function startStandIns(port?: number) {
   const deliveries = new Deliveries();
@@ -12,7 +14,9 @@ export async function startStandIns(port?: number) {
   const app = express()
     .use(express.json({limit: '32mb'}), express.urlencoded({extended: false}))
     .use(faultInjection(), deliveries.router, mail.router)
-    .use('/meta', metaStandIn(deliveries));
+    .use(channelStandIns(deliveries))
+    .use('/model', modelStandIn())
+    .use('/dns', dnsStandIn());
   const {url, stop} = await listen(app, port);
   return {app, url, smtpPort: mail.port, stop: () => Promise.all([stop(), mail.stop()])};
 }

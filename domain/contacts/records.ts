@@ -1,5 +1,5 @@
-import {defineCollection} from '../kernel/defineCollection';
 import type {ChannelType} from '../channels/channelTypes';
+import {defineCollection} from '../kernel/defineCollection';
 import type {Instant} from '../kernel/fields';
 import {fold, searchKeysOf} from '../search/searchKeys';
 import {matchKeysOf, type Identifiers} from './matching';

@@ -4,6 +4,7 @@ import type {Message} from './message';
 
 export const inboxCollections = {
   conversations: defineCollection<Conversation>({
+    ofContact: {copiesName: true},
     readers: ['inbox.view'],
     audit: {
       label: conversation => conversation.contactName,
@@ -41,6 +42,7 @@ export const inboxCollections = {
     ],
   }),
   messages: defineCollection<Message>({
+    ofContact: {},
     readers: ['inbox.view'],
     audit: {
       label: () => '',
@@ -66,6 +68,7 @@ export const inboxCollections = {
     },
     indexes: [
       ['conversationId', '-createdAt'],
+      ['channelId', 'providerId'],
       ['contactId', '-createdAt'],
     ],
     unindexed: [

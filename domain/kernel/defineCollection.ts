@@ -40,6 +40,11 @@ export interface CollectionDefinition<Row, Field extends string = FieldOf<Row>> 
       };
   /** Fields that follow from the others, such as search keys. The store sets them on each write. */
   derive?(row: Row): Partial<Row>;
+  /**
+   * Its records have a `contactId`, and follow that contact when it is merged or deleted. With
+   * `copiesName`, their `contactName` follows it too.
+   */
+  ofContact?: {copiesName?: boolean};
   /** Firestore deletes a record this long after it was written. */
   keepForDays?: number;
   indexes?: readonly (readonly IndexField<Field>[])[];

@@ -54,3 +54,25 @@ export function filtersOf(where: object = {}): Filter[] {
 export function orderOf(orderBy: string): [field: string, direction: 'asc' | 'desc'] {
   return orderBy.startsWith('-') ? [orderBy.slice(1), 'desc'] : [orderBy, 'asc'];
 }
+
+const listOf = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
+
+const comparisons: Record<Filter[1], (found: never, wanted: never) => boolean> = {
+  '==': (found, wanted) => found === wanted,
+  '>': (found, wanted) => found > wanted,
+  '>=': (found, wanted) => found >= wanted,
+  '<': (found, wanted) => found < wanted,
+  '<=': (found, wanted) => found <= wanted,
+  in: (found, wanted) => listOf(wanted).includes(found),
+  'array-contains': (found, wanted) => listOf(found).includes(wanted),
+  'array-contains-any': (found, wanted) =>
+    listOf(wanted).some(each => listOf(found).includes(each)),
+};
+
+/** Whether a record at hand meets a query's filters. A filter without a value is not set. */
+export const matchesWhere = (row: object, where: object | undefined) =>
+  filtersOf(where).every(
+    ([field, operator, wanted]) =>
+      wanted === undefined ||
+      comparisons[operator](Reflect.get(row, field) as never, wanted as never),
+  );

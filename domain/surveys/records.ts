@@ -16,6 +16,7 @@ export interface CsatResponse {
 
 export const surveyCollections = {
   csatResponses: defineCollection<CsatResponse, 'hasComment'>({
+    ofContact: {copiesName: true},
     readers: ['inbox.view', 'reports.view'],
     audit: {
       label: response => response.contactName,

@@ -23,11 +23,22 @@ export interface Role {
   permissions: Permission[];
 }
 
+export const activeMembersWith = (
+  permission: Permission,
+  members: readonly Member[],
+  roles: readonly Role[],
+) =>
+  members.filter(
+    ({status, roleId}) =>
+      status === 'active' &&
+      roles.find(role => role.id === roleId)?.permissions.includes(permission),
+  );
+
 export const teamCollections = {
   members: defineCollection<Member>({
     readers: 'members',
     audit: {label: member => member.displayName, bookkeeping: ['uid', 'workspaceId', 'joinedAt']},
-    groupIndexes: [['uid', 'status']],
+    groupIndexes: [['status', 'uid']],
   }),
   roles: defineCollection<Role>({readers: 'members', audit: {label: role => role.name}}),
 };

@@ -66,6 +66,9 @@ export const toLocalDateTime = (at: Instant, zone: string): LocalDateTime =>
   wallClock(at, zone).format(dateTimeFormat);
 export const addDays = (date: LocalDate, count: number) => dateOf(calendar(date).add(count, 'day'));
 
+/** The Monday of the date's week. */
+export const startOfWeek = (date: LocalDate) => addDays(date, -((calendar(date).day() + 6) % 7));
+
 const readsBackAs = (text: string, format: string) =>
   /^\d{4}-/.test(text) && calendar(text).format(format) === text;
 export const isLocalDate = (text: string) => readsBackAs(text, dateFormat);

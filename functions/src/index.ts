@@ -1,8 +1,9 @@
 /** The production entry. */
+import {resolveTxt} from 'node:dns/promises';
+import {parseEnv} from 'node:util';
 import {initializeApp} from 'firebase-admin/app';
 import * as log from 'firebase-functions/logger';
 import {defineSecret} from 'firebase-functions/params';
-import {parseEnv} from 'node:util';
 import deployment from '../../deployment.json';
 import {cloudFunctions} from './cloudFunctions';
 import {createServer} from './server';
@@ -18,6 +19,7 @@ export const {commands, http, newJob, dueJobs} = cloudFunctions(
       firebase: initializeApp(),
       clock: Date.now,
       log,
+      resolveTxt,
     }),
   {secrets: [serverSettings], region: deployment.region},
 );

@@ -3,27 +3,85 @@ import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import {createRouter} from './core/commands/createRouter';
 import type {Feature} from './core/Feature';
+import {firestoreFiles} from './core/files/firestoreFiles';
 import {createHttpApp} from './core/http/createHttpApp';
 import {JobRunner} from './core/jobs/JobRunner';
+import type {ResolveTxt} from './core/mail/Mailer';
+import {sendMailJob} from './core/mail/queueMail';
 import {Vault} from './core/secrets/Vault';
 import type {Services} from './core/services';
 import {Database} from './core/store/Database';
+import {agendaFeature} from './features/agenda';
+import {assistantFeature} from './features/assistant';
+import {campaignsFeature} from './features/campaigns';
+import {catalogueFeature} from './features/catalogue';
 import {channelsFeature} from './features/channels';
+import {contactsFeature} from './features/contacts';
+import {dealsFeature} from './features/deals';
+import {emailDomainFeature} from './features/emailDomain';
+import {filesFeature} from './features/files';
+import {importsFeature} from './features/imports';
 import {inboxFeature} from './features/inbox';
+import {inventoryFeature} from './features/inventory';
+import {knowledgeFeature} from './features/knowledge';
+import {leadScoreFeature} from './features/leadScore';
+import {notesFeature} from './features/notes';
+import {notificationsFeature} from './features/notifications';
+import {partnersFeature} from './features/partners';
+import {prospectorFeature} from './features/prospector';
+import {quotesFeature} from './features/quotes';
+import {reportsFeature} from './features/reports';
+import {segmentsFeature} from './features/segments';
+import {sellingFeature} from './features/selling';
 import {surveysFeature} from './features/surveys';
+import {templatesFeature} from './features/templates';
+import {ticketsFeature} from './features/tickets';
+import {webchatFeature} from './features/webchat';
 import {workspaceFeature} from './features/workspace';
 import {createChannelProviders} from './providers/channels';
+import {createOpenAiCompatible} from './providers/openAiCompatible';
+import {createSmtpMailer} from './providers/smtp';
 import type {Settings} from './settings';
 
 export interface Dependencies extends Pick<Services, 'clock' | 'log'> {
   firebase: App;
   settings: Settings;
+  resolveTxt: ResolveTxt;
 }
 
 export type Server = ReturnType<typeof createServer>;
 
-export function createServer({firebase, settings, clock, log}: Dependencies) {
-  const features: Feature[] = [workspaceFeature, channelsFeature, inboxFeature, surveysFeature];
+export function createServer({firebase, settings, clock, log, resolveTxt}: Dependencies) {
+  const features: Feature[] = [
+    workspaceFeature,
+    channelsFeature,
+    inboxFeature,
+    surveysFeature,
+    filesFeature,
+    {name: 'mail', jobs: [sendMailJob]},
+    webchatFeature,
+    notesFeature,
+    notificationsFeature,
+    contactsFeature,
+    segmentsFeature,
+    importsFeature,
+    prospectorFeature,
+    catalogueFeature,
+    inventoryFeature,
+    dealsFeature,
+    quotesFeature,
+    partnersFeature,
+    templatesFeature,
+    campaignsFeature,
+    agendaFeature,
+    ticketsFeature,
+    knowledgeFeature,
+    assistantFeature,
+    leadScoreFeature,
+    reportsFeature,
+    sellingFeature,
+    emailDomainFeature({resolveTxt, spfMechanism: settings.MAIL_SPF_MECHANISM}),
+  ];
 
   const firestore = getFirestore(firebase);
   firestore.settings({ignoreUndefinedProperties: true});
@@ -35,6 +93,9 @@ export function createServer({firebase, settings, clock, log}: Dependencies) {
     meter: {read: 0, written: 0},
     vault: new Vault(settings.DEPLOYMENT_KEY),
     publicUrl: settings.PUBLIC_URL,
+    files: firestoreFiles,
+    mailer: createSmtpMailer(settings),
+    model: createOpenAiCompatible(settings, log),
     channels: createChannelProviders(settings),
   };
   const database = new Database(

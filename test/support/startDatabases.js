@@ -1,3 +1,4 @@
+/* eslint-env node */
 const {require: requireTypeScript} = require('tsx/cjs/api');
 
 module.exports = async () => {

@@ -2,7 +2,10 @@ import type {Auth} from 'firebase-admin/auth';
 import type {Firestore} from 'firebase-admin/firestore';
 import type {ChannelType} from '@domain/channels/channelTypes';
 import type {Instant} from '@domain/kernel/fields';
+import type {LanguageModel} from './ai/LanguageModel';
 import type {ChannelProvider} from './channels/ChannelProvider';
+import type {FileStore} from './files/FileStore';
+import type {Mailer} from './mail/Mailer';
 import type {Vault} from './secrets/Vault';
 
 /** Entries carry ids and codes, never message text or secrets. */
@@ -27,6 +30,10 @@ export interface Services {
   vault: Vault;
   /** The HTTP function's public address, without a trailing slash. */
   publicUrl: string;
+  files: FileStore;
+  /** Null, like the model, when the deployment's settings name none. */
+  mailer: Mailer | null;
+  model: LanguageModel | null;
   channels: Partial<Record<ChannelType, ChannelProvider>>;
 }
 

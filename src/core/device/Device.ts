@@ -2,6 +2,7 @@
 import type {AuthCredential} from 'firebase/auth';
 import type {ComponentType, PropsWithChildren} from 'react';
 import type {ScrollViewProps} from 'react-native';
+import type {Media} from './Media';
 
 export interface DeviceRegion {
   language: string;
@@ -29,7 +30,7 @@ export interface SkeletonProps {
   highlight: string;
 }
 
-export interface Device {
+export interface Device extends Media {
   kind: 'phone' | 'portal';
   region(): DeviceRegion;
   /** A hint only: a server that answers is what counts as online. */
@@ -37,6 +38,10 @@ export interface Device {
   /** Shows the provider's own prompt. Null when the person backs out. */
   askForGrant(provider: IdentityProvider): Promise<ProviderGrant | null>;
   copyText(text: string): Promise<void>;
+  /** Refuses with `permission-denied` or `location-unknown`. */
+  locate(): Promise<{lat: number; lng: number}>;
+  /** Where a denied permission can be granted after all. A browser has no such place to open. */
+  openSettings?(): Promise<void>;
   Skeleton: ComponentType<SkeletonProps>;
   /** Fills its parent, and shrinks to stay above the keyboard. */
   KeyboardFrame: ComponentType<PropsWithChildren>;

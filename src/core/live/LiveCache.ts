@@ -7,6 +7,7 @@ import {
   where,
   type Firestore,
 } from 'firebase/firestore';
+import type {StoredRecord} from '@domain/kernel/defineCollection';
 import {filtersOf, orderOf} from '@domain/kernel/query';
 import {LiveDocument} from './LiveDocument';
 import {LivePages} from './LivePages';
@@ -56,6 +57,10 @@ export class LiveCache {
       path,
       options => new LiveDocument(options, doc(this.firestore, path, id)),
     );
+  }
+
+  cachedRows(path: string): StoredRecord[] {
+    return [...this.copy.rowsOf(path).values()];
   }
 
   /** Drops every listener and copy that is another person's, or of a workspace not listed. */

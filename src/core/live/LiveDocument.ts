@@ -8,7 +8,7 @@ export class LiveDocument extends LiveSource {
     options: SourceOptions,
     private readonly reference: DocumentReference,
   ) {
-    const cached = options.copy.findRow(options.path, reference.id);
+    const cached = options.copy.rowsOf(options.path).get(reference.id);
     super(options, cached ? [cached] : options.copy.read(options.key));
   }
 

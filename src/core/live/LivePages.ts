@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {
   endAt,
   limit,
@@ -9,7 +10,6 @@ import {
   type QueryDocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase/firestore';
-import isEqual from 'fast-deep-equal';
 import type {StoredRecord} from '@domain/kernel/defineCollection';
 import {LiveSource, rowOf, type SourceOptions} from './LiveSource';
 

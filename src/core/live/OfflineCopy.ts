@@ -36,13 +36,12 @@ export class OfflineCopy {
     return this.copies.get(key)?.rows;
   }
 
-  /** The newest copy of a record, whether it was opened or only seen in a list. */
-  findRow(path: string, id: string): StoredRecord | undefined {
-    return [...this.copies.values()]
+  /** The newest copy of each of a collection's records, whether opened or only seen in a list. */
+  rowsOf(path: string): Map<string, StoredRecord> {
+    const oldestFirst = [...this.copies.values()]
       .filter(copy => copy.path === path)
-      .sort((a, b) => b.savedAt - a.savedAt)
-      .flatMap(copy => copy.rows)
-      .find(row => row.id === id);
+      .sort((a, b) => a.savedAt - b.savedAt);
+    return new Map(oldestFirst.flatMap(copy => copy.rows).map(row => [row.id, row]));
   }
 
   save(key: string, path: string, rows: readonly StoredRecord[]): void {

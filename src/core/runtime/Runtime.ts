@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createCommandClient} from '../commands/commandClient';
+import {FilePasses} from '../files/FilePasses';
 import {LiveCache} from '../live/LiveCache';
 import {OfflineCopy} from '../live/OfflineCopy';
 import {restoreStore} from '../state/restoreStore';
@@ -19,7 +20,14 @@ export async function startRuntime(dependencies: AppDependencies) {
   const callCommand = createCommandClient(functions, store);
   const live = new LiveCache(firestore, new OfflineCopy(stored));
   const stops = [watchConnection(dependencies, store), sendQueuedReplies(store, auth, callCommand)];
-  return {...dependencies, store, live, callCommand, stop: () => stops.forEach(stop => stop())};
+  return {
+    ...dependencies,
+    store,
+    live,
+    callCommand,
+    filePasses: new FilePasses(callCommand),
+    stop: () => stops.forEach(stop => stop()),
+  };
 }
 
 export type Runtime = Awaited<ReturnType<typeof startRuntime>>;

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import type {Permission} from '@domain/team/permissions';
-import {mostMembers, mostRoles} from '@domain/team/records';
+import {activeMembersWith, mostMembers, mostRoles} from '@domain/team/records';
 import {useLiveList} from '../live/useLiveList';
 
 /** Everyone in the workspace. All callers share one listener. */
@@ -14,12 +14,7 @@ export function useTeam() {
       /** Undefined for nobody, and for someone who has left. */
       nameOf: (uid: string | null | undefined) =>
         members.find(member => member.uid === uid)?.displayName,
-      membersWho: (permission: Permission) =>
-        members.filter(
-          ({status, roleId}) =>
-            status === 'active' &&
-            roles.find(role => role.id === roleId)?.permissions.includes(permission),
-        ),
+      membersWho: (permission: Permission) => activeMembersWith(permission, members, roles),
     }),
     [members, roles],
   );

@@ -15,7 +15,7 @@ export const workspaceFeature: AppFeature = {
         async () => (await import('./screens/CreateWorkspaceScreen')).CreateWorkspaceScreen,
       ),
       path: 'create-workspace',
-      stages: ['no-workspace', 'working'],
+      stages: ['no-workspace'],
     },
   },
 };

@@ -1,10 +1,14 @@
 import type {Device} from '@core/device/Device';
+import {locateWith} from '../locateWith';
 import {FormScroll, KeyboardFrame, Skeleton} from './components';
+import {browserMedia} from './media';
 
 const networkEvents = ['online', 'offline'] as const;
 
 export const browserDevice = (askForGrant: Device['askForGrant']): Device => ({
+  ...browserMedia,
   kind: 'portal',
+  locate: () => locateWith(navigator.geolocation),
   region: () => ({
     language: navigator.language,
     country: /-([A-Z]{2})\b/.exec(navigator.language)?.[1],

@@ -5,3 +5,4 @@ export * from './useForm';
 export * from './useFormat';
 export * from './useNow';
 export * from './useCustomerActions';
+export * from './useSearch';

@@ -2,9 +2,12 @@ import {useState} from 'react';
 import {refusalOf} from '@core/commands/commandClient';
 import {useCommand} from '@core/commands/useCommand';
 import {refusalText} from '@core/i18n/pooledText';
+import {useDevice} from '@core/runtime/Runtime';
 import type {Command, InputOf, ResultOf} from '@domain/kernel/defineCommand';
+import type {RefusalDetails} from '@domain/kernel/Refusal';
 import {useConfirm, type Question} from '../components/overlays/Confirmations';
 import {useToast} from '../components/overlays/Toasts';
+import {commonText} from '../locales';
 
 interface ActionOptions<Result> {
   /** Asked first. */
@@ -21,7 +24,23 @@ export function useAction<Args extends unknown[], Result>(
 ) {
   const confirm = useConfirm();
   const toast = useToast();
+  const {openSettings} = useDevice();
   const [isBusy, setIsBusy] = useState(false);
+
+  async function explain(refusal: RefusalDetails) {
+    const message = refusalText(refusal);
+    if (refusal.code !== 'permission-denied' || !openSettings) {
+      toast(message, 'error');
+    } else if (
+      await confirm({
+        title: commonText('permission.title'),
+        message,
+        confirmLabel: commonText('permission.openSettings'),
+      })
+    ) {
+      await openSettings();
+    }
+  }
 
   async function run(...args: Args): Promise<boolean> {
     if (options.confirm && !(await confirm(options.confirm))) {
@@ -36,7 +55,7 @@ export function useAction<Args extends unknown[], Result>(
       options.onDone?.(result);
       return true;
     } catch (error) {
-      toast(refusalText(refusalOf(error)), 'error');
+      void explain(refusalOf(error));
       return false;
     } finally {
       setIsBusy(false);

@@ -9,5 +9,8 @@ export default {
   timers: {read: 'nobody'},
   secrets: {read: 'nobody'},
   receipts: {read: 'nobody'},
+  files: {read: 'nobody'},
+  fileChunks: {read: 'nobody'},
+  outgoingMail: {read: 'nobody'},
   allowances: {read: 'nobody'},
 };

@@ -1,9 +1,9 @@
+import {startIsolatedBackend} from '@dev/backend/startIsolatedBackend';
 import {blankContact} from '@domain/contacts/records';
 import {assignConversation, markConversationRead} from '@domain/inbox/commands';
 import {rosa} from '@test/support/customers';
 import {missingIndexes} from '@test/support/missingIndexes';
 import {testShop} from '@test/support/testBackend';
-import {startIsolatedBackend} from '@dev/backend/startIsolatedBackend';
 
 test('changes are audited without message text, and bookkeeping is not', async () => {
   const {business, whatsapp} = await testShop();

@@ -1,3 +1,4 @@
+import {LRUCache} from 'lru-cache';
 import type {CommandAccess} from '@domain/kernel/defineCommand';
 import {Refusal} from '@domain/kernel/Refusal';
 import type {Permission} from '@domain/team/permissions';
@@ -10,6 +11,9 @@ export function requirePermission(actor: Actor, permission: Permission): void {
   }
 }
 
+/** The role that each member had last time, so that it is fetched along with the member. */
+const likelyRoles = new LRUCache<string, string>({max: 5000});
+
 /** Read afresh for each request, so a changed role or a disabled member counts at once. */
 export async function admit(
   database: Database,
@@ -18,10 +22,16 @@ export async function admit(
   access: CommandAccess,
 ): Promise<Scope> {
   const {workspaces, members, roles} = database.peek(workspaceId);
-  const [workspace, member] = await Promise.all([workspaces.get(workspaceId), members.get(uid)]);
+  const likelyRole = likelyRoles.get(uid);
+  const [workspace, member] = await Promise.all([
+    workspaces.get(workspaceId),
+    members.get(uid),
+    likelyRole && roles.get(likelyRole),
+  ]);
   if (!workspace || workspace.deletedAt !== null || member?.status !== 'active') {
     throw new Refusal('forbidden');
   }
+  likelyRoles.set(uid, member.roleId);
   const role = await roles.get(member.roleId);
   const actor: Actor = {kind: 'member', uid, permissions: role?.permissions ?? []};
   if (access !== 'member' && access !== 'signed-in') {

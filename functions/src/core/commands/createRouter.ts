@@ -2,6 +2,7 @@ import {commandEnvelope} from '@domain/kernel/commandEnvelope';
 import {Refusal} from '@domain/kernel/Refusal';
 import {parseOrRefuse} from '@domain/kernel/refusalFromIssue';
 import type {Database} from '../store/Database';
+import {provided} from '../store/provided';
 import {stableId} from '../store/stableId';
 import type {Scope, Work} from '../store/Unit';
 import {admit} from './admit';
@@ -41,16 +42,32 @@ export function createRouter(
   };
 }
 
+class AlreadyDone extends Error {
+  constructor(readonly sealedResult: string) {
+    super();
+  }
+}
+
 /** Results are sealed because some hold a secret that is shown once. */
-function commitOnce<Result>(scope: Scope, receiptId: string, work: Work<Result>): Promise<Result> {
+async function commitOnce<Result>(
+  scope: Scope,
+  receiptId: string,
+  work: Work<Result>,
+): Promise<Result> {
   const {vault} = scope.services;
-  return scope.transact(async unit => {
-    const receipt = await unit.store.receipts.get(receiptId);
-    if (receipt) {
-      return vault.open(receipt.sealed, receiptId) as Result;
+  try {
+    return await scope.transact(async unit => {
+      const isNew = unit.store.receipts
+        .get(receiptId)
+        .then(receipt => receipt && Promise.reject(new AlreadyDone(receipt.sealed)));
+      const result = await provided(isNew, () => work(unit));
+      unit.store.receipts.create({id: receiptId, sealed: vault.seal(result, receiptId)});
+      return result;
+    });
+  } catch (error) {
+    if (error instanceof AlreadyDone) {
+      return vault.open(error.sealedResult, receiptId) as Result;
     }
-    const result = await work(unit);
-    unit.store.receipts.create({id: receiptId, sealed: vault.seal(result, receiptId)});
-    return result;
-  });
+    throw error;
+  }
 }

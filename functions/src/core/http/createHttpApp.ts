@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import {Refusal} from '@domain/kernel/Refusal';
 import type {FeatureHost} from '../Feature';
 import {reasonOf, type Logger} from '../services';
+import {sendNotFound} from './publicPage';
 
 const statusOfRefusal: Record<string, number> = {
   'signed-out': 401,
@@ -24,9 +25,7 @@ export function createHttpApp(host: FeatureHost): Express {
   for (const feature of host.features) {
     feature.routes?.(app, host);
   }
-  app.use((_request, response) => {
-    response.sendStatus(404);
-  });
+  app.use((_request, response) => sendNotFound(response));
   app.use(answerErrors(host.database.services.log));
   return app;
 }

@@ -26,9 +26,16 @@ const checkAgainAt = (unit: Unit, messageId: string, at: Instant) =>
   schedule(unit, deliverMessageJob, {messageId}, {at, key: messageId});
 
 /** Sends right after the commit. The timer finishes the work if this worker dies first. */
-export function dispatch(unit: Unit, messageId: string): void {
-  checkAgainAt(unit, messageId, unit.now + minutes(1));
-  unit.afterCommit(scope => deliver(scope, messageId));
+export async function dispatch(unit: Unit, {id, purpose}: Message): Promise<void> {
+  checkAgainAt(unit, id, unit.now + minutes(1));
+  if (purpose === 'reply') {
+    // Someone is waiting, so this commit claims it too. The rest may come many to a unit, and each
+    // is claimed only at its turn, so that a worker's death leaves at most one in doubt.
+    const claimed = await claim(unit, id);
+    unit.afterCommit(scope => send(scope, claimed));
+  } else {
+    unit.afterCommit(scope => deliver(scope, id));
+  }
 }
 
 /** Why such a message cannot go to this conversation now, or null when it can. */
@@ -40,6 +47,8 @@ export async function obstacleTo(
   const [channel, contact] = await Promise.all([
     store.channels.get(conversation.channelId),
     purpose === 'marketing' ? store.contacts.get(conversation.contactId) : null,
+    // Sending needs these next; asking now saves it a round trip.
+    store.secrets.get(credentialsId(conversation.channelId)),
   ]);
   return sendObstacle({
     conversation,
@@ -52,14 +61,17 @@ export async function obstacleTo(
 }
 
 async function deliver(scope: Scope, messageId: string): Promise<void> {
-  const claimed = await scope.batch(unit => claim(unit, messageId));
+  await send(scope, await scope.batch(unit => claim(unit, messageId)));
+}
+
+async function send(scope: Scope, claimed: Awaited<ReturnType<typeof claim>>) {
   if (claimed) {
     const {credentials, ...outgoing} = claimed;
     const outcome = await providerOf(scope.services, outgoing.channel.type).send(
       outgoing,
       credentials,
     );
-    await scope.batch(unit => recordOutcome(unit, messageId, outcome));
+    await scope.batch(unit => recordOutcome(unit, outgoing.message.id, outcome));
   }
 }
 

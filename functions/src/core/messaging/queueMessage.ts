@@ -62,7 +62,7 @@ export async function queueMessage(
     ...rowAfter(conversation, message),
     ...firstResponse(conversation, message),
   });
-  dispatch(unit, message.id);
+  await dispatch(unit, message);
   return message;
 }
 

@@ -59,10 +59,11 @@ export class Ledger {
   }
 
   async run(collection: CollectionName, query: Query): Promise<Entry[]> {
-    const {docs} = await (this.transaction ? this.transaction.get(query) : query.get());
-    // Firestore bills a query that finds nothing as one read.
-    this.services.meter.read += Math.max(1, docs.length);
-    return docs.map(snapshot => this.note(collection, snapshot));
+    return (await this.fetch(query)).map(snapshot => this.note(collection, snapshot));
+  }
+
+  async ids(query: Query): Promise<string[]> {
+    return (await this.fetch(query.select())).map(({id}) => id);
   }
 
   async count(query: Query): Promise<number> {
@@ -80,6 +81,13 @@ export class Ledger {
     const entry = this.entries.get(path) ?? {collection, path, before, after: before};
     this.entries.set(path, entry);
     return entry;
+  }
+
+  private async fetch(query: Query) {
+    const {docs} = await (this.transaction ? this.transaction.get(query) : query.get());
+    // Firestore bills a query that finds nothing as one read.
+    this.services.meter.read += Math.max(1, docs.length);
+    return docs;
   }
 
   private note(collection: CollectionName, snapshot: DocumentSnapshot): Entry {

@@ -52,6 +52,11 @@ export class Table<Row extends StoredRecord, Draft extends {id?: string}> {
     return (await this.find({...query, limit: 1}))[0] ?? null;
   }
 
+  /** Only the ids, for records too large to fetch just to delete them. */
+  ids(query: PageQuery<Row>): Promise<string[]> {
+    return this.ledger.ids(this.toFirestore(query));
+  }
+
   async exists(where: Where<Row>): Promise<boolean> {
     return (await this.first({where})) !== null;
   }

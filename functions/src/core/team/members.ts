@@ -1,6 +1,7 @@
 import {Refusal} from '@domain/kernel/Refusal';
 import type {Permission} from '@domain/team/permissions';
-import type {Member} from '@domain/team/records';
+import {activeMembersWith, type Member} from '@domain/team/records';
+import {oncePerUnit} from '../store/reading';
 import type {Unit} from '../store/Unit';
 
 /** The active member that work is being given to, who must be allowed to do it. */
@@ -16,4 +17,13 @@ export async function requireMemberWho(
     throw new Refusal('member-unavailable', {field});
   }
   return member;
+}
+
+const readTeam = oncePerUnit(({store}) =>
+  Promise.all([store.members.find({where: {status: 'active'}}), store.roles.find()]),
+);
+
+export async function membersWho(unit: Unit, permission: Permission): Promise<Member[]> {
+  const [members, roles] = await readTeam(unit);
+  return activeMembersWith(permission, members, roles);
 }

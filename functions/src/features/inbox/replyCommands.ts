@@ -38,5 +38,5 @@ export const retryMessage = handle(commands.retryMessage, async (unit, {messageI
     sendingSince: null,
     sendAttempts: 0,
   });
-  dispatch(unit, messageId);
+  await dispatch(unit, message);
 });

@@ -1,5 +1,5 @@
-import {FontAwesome6} from '@react-native-vector-icons/fontawesome6/static';
 import {Feather} from '@react-native-vector-icons/feather/static';
+import {FontAwesome6} from '@react-native-vector-icons/fontawesome6/static';
 import {StyleSheet, View} from 'react-native';
 import type {ChannelType} from '@domain/channels/channelTypes';
 import {channelColors, radius} from '../../constants';

@@ -54,6 +54,8 @@ export function ChipBar({children}: PropsWithChildren) {
 const useStyles = themedStyles(palette => ({
   target: {minHeight: touchTarget, maxWidth: '100%', justifyContent: 'center'},
   chip: {
+    minWidth: 48,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {space} from '../../constants';
+import {commonText} from '../../locales';
 import {Button, type ButtonProps} from '../basics/Button';
 import {Icon, type Glyph} from '../basics/Icon';
 import {Stack} from '../basics/Stack';
@@ -11,6 +12,13 @@ export interface BlankProps {
   hint: string;
   action?: ButtonProps | false;
 }
+
+/** For a search that found nothing. */
+export const noMatches = (): BlankProps => ({
+  icon: 'search',
+  title: commonText('noMatches.title'),
+  hint: commonText('noMatches.hint'),
+});
 
 /** Stands where content would be, and says what to do next. */
 export function Blank({icon, title, hint, action}: BlankProps) {

@@ -8,7 +8,7 @@ import {Icon} from '../basics/Icon';
 import {Stack} from '../basics/Stack';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
-import {Blank} from '../feedback/Blank';
+import {Blank, noMatches} from '../feedback/Blank';
 import {SearchInput} from '../forms/Input';
 import {Sheet} from './Sheet';
 
@@ -65,9 +65,7 @@ export function PickerSheet<Value>({title, options, selected, onPick, onClose}: 
           onPress={() => setShownCount(shownCount + pageSize)}
         />
       )}
-      {matches.length === 0 && (
-        <Blank icon="search" title={t('noMatches.title')} hint={t('noMatches.hint')} />
-      )}
+      {matches.length === 0 && <Blank {...noMatches()} />}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import type {Channel} from '@domain/channels/records';
 import {continuesAt, reopened} from '@domain/inbox/conversation';
+import {placeInThread} from '@domain/inbox/placeInThread';
 import type {IncomingMessage} from '@server/core/channels/ChannelProvider';
 import type {CustomerMessage, Feature} from '@server/core/Feature';
 import {
@@ -10,7 +11,6 @@ import {
 import {stableId} from '@server/core/store/stableId';
 import type {Unit} from '@server/core/store/Unit';
 import {createContact, findContact, learnFromSender} from './contactOfSender';
-import {placeInThread} from '@domain/inbox/placeInThread';
 
 export async function receiveMessage(
   unit: Unit,

@@ -1,0 +1,3 @@
+import type {Skills} from './Skill';
+
+export const reportSkills: Skills = {};

@@ -1,0 +1,3 @@
+import type {Feature} from '@server/core/Feature';
+
+export const catalogueFeature: Feature = {name: 'catalogue'};

@@ -1,0 +1,3 @@
+import type {Feature} from '@server/core/Feature';
+
+export const dealsFeature: Feature = {name: 'deals'};

@@ -1,0 +1,32 @@
+/** The places in the inbox that other features add to. */
+import type {ComponentType} from 'react';
+import type {Guarded, Labelled} from '@core/features/AppFeature';
+import type {Conversation} from '@domain/inbox/conversation';
+import type {Message} from '@domain/inbox/message';
+
+export interface ComposerToolProps {
+  conversation: Conversation;
+  /** Adds to the agent's draft. */
+  insertText(text: string): void;
+  onClose(): void;
+}
+
+export interface ComposerTool extends Labelled {
+  /** Mounted when the tool is picked. */
+  Sheet: ComponentType<ComposerToolProps>;
+  isOffered?(conversation: Conversation): boolean;
+  /** Offered in place of the composer while the reply window is shut. */
+  worksWhenShut?: boolean;
+}
+
+declare module '@core/features/AppFeature' {
+  interface Slots {
+    composerTools: ComposerTool;
+    /** Above the list of conversations. */
+    inboxBanners: Guarded & {Banner: ComponentType};
+    /** An icon button in a conversation's header. */
+    conversationControls: Guarded & {Control: ComponentType<{conversation: Conversation}>};
+    /** Under a message's bubble. It renders nothing for messages that are not its concern. */
+    messageFooters: Guarded & {Footer: ComponentType<{message: Message}>};
+  }
+}

@@ -1,0 +1,3 @@
+import type {AppFeature} from '@core/features/AppFeature';
+
+export const knowledgeFeature: AppFeature = {};

@@ -1,0 +1,61 @@
+import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
+import type {ListQuery} from '@core/live/useLiveList';
+import type {RowOf} from '@domain/collections';
+import {useSearch, type SearchableName} from '../../hooks/useSearch';
+import {useCommonText} from '../../locales';
+import {Button} from '../basics/Button';
+import {Blank, noMatches, type BlankProps} from '../feedback/Blank';
+import {NotReady} from '../feedback/NotReady';
+import {SearchInput} from '../forms/Input';
+import {OptionRow, type Option} from './PickerSheet';
+import {Sheet} from './Sheet';
+
+interface Props<Name extends SearchableName> {
+  title: string;
+  collection: Name;
+  query: ListQuery<RowOf<Name>>;
+  describe(row: RowOf<Name>): Omit<Option<unknown>, 'value'>;
+  /** Shown when there are no records at all. */
+  empty: BlankProps;
+  /** Between the search field and the results, such as a button that creates a record. */
+  header?(typed: string): ReactNode;
+  onPick(row: RowOf<Name>): unknown;
+  onClose(): void;
+}
+
+/** Picks one record from a collection of any size, by searching it. */
+export function SearchSheet<Name extends SearchableName>({
+  title,
+  collection,
+  query,
+  describe,
+  empty,
+  header,
+  onPick,
+  onClose,
+}: Props<Name>) {
+  const t = useCommonText();
+  const [typed, setTyped] = useState('');
+  const {rows, status, retry, hasMore, loadMore} = useSearch(collection, typed, query);
+
+  function pick(row: RowOf<Name>) {
+    onClose();
+    onPick(row);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} isTall>
+      <SearchInput value={typed} onChangeText={setTyped} />
+      {header?.(typed)}
+      {status !== 'ready' && <NotReady status={status} retry={retry} />}
+      {status === 'ready' && rows.length === 0 && <Blank {...(typed ? noMatches() : empty)} />}
+      <View role="radiogroup" aria-label={title}>
+        {rows.map(row => (
+          <OptionRow key={row.id} {...describe(row)} onPress={() => pick(row)} />
+        ))}
+      </View>
+      {hasMore && <Button variant="plain" label={t('showMore')} onPress={loadMore} />}
+    </Sheet>
+  );
+}
