@@ -9,10 +9,14 @@ export interface Delivery {
   providerId: string;
   text: string;
   choices: Choice[];
+  files: {kind: 'image' | 'document'; url: string; name?: string}[];
   /** The request as the provider got it. */
   request: unknown;
   at: number;
 }
+
+/** What a delivery shows; whatever is left out is empty. */
+export type Shown = Partial<Pick<Delivery, 'text' | 'choices' | 'files'>>;
 
 export class Deliveries {
   private readonly all: Delivery[] = [];
@@ -21,7 +25,7 @@ export class Deliveries {
     response.json(this.all.filter(({accountId}) => accountId === params.accountId)),
   );
 
-  add(delivery: Omit<Delivery, 'at'>): void {
-    this.all.push({...delivery, at: Date.now()});
+  add(delivery: Shown & Omit<Delivery, 'at' | keyof Shown>): void {
+    this.all.push({text: '', choices: [], files: [], ...delivery, at: Date.now()});
   }
 }

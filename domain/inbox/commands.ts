@@ -11,6 +11,7 @@ export const sendReply = defineCommand({
   input: inConversation.extend({messageId: recordId, text: requiredText(4096)}),
 });
 
+/** Sends a failed message again, or fetches the files of one whose download failed. */
 export const retryMessage = defineCommand({
   name: 'inbox.retryMessage',
   permission: 'inbox.reply',

@@ -7,6 +7,12 @@ export interface Attachment {
   fileId: string | null;
   name: string;
   mimeType: string;
+  /** The provider's id or address for it, while we have no copy. */
+  source?: string;
+  /** Where the provider shows media that we may not copy. It expires. */
+  url?: string;
+  /** Why there is no copy. */
+  problem?: 'too-large' | 'download-failed';
 }
 
 /** An answer that the customer can tap. Its id comes back as `choiceId`; 64 bytes at most. */
@@ -27,6 +33,26 @@ export interface OrderLine {
   qty: number;
 }
 
+export interface Place {
+  lat: number;
+  lng: number;
+  name: string;
+  address: string;
+}
+
+export interface ContactCard {
+  name: string;
+  phones: string[];
+}
+
+/** Something published that a message is about. Its text and address are empty while unknown. */
+export interface Publication {
+  kind: 'post' | 'story' | 'mention' | 'link';
+  id: string;
+  text: string;
+  url: string;
+}
+
 export interface MessageContent {
   /** For a template, what the customer will read. */
   text: string;
@@ -37,6 +63,11 @@ export interface MessageContent {
   choiceId?: string;
   /** A cart that the customer sent. */
   order?: OrderLine[];
+  place?: Place;
+  contactCards?: ContactCard[];
+  about?: Publication;
+  /** An answer to a public comment that only its author receives. */
+  isPrivateReply?: boolean;
   /** The provider sent something that we cannot show. */
   unsupported?: boolean;
 }
@@ -47,6 +78,8 @@ export type FailureReason =
   | 'unreachable'
   | 'channel-unavailable'
   | 'not-private'
+  | 'blocked-by-customer'
+  | 'no-private-reply'
   | 'template-problem'
   | 'account-restricted'
   | 'provider-busy'
@@ -86,19 +119,45 @@ export interface Message extends MessageContent {
   sendAttempts?: number;
   /** The feature that took an incoming message as its own answer, so that nobody need reply. */
   claimedBy?: string;
+  /** Where the provider needs several calls for one message: the ids of those before the last. */
+  earlierPartIds?: string[];
+  /** The provider's id of the comment that this answers. */
+  commentId?: string;
+  /** Our id of the message that this quotes. */
+  quotedId?: string;
+  /** The customer's. A removed one keeps its time, so that a late delivery cannot bring it back. */
+  reaction?: {emoji: string; at: Instant};
+  editedAt?: Instant;
+  /** Set when its sender took it back, which also erases its content. */
+  deletedAt?: Instant;
 }
 
 export interface MessagePreview {
   text: string;
   author: Message['author'];
   /** What to call the message when it has no text. */
-  kind: Attachment['kind'] | 'text' | 'unsupported';
+  kind:
+    | Attachment['kind']
+    | Publication['kind']
+    | 'text'
+    | 'place'
+    | 'contactCards'
+    | 'order'
+    | 'unsupported'
+    | 'deleted';
 }
 
 const previewLength = 120;
+const namedParts = ['place', 'contactCards', 'order', 'unsupported'] as const;
 
-export const previewOf = ({text, author, attachments, unsupported}: Message): MessagePreview => ({
-  text: [...text.replace(/\s+/g, ' ')].slice(0, previewLength).join(''),
-  author,
-  kind: attachments?.[0]?.kind ?? (unsupported ? 'unsupported' : 'text'),
+const kindOf = (message: Message): MessagePreview['kind'] =>
+  message.attachments?.[0]?.kind ??
+  message.about?.kind ??
+  namedParts.find(part => message[part]) ??
+  (message.deletedAt ? 'deleted' : 'text');
+
+export const previewOf = (message: Message): MessagePreview => ({
+  text: [...message.text.replace(/\s+/g, ' ')].slice(0, previewLength).join(''),
+  author: message.author,
+  kind: kindOf(message),
 });

@@ -1,14 +1,10 @@
 import {Router} from 'express';
 import {z} from 'zod';
 import {newId} from '@domain/kernel/newId';
-import type {Deliveries, Delivery} from '../Deliveries';
+import type {Deliveries, Shown} from '../Deliveries';
+import {limited} from '../limited';
 import {graphError} from './graphError';
 
-const limited = (most: number) =>
-  z
-    .string()
-    .min(1)
-    .refine(text => [...text].length <= most);
 const option = (titleLength: number) =>
   z
     .object({id: z.string(), title: limited(titleLength)})
@@ -39,8 +35,26 @@ const templateComponent = z.object({
   ),
 });
 
+const linked = z.object({
+  link: z.url(),
+  caption: limited(1024).default(''),
+  filename: z.string().optional(),
+});
+const media: z.ZodType<Shown> = z.union([
+  z
+    .object({type: z.literal('image'), image: linked})
+    .transform(({type, image}) => ({text: image.caption, files: [{kind: type, url: image.link}]})),
+  z
+    .object({type: z.literal('document'), document: linked})
+    .transform(({type, document}) => ({
+      text: document.caption,
+      files: [{kind: type, url: document.link, name: document.filename}],
+    })),
+]);
+
 /** Each kind of message, within WhatsApp's limits, as the customer sees it. */
-const content: z.ZodType<Pick<Delivery, 'text' | 'choices'>> = z.union([
+const content: z.ZodType<Shown> = z.union([
+  media,
   z
     .object({type: z.literal('text'), text: z.object({body: limited(4096)})})
     .transform(({text}) => ({text: text.body, choices: []})),
@@ -48,6 +62,7 @@ const content: z.ZodType<Pick<Delivery, 'text' | 'choices'>> = z.union([
     .object({
       type: z.literal('interactive'),
       interactive: z.object({
+        header: media.optional(),
         body: z.object({text: limited(1024)}),
         action: z.union([
           z
@@ -62,7 +77,11 @@ const content: z.ZodType<Pick<Delivery, 'text' | 'choices'>> = z.union([
         ]),
       }),
     })
-    .transform(({interactive}) => ({text: interactive.body.text, choices: interactive.action})),
+    .transform(({interactive}) => ({
+      ...interactive.header,
+      text: interactive.body.text,
+      choices: interactive.action,
+    })),
   z
     .object({
       type: z.literal('template'),

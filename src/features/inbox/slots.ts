@@ -17,6 +17,8 @@ export interface ComposerTool extends Labelled {
   isOffered?(conversation: Conversation): boolean;
   /** Offered in place of the composer while the reply window is shut. */
   worksWhenShut?: boolean;
+  /** It sends the customer nothing, so it is offered whatever keeps a reply from going out. */
+  isForTeam?: boolean;
 }
 
 declare module '@core/features/AppFeature' {

@@ -2,7 +2,7 @@ import type {Channel} from '@domain/channels/records';
 import type {Sender} from '@domain/contacts/matching';
 import type {Conversation} from '@domain/inbox/conversation';
 import type {DeliveryReport} from '@domain/inbox/deliveryState';
-import type {Message, MessageContent, SendFailure} from '@domain/inbox/message';
+import type {Attachment, Message, MessageContent, SendFailure} from '@domain/inbox/message';
 import type {Instant, Language} from '@domain/kernel/fields';
 
 export interface WebhookRequest {
@@ -39,20 +39,26 @@ export interface AccountNotice {
 /** What a webhook says, in words that are the same for every channel. */
 export type ChannelEvent = IncomingMessage | StatusReport | AccountNotice;
 
+/** An attachment at an address from which the provider can fetch it. */
+export type OutgoingFile = Pick<Attachment, 'kind' | 'name'> & {url: string};
+
 export interface Outgoing {
   channel: Channel;
   conversation: Conversation;
   message: Message;
+  files: OutgoingFile[];
   /** The workspace's, for any words that the provider's format adds. */
   language: Language;
 }
 
-export type SendOutcome =
+export type PartOutcome =
   | {result: 'accepted'; providerId: string}
   /** Certainly not sent, and worth another try. `retryAfter` is in milliseconds. */
   | {result: 'busy'; code: number | null; retryAfter?: number}
   /** `channelError` is set when the account needs to be reconnected. */
   | {result: 'failed'; failure: SendFailure; channelError?: string};
+
+export type SendOutcome = PartOutcome & Pick<Message, 'earlierPartIds'>;
 
 export type ChannelAccount = Pick<Channel, 'externalId' | 'name' | 'address'>;
 

@@ -4,9 +4,10 @@ import {afterReport} from '@domain/inbox/deliveryState';
 import type {FailureReason, Message, SendFailure} from '@domain/inbox/message';
 import {sendObstacle} from '@domain/inbox/sendingRules';
 import type {Instant} from '@domain/kernel/fields';
-import {minutes, seconds} from '@domain/time/durations';
+import {days, minutes, seconds} from '@domain/time/durations';
 import {credentialsId, providerOf} from '../channels/channelAccess';
 import type {SendOutcome} from '../channels/ChannelProvider';
+import {linkToFile} from '../files/fileLinks';
 import {defineJob, enqueue, schedule, unschedule, type JobDefinition} from '../jobs/defineJob';
 import {readSecret} from '../secrets/storedSecrets';
 import type {Scope, Unit} from '../store/Unit';
@@ -104,7 +105,10 @@ async function claim(unit: Unit, messageId: string) {
     sendingSince: now,
     sendAttempts: (message.sendAttempts ?? 0) + 1,
   });
-  return {message, conversation, channel, credentials, language: unit.workspace.language};
+  const files = (message.attachments ?? []).flatMap(({fileId: id, kind, ...file}) =>
+    id ? {kind, ...linkToFile(unit, {id, ...file}, days(1))} : [],
+  );
+  return {message, conversation, channel, credentials, files, language: unit.workspace.language};
 }
 
 async function recordOutcome(unit: Unit, messageId: string, outcome: SendOutcome) {
@@ -114,7 +118,7 @@ async function recordOutcome(unit: Unit, messageId: string, outcome: SendOutcome
     return;
   }
   const attempts = message.sendAttempts ?? 1;
-  store.messages.update(message, {sendingSince: null});
+  store.messages.update(message, {sendingSince: null, earlierPartIds: outcome.earlierPartIds});
   if (outcome.result === 'accepted') {
     store.messages.update(message, {
       ...afterReport(message, {status: 'sent', at: now}),

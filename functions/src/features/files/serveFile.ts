@@ -40,12 +40,10 @@ export async function serveFile(
   const ranges = response.req.range(file.size);
   const range = typeof ranges === 'object' ? ranges[0] : undefined;
   if (range) {
-    response
-      .status(206)
-      .set({
-        'Content-Range': `bytes ${range.start}-${range.end}/${file.size}`,
-        'Content-Length': range.end - range.start + 1,
-      });
+    response.status(206).set({
+      'Content-Range': `bytes ${range.start}-${range.end}/${file.size}`,
+      'Content-Length': range.end - range.start + 1,
+    });
   } else if (file.purpose !== 'export') {
     // Without a length the answer is streamed, which lifts the platform's 32 MB limit for exports.
     response.set('Content-Length', String(file.size));

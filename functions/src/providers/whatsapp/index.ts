@@ -1,11 +1,12 @@
 import {z} from 'zod';
 import type {WhatsappCredentials} from '@domain/channels/commands';
 import type {ChannelProvider} from '@server/core/channels/ChannelProvider';
+import {sendInParts} from '../http/sendInParts';
 import type {GraphApi} from '../meta/GraphApi';
 import {sendOutcomeOf} from '../meta/sendOutcome';
 import {isSignedByMeta} from '../meta/signature';
 import {reasonOfCode} from './errors';
-import {messageBody} from './messageBody';
+import {messageBodies} from './messageBody';
 import {readEvents} from './readEvents';
 
 const phoneNumber = z.object({display_phone_number: z.string(), verified_name: z.string()});
@@ -39,13 +40,16 @@ export const createWhatsapp = (graph: GraphApi): ChannelProvider<WhatsappCredent
     });
   },
 
-  async send(outgoing, {phoneNumberId, accessToken}) {
-    const answer = await graph.call({
-      path: `${phoneNumberId}/messages`,
-      token: accessToken,
-      body: messageBody(outgoing),
-      expect: sendResponse,
-    });
-    return sendOutcomeOf(answer, ({code}) => reasonOfCode(code));
-  },
+  send: (outgoing, {phoneNumberId, accessToken}) =>
+    sendInParts(outgoing, messageBodies(outgoing), async body =>
+      sendOutcomeOf(
+        await graph.call({
+          path: `${phoneNumberId}/messages`,
+          token: accessToken,
+          body,
+          expect: sendResponse,
+        }),
+        ({code}) => reasonOfCode(code),
+      ),
+    ),
 });

@@ -1,40 +1,58 @@
 import type {Sender} from '@domain/contacts/matching';
 import type {Choice, TemplateCall} from '@domain/inbox/message';
 import type {Language} from '@domain/kernel/fields';
-import type {Outgoing} from '@server/core/channels/ChannelProvider';
+import type {Outgoing, OutgoingFile} from '@server/core/channels/ChannelProvider';
+import {chooseLabel, cut} from '../http/wording';
 
 const mostButtons = 3;
 const buttonLabelLength = 20;
 const rowTitleLength = 24;
-const listButton: Record<Language, string> = {en: 'Choose', es: 'Elegir'};
+const captionLength = 1024;
 
 /** A business-scoped id in `to` would be accepted and reach nobody. */
 export const addressOf = ({phone, handle}: Sender) => (phone ? {to: phone} : {recipient: handle});
 
-export function messageBody(outgoing: Outgoing): object {
-  return {
+export const messageBodies = (outgoing: Outgoing): object[] =>
+  partsOf(outgoing).map((part, index, parts) => ({
     messaging_product: 'whatsapp',
     recipient_type: 'individual',
     ...addressOf(outgoing.conversation.recipient),
     // Statuses hand this back, so one that beats the send's own answer still finds its message.
-    biz_opaque_callback_data: outgoing.message.id,
-    ...contentOf(outgoing),
-  };
+    biz_opaque_callback_data: index === parts.length - 1 ? outgoing.message.id : undefined,
+    ...part,
+  }));
+
+/** Each message is billed, so text, a file and choices share one wherever WhatsApp allows it. */
+function partsOf({message: {text, choices = [], template}, files, language}: Outgoing): object[] {
+  if (template) {
+    return [{type: 'template', template: templateOf(template, choices)}];
+  }
+  const fitsCaption = [...text].length <= captionLength;
+  const plain = {type: 'text', text: {body: text}};
+  const media = files.map(file => mediaOf(file));
+  const lastFile = files.at(-1);
+  if (choices.length > 0) {
+    const header = fitsCaption && choices.length <= mostButtons ? media.pop() : undefined;
+    const body = {text: (fitsCaption && text) || chooseLabel[language]};
+    return [
+      ...media,
+      ...(fitsCaption ? [] : [plain]),
+      {type: 'interactive', interactive: {header, body, ...choicesOf(choices, language)}},
+    ];
+  }
+  return lastFile && fitsCaption
+    ? [...media.slice(0, -1), mediaOf(lastFile, text)]
+    : [...media, plain];
 }
 
-function contentOf({message: {text, choices = [], template}, language}: Outgoing) {
-  if (template) {
-    return {type: 'template', template: templateOf(template, choices)};
-  }
-  if (choices.length > 0) {
-    return {type: 'interactive', interactive: {body: {text}, ...choicesOf(choices, language)}};
-  }
-  return {type: 'text', text: {body: text}};
-}
+const mediaOf = ({kind, name, url}: OutgoingFile, text = '') =>
+  kind === 'image'
+    ? {type: 'image', image: {link: url, caption: text || undefined}}
+    : {type: 'document', document: {link: url, filename: name, caption: text || undefined}};
 
 function choicesOf(choices: Choice[], language: Language) {
   const titled = (length: number) =>
-    choices.map(({id, label}) => ({id, title: [...label].slice(0, length).join('')}));
+    choices.map(({id, label}) => ({id, title: cut(label, length)}));
   return choices.length <= mostButtons
     ? {
         type: 'button',
@@ -42,7 +60,7 @@ function choicesOf(choices: Choice[], language: Language) {
       }
     : {
         type: 'list',
-        action: {button: listButton[language], sections: [{rows: titled(rowTitleLength)}]},
+        action: {button: chooseLabel[language], sections: [{rows: titled(rowTitleLength)}]},
       };
 }
 

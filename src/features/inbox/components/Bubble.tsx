@@ -21,11 +21,13 @@ interface Props extends PropsWithChildren {
   /** Set for what the business sends, which sits on the right. */
   progress?: keyof typeof progressIcons;
   author?: string;
+  /** Before the time, such as that it was edited. */
+  remarks?: string[];
   /** Under the bubble, such as why it failed. */
   below?: ReactNode;
 }
 
-export function Bubble({text, at, progress, author, below, children}: Props) {
+export function Bubble({text, at, progress, author, remarks = [], below, children}: Props) {
   const t = useInboxText();
   const styles = useStyles();
   const format = useFormat();
@@ -46,7 +48,7 @@ export function Bubble({text, at, progress, author, below, children}: Props) {
         ) : null}
         <Inline gap="xs" style={styles.stamp}>
           <Text variant="meta" color={quiet}>
-            {format.time(at)}
+            {[...remarks, format.time(at)].join(' · ')}
           </Text>
           {progress && <Icon name={progressIcons[progress]} size={12} color={quiet} />}
           {progress && (

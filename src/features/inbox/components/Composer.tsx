@@ -12,6 +12,7 @@ import {useFormat, useNow} from '@shared/hooks';
 import {themedStyles, useIsWide} from '@shared/theme/theme';
 import {useDraft} from '../hooks/useDraft';
 import {useInboxText} from '../locales';
+import {ToolsDespite, ToolsMenu} from './ComposerTools';
 
 const windowWarning = hours(2);
 const tallestInput = 132;
@@ -34,7 +35,9 @@ export function Composer({conversation}: {conversation: Conversation}) {
           </Text>
         )}
         {obstacle ? (
-          <Notice tone="warning" text={refusalText({code: obstacle})} />
+          <Notice tone="warning" text={refusalText({code: obstacle})}>
+            <ToolsDespite obstacle={obstacle} conversation={conversation} />
+          </Notice>
         ) : (
           <ReplyInput conversation={conversation} />
         )}
@@ -68,7 +71,8 @@ function ReplyInput({conversation}: {conversation: Conversation}) {
           {refusalText(tooLong.details)}
         </Text>
       )}
-      <Inline align="bottom">
+      <Inline align="bottom" gap="xs">
+        <ToolsMenu conversation={conversation} />
         <Stack grow>
           <Input
             multiline
@@ -98,8 +102,7 @@ function ReplyInput({conversation}: {conversation: Conversation}) {
 
 const useStyles = themedStyles(palette => ({
   composer: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    padding: space.sm,
     borderTopWidth: 1,
     borderColor: palette.divider,
     backgroundColor: palette.card,

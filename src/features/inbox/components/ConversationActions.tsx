@@ -1,3 +1,4 @@
+import {useSlot} from '@core/features/AppFeature';
 import {useMembership} from '@core/session/Membership';
 import {useTeam} from '@core/session/useTeam';
 import {assignConversation, closeConversation, reopenConversation} from '@domain/inbox/commands';
@@ -25,6 +26,9 @@ export function ConversationActions({conversation}: {conversation: Conversation}
 
   return (
     <>
+      {useSlot('conversationControls').map(({Control}, index) => (
+        <Control key={index} conversation={conversation} />
+      ))}
       {can('inbox.close') &&
         (status === 'open' ? (
           <IconButton

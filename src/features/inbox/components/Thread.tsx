@@ -3,29 +3,33 @@ import {Timeline} from '@features/timeline/components/Timeline';
 import {useTimeline} from '@features/timeline/hooks/useTimeline';
 import {Text} from '@shared/components';
 import {useInboxText} from '../locales';
+import {OpenChannelContext} from './OpenChannelContext';
 import {QueuedReplies} from './QueuedReplies';
 
 export function Thread({
-  conversation: {id, contactId, status, survey},
+  conversation: {id, contactId, channelId, status, survey},
 }: {
   conversation: Conversation;
 }) {
   const t = useInboxText();
   const timeline = useTimeline(contactId);
   return (
-    <Timeline
-      timeline={timeline}
-      newestAt="bottom"
-      besideNewest={
-        <>
-          <QueuedReplies conversationId={id} stored={timeline.rows.map(entry => entry.record)} />
-          {status === 'closed' && (
-            <Text variant="meta" color="secondary" align="center">
-              {t(survey === 'skipped' ? 'closedWithoutSurvey' : 'closedNote')}
-            </Text>
-          )}
-        </>
-      }
-    />
+    <OpenChannelContext value={channelId}>
+      {' '}
+      <Timeline
+        timeline={timeline}
+        newestAt="bottom"
+        besideNewest={
+          <>
+            <QueuedReplies conversationId={id} stored={timeline.rows.map(entry => entry.record)} />
+            {status === 'closed' && (
+              <Text variant="meta" color="secondary" align="center">
+                {t(survey === 'skipped' ? 'closedWithoutSurvey' : 'closedNote')}
+              </Text>
+            )}
+          </>
+        }
+      />
+    </OpenChannelContext>
   );
 }

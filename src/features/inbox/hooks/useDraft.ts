@@ -10,10 +10,12 @@ export function useDraft(conversationId: string) {
   const dispatch = useDispatch();
   const {uid, workspaceId} = useMembership().member;
   const text = useClientState(state => state.unsent.drafts[conversationId]?.text ?? '');
+  const setText = (typed: string) =>
+    dispatch(draftChanged({uid, workspaceId, conversationId, text: typed}));
   return {
     text,
-    setText: (typed: string) =>
-      dispatch(draftChanged({uid, workspaceId, conversationId, text: typed})),
+    setText,
+    insertText: (more: string) => setText(text.trim() ? `${text.trimEnd()}\n${more}` : more),
     /** Moves the draft to the reply queue, which sends it when it can. */
     send: () =>
       dispatch(

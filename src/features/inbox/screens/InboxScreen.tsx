@@ -1,4 +1,5 @@
 import {useCallback, useState} from 'react';
+import {useSlot} from '@core/features/AppFeature';
 import type {ScreenProps} from '@core/features/screens';
 import {useLiveList} from '@core/live/useLiveList';
 import {useMembership} from '@core/session/Membership';
@@ -58,6 +59,9 @@ export function InboxScreen({navigation}: ScreenProps<'Inbox'>) {
 
   return (
     <Screen title={t('title')}>
+      {useSlot('inboxBanners').map(({Banner}, index) => (
+        <Banner key={index} />
+      ))}
       {channels.rows.length > 0 && <InboxFilters filter={filter} onChange={setFilter} />}
       <PagedList list={conversations} renderRow={renderRow} empty={emptyState()} />
     </Screen>
