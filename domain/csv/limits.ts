@@ -1,0 +1,3 @@
+export const mostRows = 10_000;
+export const mostColumns = 300;
+export const mostMegabytes = 5;

@@ -1,0 +1,4 @@
+export default {
+  imports: {read: ['contacts.import', 'catalogue.edit']},
+  importParts: {read: 'nobody'},
+};
