@@ -8,7 +8,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useContext, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {useFeatures} from '@core/features/AppFeature';
+import {useFeatures, useSlot} from '@core/features/AppFeature';
 import {loadDeferred} from '@core/features/deferred';
 import {useRuntime} from '@core/runtime/Runtime';
 import {MembershipContext} from '@core/session/Membership';
@@ -117,8 +117,13 @@ export function RootNavigator({
           {navigator}
         </View>
       </View>
+      {membership && <Background />}
     </NavigationContainer>
   );
+}
+
+function Background() {
+  return useSlot('background').map(({Component}, index) => <Component key={index} />);
 }
 
 const styles = StyleSheet.create({fill: {flex: 1}, panes: {flex: 1, flexDirection: 'row'}});

@@ -32,7 +32,10 @@ export interface TabDefinition<Props> extends ScreenDefinition<Props>, Labelled 
  * Places where one feature shows what others add, by the kind of thing added. The feature that
  * has the place declares it by augmenting this interface.
  */
-export interface Slots {}
+export interface Slots {
+  /** Mounted whenever a workspace is open, inside the navigation container. It draws nothing. */
+  background: Guarded & {Component: ComponentType};
+}
 
 /** Everything that one feature adds to the app. */
 export interface AppFeature {
