@@ -1,0 +1,89 @@
+import {useWatch} from 'react-hook-form';
+import type {ScreenProps} from '@core/features/screens';
+import {useLiveList} from '@core/live/useLiveList';
+import {useLiveRecord} from '@core/live/useLiveRecord';
+import {mostVariants} from '@domain/catalogue/commands';
+import {productKinds, type Product, type Variant} from '@domain/catalogue/records';
+import {
+  Card,
+  ChoiceField,
+  FormScreen,
+  NotReady,
+  NumberField,
+  Screen,
+  TextField,
+  WithRecord,
+} from '@shared/components';
+import {commonText} from '@shared/locales';
+import {PhotosField} from '../components/PhotosField';
+import {VariantsEditor} from '../components/VariantsEditor';
+import {useOnceFresh} from '../hooks/useOnceFresh';
+import {useProductForm} from '../hooks/useProductForm';
+import {useCatalogueText} from '../locales';
+
+function ProductEditor({
+  product,
+  variants,
+}: {
+  product: Product | null;
+  variants: readonly Variant[];
+}) {
+  const t = useCatalogueText();
+  const form = useProductForm(product, variants);
+  const kind = useWatch({control: form.control, name: 'kind'});
+  return (
+    <FormScreen form={form} title={t(product ? 'edit' : 'new')}>
+      <Card>
+        <PhotosField form={form} />
+        <TextField form={form} name="name" label={commonText('fields.name')} />
+        <TextField form={form} name="basePrice" kind="decimal" label={t('fields.basePrice')} />
+        <TextField form={form} name="category" label={t('fields.category')} />
+        <TextField form={form} name="description" lines={3} label={t('fields.description')} />
+        <ChoiceField
+          form={form}
+          name="kind"
+          label={t('fields.kind')}
+          hint={kind === 'service' ? t('serviceHint') : undefined}
+          options={productKinds.map(value => ({value, label: t(`values.products.${value}`)}))}
+        />
+        {kind === 'goods' && (
+          <NumberField
+            form={form}
+            name="lowStockAt"
+            label={t('fields.lowStockAt')}
+            hint={t('lowStockHint')}
+          />
+        )}
+      </Card>
+      <VariantsEditor form={form} />
+    </FormScreen>
+  );
+}
+
+export function EditProductScreen({route}: ScreenProps<'EditProduct'>) {
+  const t = useCatalogueText();
+  const productId = route.params?.productId;
+  const live = useLiveRecord('products', productId);
+  const variants = useLiveList(
+    'variants',
+    productId
+      ? {where: {productId, isRetired: false}, orderBy: 'position', pageSize: mostVariants}
+      : null,
+  );
+  const canStart = useOnceFresh([live, variants]);
+  if (!productId || (live.record && canStart)) {
+    return <ProductEditor product={live.record} variants={variants.rows} />;
+  }
+  return (
+    <Screen title={t('edit')}>
+      <WithRecord live={live}>
+        {() => (
+          <NotReady
+            status={variants.status === 'ready' ? 'loading' : variants.status}
+            retry={variants.retry}
+          />
+        )}
+      </WithRecord>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import {useState} from 'react';
+import {useMembership} from '@core/session/Membership';
+import {movementTypes} from '@domain/inventory/records';
+import type {SheetAction} from '@shared/components';
+import {movementIcons} from '../components/MovementRow';
+import {CountSheet, MovementSheet} from '../components/MovementSheet';
+import {useInventoryText} from '../locales';
+import {useWarehouses} from './useWarehouses';
+
+const kinds = [...movementTypes, 'count'] as const;
+
+/** The four ways to change stock by hand, and the sheet of the one that was chosen. */
+export function useStockActions(variantId?: string) {
+  const t = useInventoryText();
+  const {can} = useMembership();
+  const hasWarehouses = useWarehouses().rows.length > 0;
+  const [kind, setKind] = useState<(typeof kinds)[number] | null>(null);
+  const props = {variantId, onClose: () => setKind(null)};
+  const actions = (can('inventory.move') && hasWarehouses ? kinds : []).map(
+    (each): SheetAction => ({
+      icon: each === 'count' ? 'clipboard' : movementIcons[each],
+      label: t(`action.${each}`),
+      onPress: () => setKind(each),
+    }),
+  );
+  return {
+    actions,
+    sheet:
+      kind &&
+      (kind === 'count' ? <CountSheet {...props} /> : <MovementSheet {...props} type={kind} />),
+  };
+}
