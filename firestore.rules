@@ -47,8 +47,17 @@ service cloud.firestore {
 
       allow get: if isMember();
 
+      match /appointments/{id} {
+        allow read: if hasAny(['agenda.view']);
+      }
       match /auditEntries/{id} {
         allow read: if hasAny(['admin.audit']);
+      }
+      match /calendarBlocks/{id} {
+        allow read: if hasAny(['agenda.view']);
+      }
+      match /calendarLinks/{id} {
+        allow read: if hasAny(['agenda.view']);
       }
       match /channels/{id} {
         allow read: if isMember();
@@ -65,6 +74,9 @@ service cloud.firestore {
       match /failedJobs/{id} {
         allow read: if hasAny(['admin.workspace']);
       }
+      match /imports/{id} {
+        allow read: if hasAny(['contacts.import', 'catalogue.edit']);
+      }
       match /members/{id} {
         allow read: if isMember();
       }
@@ -77,6 +89,15 @@ service cloud.firestore {
       }
       match /roles/{id} {
         allow read: if isMember();
+      }
+      match /services/{id} {
+        allow read: if hasAny(['agenda.view']);
+      }
+      match /timeOff/{id} {
+        allow read: if hasAny(['agenda.view']);
+      }
+      match /workingHours/{id} {
+        allow read: if hasAny(['agenda.view']);
       }
     }
   }

@@ -5,6 +5,7 @@ import {channelStandIns} from './channels';
 import {Deliveries} from './Deliveries';
 import {dnsStandIn} from './dns';
 import {faultInjection} from './faults';
+import {googleStandIn} from './google';
 import {startMailServer} from './mail';
 import {modelStandIn} from './model';
 
@@ -14,7 +15,7 @@ export async function startStandIns(port?: number) {
   const app = express()
     .use(express.json({limit: '32mb'}), express.urlencoded({extended: false}))
     .use(faultInjection(), deliveries.router, mail.router)
-    .use(channelStandIns(deliveries))
+    .use(channelStandIns(deliveries), googleStandIn())
     .use('/model', modelStandIn())
     .use('/dns', dnsStandIn());
   const {url, stop} = await listen(app, port);

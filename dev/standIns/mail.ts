@@ -14,6 +14,7 @@ export interface ReceivedMail {
   subject: string;
   text: string;
   html: string;
+  attachments: string[];
   raw: string;
 }
 
@@ -43,6 +44,7 @@ export async function startMailServer() {
         subject: parsed.subject ?? '',
         text: parsed.text ?? '',
         html: parsed.html || '',
+        attachments: parsed.attachments.map(({content}) => content.toString()),
         raw,
       });
       done();

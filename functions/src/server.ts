@@ -13,6 +13,7 @@ import type {Services} from './core/services';
 import {Database} from './core/store/Database';
 import {agendaFeature} from './features/agenda';
 import {assistantFeature} from './features/assistant';
+import {calendarSyncFeature} from './features/calendarSync';
 import {campaignsFeature} from './features/campaigns';
 import {catalogueFeature} from './features/catalogue';
 import {channelsFeature} from './features/channels';
@@ -20,7 +21,6 @@ import {contactsFeature} from './features/contacts';
 import {dealsFeature} from './features/deals';
 import {emailDomainFeature} from './features/emailDomain';
 import {filesFeature} from './features/files';
-import {importsFeature} from './features/imports';
 import {inboxFeature} from './features/inbox';
 import {inventoryFeature} from './features/inventory';
 import {knowledgeFeature} from './features/knowledge';
@@ -39,8 +39,10 @@ import {ticketsFeature} from './features/tickets';
 import {webchatFeature} from './features/webchat';
 import {workspaceFeature} from './features/workspace';
 import {createChannelProviders} from './providers/channels';
+import {createGoogleCalendar} from './providers/googleCalendar';
 import {createOpenAiCompatible} from './providers/openAiCompatible';
 import {createSmtpMailer} from './providers/smtp';
+import {createWhatsappBusiness} from './providers/whatsappTemplates';
 import type {Settings} from './settings';
 
 export interface Dependencies extends Pick<Services, 'clock' | 'log'> {
@@ -52,6 +54,7 @@ export interface Dependencies extends Pick<Services, 'clock' | 'log'> {
 export type Server = ReturnType<typeof createServer>;
 
 export function createServer({firebase, settings, clock, log, resolveTxt}: Dependencies) {
+  const whatsappBusiness = createWhatsappBusiness(settings);
   const features: Feature[] = [
     workspaceFeature,
     channelsFeature,
@@ -64,16 +67,16 @@ export function createServer({firebase, settings, clock, log, resolveTxt}: Depen
     notificationsFeature,
     contactsFeature,
     segmentsFeature,
-    importsFeature,
     prospectorFeature,
     catalogueFeature,
     inventoryFeature,
     dealsFeature,
     quotesFeature,
     partnersFeature,
-    templatesFeature,
-    campaignsFeature,
+    templatesFeature(whatsappBusiness),
+    campaignsFeature(whatsappBusiness),
     agendaFeature,
+    calendarSyncFeature(createGoogleCalendar(settings)),
     ticketsFeature,
     knowledgeFeature,
     assistantFeature,

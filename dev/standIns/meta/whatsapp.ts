@@ -44,12 +44,10 @@ const media: z.ZodType<Shown> = z.union([
   z
     .object({type: z.literal('image'), image: linked})
     .transform(({type, image}) => ({text: image.caption, files: [{kind: type, url: image.link}]})),
-  z
-    .object({type: z.literal('document'), document: linked})
-    .transform(({type, document}) => ({
-      text: document.caption,
-      files: [{kind: type, url: document.link, name: document.filename}],
-    })),
+  z.object({type: z.literal('document'), document: linked}).transform(({type, document}) => ({
+    text: document.caption,
+    files: [{kind: type, url: document.link, name: document.filename}],
+  })),
 ]);
 
 /** Each kind of message, within WhatsApp's limits, as the customer sees it. */

@@ -90,6 +90,18 @@ export class Table<Row extends StoredRecord, Draft extends {id?: string}> {
     return updated;
   }
 
+  /** Creates the record, or updates the one that was found. */
+  put(existing: Row | null, draft: Draft): Row {
+    return existing ? this.update(existing, {...existing, ...draft}) : this.create(draft);
+  }
+
+  /** Refuses when the collection already holds as many records as it may. */
+  async requireRoom(limit: number): Promise<void> {
+    if ((await this.count()) >= limit) {
+      throw new Refusal('too-many', {values: {limit}});
+    }
+  }
+
   remove(row: Row): void {
     this.ledger.entryFor(this.name, row.id, row).after = null;
   }

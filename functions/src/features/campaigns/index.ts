@@ -1,3 +1,4 @@
+import type {WhatsappBusiness} from '@domain/templates/WhatsappBusiness';
 import type {Feature} from '@server/core/Feature';
 
-export const campaignsFeature: Feature = {name: 'campaigns'};
+export const campaignsFeature = (_meta: WhatsappBusiness): Feature => ({name: 'campaigns'});

@@ -1,3 +1,4 @@
+import type {WhatsappBusiness} from '@domain/templates/WhatsappBusiness';
 import type {Feature} from '@server/core/Feature';
 
-export const templatesFeature: Feature = {name: 'templates'};
+export const templatesFeature = (_meta: WhatsappBusiness): Feature => ({name: 'templates'});

@@ -12,6 +12,8 @@ const labelColors = {
   outline: 'text',
   tinted: 'primary',
   plain: 'primary',
+  /** Plain, for what deletes. */
+  caution: 'error',
 } as const satisfies Record<string, TextColor>;
 
 export interface ButtonProps {
@@ -68,5 +70,6 @@ const useStyles = themedStyles(palette => ({
   danger: {backgroundColor: palette.error},
   outline: {backgroundColor: palette.card, borderWidth: 1, borderColor: palette.outline},
   tinted: {backgroundColor: palette.primaryTint},
+  caution: {paddingHorizontal: space.sm},
   plain: {paddingHorizontal: space.sm},
 }));

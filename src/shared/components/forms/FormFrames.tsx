@@ -1,4 +1,5 @@
 import {usePreventRemove} from '@react-navigation/native';
+import type {ReactNode} from 'react';
 import {useAppNavigation} from '@core/features/screens';
 import {refusalText} from '@core/i18n/pooledText';
 import type {FormStatus} from '../../hooks/useForm';
@@ -62,18 +63,20 @@ export function FormScreen({
   );
 }
 
-/** A short form. */
+/** A short form. `below` is for further buttons under its own. */
 export function FormSheet({
   form,
   submitLabel,
   isDestructive,
   children,
+  below,
   ...sheet
-}: SubmitProps & SheetProps) {
+}: SubmitProps & SheetProps & {below?: ReactNode}) {
   return (
     <Sheet {...sheet} hasUnsavedInput={form.isDirty}>
       {children}
       <Submit form={form} submitLabel={submitLabel} isDestructive={isDestructive} />
+      {below}
     </Sheet>
   );
 }

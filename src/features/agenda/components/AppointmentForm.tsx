@@ -1,0 +1,147 @@
+import {useWatch} from 'react-hook-form';
+import {useCommand} from '@core/commands/useCommand';
+import {refusalText} from '@core/i18n/pooledText';
+import {useTeam} from '@core/session/useTeam';
+import {reminderChannels} from '@domain/agenda/appointment';
+import {saveAppointment} from '@domain/agenda/commands';
+import type {InputOf} from '@domain/kernel/defineCommand';
+import {Refusal} from '@domain/kernel/Refusal';
+import {ContactField} from '@features/contacts/components/ContactField';
+import {
+  Card,
+  DateTimeField,
+  FormScreen,
+  MultiChoiceField,
+  NumberField,
+  SelectField,
+  TextField,
+  useConfirm,
+} from '@shared/components';
+import {useForm} from '@shared/hooks';
+import {useCommonText} from '@shared/locales';
+import {useServices} from '../hooks/useAgendaRecords';
+import {useAgendaText} from '../locales';
+import {FreeSlotChips} from './FreeSlotChips';
+
+type Values = InputOf<typeof saveAppointment>;
+
+const warnings = ['outside-hours', 'agent-away'];
+
+export function AppointmentForm({
+  defaults,
+  onSaved,
+}: {
+  defaults: Values;
+  onSaved(appointmentId: string): void;
+}) {
+  const t = useAgendaText();
+  const common = useCommonText();
+  const confirm = useConfirm();
+  const save = useCommand(saveAppointment);
+  const services = useServices().rows;
+  const agents = useTeam().membersWho('agenda.book');
+
+  async function saveAfterAnyWarning(values: Values) {
+    try {
+      return await save(values);
+    } catch (error) {
+      const isWarning = error instanceof Refusal && warnings.includes(error.code);
+      if (
+        isWarning &&
+        (await confirm({
+          title: t('form.bookAnyway'),
+          message: refusalText(error.details),
+          confirmLabel: t('form.book'),
+        }))
+      ) {
+        return save({...values, despiteWarning: true});
+      }
+      throw error;
+    }
+  }
+
+  const form = useForm(saveAppointment.input, saveAfterAnyWarning, {
+    defaults,
+    onDone: ({appointmentId}) => onSaved(appointmentId),
+  });
+  const [agentUid, durationMin, start] = useWatch({
+    control: form.control,
+    name: ['agentUid', 'durationMin', 'start'],
+  });
+
+  function followService(serviceId: string | null) {
+    const service = services.find(({id}) => id === serviceId);
+    if (service) {
+      form.setValue('durationMin', service.durationMin);
+      form.setValue(
+        'agentUid',
+        service.agentUids.includes(agentUid) ? agentUid : (service.agentUids[0] ?? agentUid),
+      );
+    }
+  }
+
+  const isNew = !defaults.appointmentId;
+  return (
+    <FormScreen
+      title={t(isNew ? 'form.newTitle' : 'reschedule')}
+      form={form}
+      submitLabel={isNew ? t('form.book') : undefined}>
+      <Card>
+        {isNew && <ContactField form={form} name="contactId" label={common('fields.contactId')} />}
+        {services.length > 0 && (
+          <SelectField
+            form={form}
+            name="serviceId"
+            label={t('fields.serviceName')}
+            options={[
+              ...services.map(({id, name}) => ({value: id, label: name})),
+              {value: null, label: common('none')},
+            ]}
+            onPicked={followService}
+          />
+        )}
+        <SelectField
+          form={form}
+          name="agentUid"
+          label={t('fields.agentUid')}
+          options={agents.map(({uid, displayName}) => ({value: uid, label: displayName}))}
+        />
+      </Card>
+      <Card>
+        <DateTimeField form={form} name="start" label={t('form.date')} />
+        <NumberField form={form} name="durationMin" label={t('fields.durationMin')} />
+        <FreeSlotChips
+          search={{
+            agentUid,
+            durationMin,
+            from: start.slice(0, 10),
+            movingId: defaults.appointmentId,
+          }}
+          chosen={start}
+          onPick={picked =>
+            form.setValue('start', picked, {shouldDirty: true, shouldValidate: true})
+          }
+        />
+      </Card>
+      <Card>
+        <MultiChoiceField
+          form={form}
+          name="reminders"
+          label={t('fields.reminders')}
+          hint={t('form.remindersHint')}
+          options={reminderChannels.map(value => ({
+            value,
+            label: t(`values.appointments.${value}`),
+          }))}
+        />
+        <TextField
+          form={form}
+          name="note"
+          label={t('fields.note')}
+          hint={t('form.noteHint')}
+          lines={2}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

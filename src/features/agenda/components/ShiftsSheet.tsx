@@ -1,0 +1,74 @@
+import {useFieldArray} from 'react-hook-form';
+import type {Shift} from '@domain/agenda/availability';
+import {setWorkingHours} from '@domain/agenda/commands';
+import {Button, FormSheet, IconButton, Inline, Stack, Text, TimeField} from '@shared/components';
+import {useCommandForm} from '@shared/hooks';
+import {useAgendaText} from '../locales';
+
+interface Props {
+  agentUid: string;
+  /** The whole week's, of which one day's are edited. */
+  shifts: Shift[];
+  weekday: number;
+  title: string;
+  onClose(): void;
+}
+
+const workdays = [1, 2, 3, 4, 5];
+
+export function ShiftsSheet({agentUid, shifts, weekday, title, onClose}: Props) {
+  const t = useAgendaText();
+  const form = useCommandForm(setWorkingHours, {defaults: {agentUid, shifts}, onDone: onClose});
+  const {fields, append, remove, replace} = useFieldArray({control: form.control, name: 'shifts'});
+  const own = fields
+    .map((field, index) => ({...field, index}))
+    .filter(field => field.weekday === weekday);
+
+  function copyToWorkdays() {
+    const all = form.getValues('shifts');
+    const others = workdays.filter(day => day !== weekday);
+    const copies = others.flatMap(day =>
+      all.filter(shift => shift.weekday === weekday).map(shift => ({...shift, weekday: day})),
+    );
+    replace([...all.filter(shift => !others.includes(shift.weekday)), ...copies]);
+    return form.submit();
+  }
+
+  return (
+    <FormSheet
+      title={title}
+      form={form}
+      onClose={onClose}
+      below={<Button variant="outline" label={t('hours.copy')} onPress={copyToWorkdays} />}>
+      {own.length === 0 && <Text color="secondary">{t('hours.off')}</Text>}
+      {own.map(({id, index}) => (
+        <Inline key={id} align="bottom">
+          <Stack grow>
+            <TimeField form={form} name={`shifts.${index}.from`} label={t('hours.from')} />
+          </Stack>
+          <Stack grow>
+            <TimeField form={form} name={`shifts.${index}.to`} label={t('hours.to')} />
+          </Stack>
+          <IconButton
+            icon="trash-2"
+            color="secondary"
+            label={t('hours.removeShift')}
+            onPress={() => remove(index)}
+          />
+        </Inline>
+      ))}
+      <Button
+        variant="tinted"
+        icon="plus"
+        label={t('hours.addShift')}
+        onPress={() =>
+          append(
+            own.length > 0
+              ? {weekday, from: '15:00', to: '19:00'}
+              : {weekday, from: '09:00', to: '13:00'},
+          )
+        }
+      />
+    </FormSheet>
+  );
+}

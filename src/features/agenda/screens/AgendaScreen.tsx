@@ -1,0 +1,174 @@
+import {useMemo, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import type {ScreenProps} from '@core/features/screens';
+import {useLiveRecord} from '@core/live/useLiveRecord';
+import {useMembership} from '@core/session/Membership';
+import {useTeam} from '@core/session/useTeam';
+import {addDays, startOfWeek} from '@domain/time/zonedTime';
+import {
+  ActionMenu,
+  Button,
+  Chip,
+  ChipBar,
+  FilterChip,
+  FloatingButton,
+  IconButton,
+  Inline,
+  MonthGrid,
+  NotReady,
+  Screen,
+  Sheet,
+} from '@shared/components';
+import {space} from '@shared/constants';
+import {useDisclosure, useFormat} from '@shared/hooks';
+import {useCommonText} from '@shared/locales';
+import {SyncState} from '../components/SyncState';
+import {TimeGrid} from '../components/TimeGrid';
+import {useAgendaRecords} from '../hooks/useAgendaRecords';
+import {useAgendaText} from '../locales';
+import {periodOfDays} from '../services/gridLayout';
+
+export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
+  const t = useAgendaText();
+  const common = useCommonText();
+  const format = useFormat();
+  const {can, member, workspace} = useMembership();
+  const team = useTeam();
+  const picking = useDisclosure();
+  const today = format.dayOf(Date.now());
+  const [date, setDate] = useState(today);
+  const [isWeek, setIsWeek] = useState(false);
+  const [chosenUid, setChosenUid] = useState<string>();
+
+  // A week has room for one agent; a day shows everyone side by side.
+  const agentUid = chosenUid ?? (isWeek ? member.uid : undefined);
+  const first = isWeek ? startOfWeek(date) : date;
+  const dayCount = isWeek ? 7 : 1;
+  const {records, status, retry} = useAgendaRecords(
+    periodOfDays(first, dayCount, workspace.timeZone),
+    agentUid,
+  );
+  const {record: link} = useLiveRecord('calendarLinks', agentUid ?? member.uid);
+  const agents = useMemo(
+    () =>
+      team
+        .membersWho('agenda.book')
+        .map(({uid, displayName}) => ({value: uid, label: displayName})),
+    [team],
+  );
+
+  const columns = useMemo(
+    () =>
+      isWeek && agentUid
+        ? Array.from({length: dayCount}, (_, index) => addDays(first, index)).map(day => ({
+            agentUid,
+            date: day,
+            title: format.pattern(day, 'dd D'),
+          }))
+        : agents
+            .filter(({value}) => !agentUid || value === agentUid)
+            .map(({value, label}) => ({agentUid: value, date: first, title: label})),
+    [isWeek, agentUid, dayCount, first, agents, format],
+  );
+
+  const menu = (
+    <ActionMenu
+      icon="settings"
+      label={t('setUp')}
+      title={t('setUp')}
+      actions={[
+        can('agenda.manage') && {
+          icon: 'tag',
+          label: t('services.title'),
+          onPress: () => navigation.navigate('Services'),
+        },
+        can('agenda.book') && {
+          icon: 'clock',
+          label: t('hours.title'),
+          onPress: () => navigation.navigate('WorkingHours'),
+        },
+        can('agenda.book') && {
+          icon: 'refresh-cw',
+          label: t('records.calendarLinks'),
+          onPress: () => navigation.navigate('CalendarLink'),
+        },
+      ]}
+    />
+  );
+
+  function jumpTo(picked: string) {
+    picking.close();
+    setDate(picked);
+  }
+
+  return (
+    <Screen title={t('title')} actions={menu} isFullWidth>
+      <ChipBar>
+        <Chip label={t('day')} isSelected={!isWeek} onPress={() => setIsWeek(false)} />
+        <Chip label={t('week')} isSelected={isWeek} onPress={() => setIsWeek(true)} />
+        <FilterChip
+          label={t('everyone')}
+          anyLabel={isWeek ? undefined : t('everyone')}
+          options={agents}
+          value={agentUid}
+          onChange={setChosenUid}
+        />
+        {date !== today && (
+          <Chip kind="button" label={common('today')} onPress={() => setDate(today)} />
+        )}
+      </ChipBar>
+      <Inline gap="none" style={styles.centred}>
+        <IconButton
+          icon="chevron-left"
+          label={t('earlier')}
+          onPress={() => setDate(addDays(date, -dayCount))}
+        />
+        <Button
+          variant="plain"
+          icon="calendar"
+          label={
+            isWeek
+              ? `${format.pattern(first, 'D MMM')} – ${format.date(addDays(first, 6))}`
+              : format.pattern(date, 'dddd D MMM')
+          }
+          onPress={picking.open}
+        />
+        <IconButton
+          icon="chevron-right"
+          label={t('later')}
+          onPress={() => setDate(addDays(date, dayCount))}
+        />
+      </Inline>
+      {link && (
+        <Inline style={styles.centred}>
+          <SyncState link={link} />
+        </Inline>
+      )}
+      {status === 'ready' ? (
+        <TimeGrid columns={columns} records={records} fitsScreen={isWeek} />
+      ) : (
+        <NotReady status={status} retry={retry} />
+      )}
+      {can('agenda.book') && (
+        <FloatingButton
+          label={t('bookOne')}
+          onPress={() =>
+            navigation.navigate('NewAppointment', {
+              agentUid,
+              start: `${date < today ? today : date}T`,
+            })
+          }
+        />
+      )}
+      {picking.isOpen && (
+        <Sheet title={t('goToDate')} onClose={picking.close}>
+          <MonthGrid from={date} onPick={jumpTo} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: {justifyContent: 'center', paddingHorizontal: space.lg},
+});
