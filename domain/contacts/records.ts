@@ -2,7 +2,12 @@ import type {ChannelType} from '../channels/channelTypes';
 import {defineCollection} from '../kernel/defineCollection';
 import type {Instant} from '../kernel/fields';
 import {fold, searchKeysOf} from '../search/searchKeys';
+import type {CustomField} from './customFields';
 import {matchKeysOf, type Identifiers} from './matching';
+
+export const contactSources = ['manual', 'csv', 'prospector', 'inbound'] as const;
+
+export type MarketingChannel = ChannelType | 'email';
 
 export interface Contact extends Identifiers {
   id: string;
@@ -12,15 +17,28 @@ export interface Contact extends Identifiers {
   customFields: Record<string, string | number>;
   tags: string[];
   leadScore: number;
-  source: 'manual' | 'csv' | 'prospector' | 'inbound';
+  /** Why the score is what it is, in a few words each. */
+  leadReasons?: string[];
+  source: (typeof contactSources)[number];
   /** Where this person has asked for no marketing. */
-  optOuts: (ChannelType | 'email')[];
+  optOuts: MarketingChannel[];
+  segmentIds: string[];
+  /** Contacts that look like duplicates of this one, and are known not to be. */
+  distinctFrom?: string[];
   lat: number | null;
   lng: number | null;
+  /** The place is only the centre of their city. */
+  isApproximate?: boolean;
   createdAt: Instant;
   sortName: string;
   matchKeys: string[];
   searchKeys: string[];
+}
+
+/** Named after a contact that was merged away, so that whatever still names it finds its heir. */
+export interface ContactMerge {
+  id: string;
+  intoId: string;
 }
 
 type Derived = 'sortName' | 'matchKeys' | 'searchKeys';
@@ -40,6 +58,7 @@ export const blankContact = (
   tags: [],
   leadScore: 0,
   optOuts: [],
+  segmentIds: [],
   lat: null,
   lng: null,
   source,
@@ -58,16 +77,45 @@ export const contactCollections = {
     readers: ['contacts.view'],
     audit: {
       label: contactLabel,
-      bookkeeping: ['sortName', 'matchKeys', 'searchKeys', 'otherHandleKeys', 'createdAt'],
+      bookkeeping: [
+        'sortName',
+        'matchKeys',
+        'searchKeys',
+        'otherHandleKeys',
+        'leadReasons',
+        'segmentIds',
+        'distinctFrom',
+        'isApproximate',
+        'createdAt',
+      ],
     },
     derive: contact => ({
       sortName: fold(contactLabel(contact)),
       matchKeys: matchKeysOf(contact),
       searchKeys: searchKeysOf({
-        texts: [contact.names, ...contact.emails, contact.company],
+        texts: [contact.names, ...contact.emails, contact.company, ...contact.tags],
         phones: contact.phones,
       }),
     }),
-    unindexed: ['customFields', 'handles', 'otherHandleKeys', 'address'],
+    indexes: [
+      ['[]searchKeys', 'sortName'],
+      ['[]segmentIds', 'sortName'],
+      ['lat', 'lng'],
+      ['[]searchKeys', 'lat', 'lng'],
+    ],
+    unindexed: [
+      'customFields',
+      'handles',
+      'otherHandleKeys',
+      'address',
+      'leadReasons',
+      'distinctFrom',
+    ],
   }),
+  contactFields: defineCollection<CustomField>({
+    readers: 'members',
+    audit: {label: field => field.name},
+    unindexed: ['choices'],
+  }),
+  contactMerges: defineCollection<ContactMerge>({readers: 'nobody', audit: false}),
 };

@@ -110,6 +110,15 @@ export class MappedRow {
     return this.read(key, dates, this.table.choices.dateOrder);
   }
 
+  /** The text, or nothing when it is over the limit, which is reported. */
+  within(text: string, limit: number): string {
+    if (text.length > limit) {
+      this.report(cellReasons.tooLong(text, limit));
+      return '';
+    }
+    return text;
+  }
+
   report(reason: Reason): void {
     this.hasProblems = true;
     this.table.problems.push({row: this.number, reason});

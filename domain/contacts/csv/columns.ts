@@ -1,0 +1,141 @@
+import {headersLike, plainHeader, type Column} from '../../csv/columns';
+import type {CustomField} from '../customFields';
+
+const numbered = '( \\d+)?';
+const phoneWords =
+  'phones?|telephone|tel|tele?f|tlfn?o?|tfno|telefon[oe]s?|fon[oe]|mobile|cell|cel|celular(es)?|movil|telemovel|whats app|whats|wsp';
+const mailWords = 'e mails?|mail|corre[oi]o?s?( ele[c]?tronicos?)?';
+const whose =
+  '((primary|main|home|business|work|other|personal|contact|customer|client|secondary|alternate|car|company main|billing|shipping|default address) )?';
+const qualified = `( (de |del |do |da |o |ou )?(${phoneWords}|number|no|address|value|principal|secundario|alternativo|personal|pessoal|fi[jx]o|casa|residencial|trabajo|trabalho|comercial|oficina|contac?to|cliente))?`;
+const addressParts =
+  'address|street|formatted|city|town|district|state|province|region|zip|postal|post|country';
+const consent =
+  '(accepts?|acepta|aceita|consent(imi?ento)?|opt in|subscribed|suscrito|inscrito|autoriza)';
+const marketing = '(marketing|publicidad|promociones|promocoes|newsletter)';
+const refusal =
+  '(unsubscribed?|opt(ed)? out|do not (contact|send)|no contactar|nao contatar|(dado de )?baja|descadastrado)';
+const about = (attitude: string, channel: string) => [
+  `${attitude}( ${marketing})?( (by|to|of|from|por|de))? (${channel})( ${marketing})?`,
+  `(${channel})( ${marketing})? ${attitude}`,
+];
+
+const column = (key: string, en: string, es: string, ...headers: string[]): Column => ({
+  key,
+  label: {en, es},
+  headers: headersLike(...headers),
+});
+const repeating = (...definition: Parameters<typeof column>): Column => ({
+  ...column(...definition),
+  repeats: true,
+});
+
+/** A column that becomes a text field, named after its header, when the import starts. */
+export const newFieldKey = 'newField';
+
+/** Exports end a custom field's header with this, so that another workspace is offered to add it. */
+export const customMark = ' (custom)';
+
+export const builtInColumns: readonly Column[] = [
+  column(
+    'names',
+    'Name',
+    'Nombre',
+    '((full|display|contact|customer|client) )?names?',
+    'contact|customer|client|contac?to|cliente',
+    '(nombres?|nome)( completos?| (de|del|do) (contac?to|cliente)| y apellidos?| e sobrenome)?',
+    'apellidos? y nombres?',
+  ),
+  column(
+    'firstName',
+    'First name',
+    'Nombre de pila',
+    '(first|given|fore) names?|first',
+    'nombres?|primer nombre|(primeiro )?nome',
+  ),
+  column('middleName', 'Middle name', 'Segundo nombre', 'additional name|nome do meio'),
+  repeating(
+    'lastName',
+    'Last name',
+    'Apellido',
+    '(last|family|sur) names?|last',
+    '((primer|segundo) )?apellidos?( [pm]aterno| \\d)?',
+    'sobrenome|ultimo nome',
+  ),
+  repeating(
+    'phones',
+    'Phone',
+    'Teléfono',
+    `((numero|nro|num|no?|nº)( de| do)? )?${whose}(${phoneWords})${numbered}${qualified}( number)?${numbered}`,
+  ),
+  repeating(
+    'emails',
+    'Email',
+    'Correo',
+    `((direccion|endereco) de )?${whose}(${mailWords})${numbered}${qualified}${numbered}`,
+  ),
+  column(
+    'company',
+    'Company',
+    'Empresa',
+    `${whose}(company|organi[sz]ation|business|account)${numbered}( name)?`,
+    '((nombre|nome) (de la|del|da) )?(empresa|compania|negocio|organizacion|organizacao)|razon social|razao social|nombre comercial|nome fantasia',
+  ),
+  repeating(
+    'address',
+    'Address',
+    'Dirección',
+    `${whose}(address \\d )?(${addressParts})( (address|line|code|region))?${numbered}`,
+    `(direccion|domicilio|calle|endereco|rua|logradouro)${numbered}`,
+    'ciudad|cidade|distrito|barrio|bairro|colonia|comuna|localidad|municipio|provincia|uf|codigo postal|cep|pais',
+  ),
+  repeating(
+    'tags',
+    'Tags',
+    'Etiquetas',
+    'tags?|labels?|groups?|group membership|categories|etiquetas?|grupos?|marcadores',
+  ),
+  repeating(
+    'emailConsent',
+    'Accepts email marketing',
+    'Acepta marketing por correo',
+    ...about(consent, mailWords),
+    'newsletter|e mail marketing',
+  ),
+  repeating(
+    'whatsappConsent',
+    'Accepts WhatsApp marketing',
+    'Acepta marketing por WhatsApp',
+    ...about(consent, 'whatsapp|sms'),
+  ),
+  repeating(
+    'consent',
+    'Accepts marketing',
+    'Acepta marketing',
+    `${consent}( (de )?${marketing})?`,
+    `${marketing} ${consent}`,
+  ),
+  repeating(
+    'emailOptOut',
+    'Opted out of email',
+    'Baja de correo',
+    ...about(refusal, mailWords),
+    'do not e mail|unsubscribed from all email',
+  ),
+  repeating('optOuts', 'Opted out', 'Baja', refusal, ...about(refusal, 'whatsapp|sms')),
+  column('lat', 'Latitude', 'Latitud', 'lat'),
+  column('lng', 'Longitude', 'Longitud', 'lng|lon|long'),
+  column('leadScore', 'Lead score', 'Puntaje'),
+  column('handles', 'Channel IDs', 'ID en canales'),
+  column('id', 'Hilanda ID', 'ID de Hilanda'),
+  repeating(newFieldKey, 'New custom field', 'Nuevo campo personalizado', '.+\\scustom'),
+];
+
+export const columnKeyOf = ({id}: CustomField) => `custom.${id}`;
+
+export const contactColumns = (fields: readonly CustomField[]): Column[] => [
+  ...fields.map(field =>
+    column(columnKeyOf(field), field.name, field.name, plainHeader(field.name + customMark)),
+  ),
+  ...builtInColumns,
+];

@@ -1,0 +1,76 @@
+import {Refusal} from '../kernel/Refusal';
+import {readingsOf} from '../money/decimal';
+import {fold} from '../search/searchKeys';
+import {isLocalDate} from '../time/zonedTime';
+
+export const fieldTypes = ['text', 'number', 'date', 'choice'] as const;
+export type FieldType = (typeof fieldTypes)[number];
+
+export interface CustomField {
+  /** Its key in a contact's `customFields`, and its variable in templates. A rename keeps it. */
+  id: string;
+  name: string;
+  type: FieldType;
+  choices: string[];
+}
+
+/** Templates' own variables, and the one lower-case key that every object inherits. */
+const reservedIds = [
+  'first_name',
+  'name',
+  'company',
+  'business',
+  'service',
+  'date',
+  'time',
+  'product',
+  'constructor',
+];
+
+/** `Talla de poncho` becomes `talla_de_poncho`, with a number if that is taken. */
+export function fieldIdFor(name: string, existing: readonly CustomField[]): string {
+  const base = (fold(name).match(/[a-z][a-z0-9]*/g) ?? ['field']).join('_');
+  const taken = [...reservedIds, ...existing.map(field => field.id)];
+  let id = base;
+  for (let count = 2; taken.includes(id); count++) {
+    id = `${base}_${count}`;
+  }
+  return id;
+}
+
+export const choiceNamed = ({choices}: Pick<CustomField, 'choices'>, text: string) =>
+  choices.find(choice => fold(choice) === fold(text));
+
+/** What someone typed, as a value of this type. `input` is where a refusal shows. */
+export function typedValue(
+  field: Pick<CustomField, 'type' | 'choices'>,
+  text: string,
+  input: string,
+): string | number {
+  switch (field.type) {
+    case 'text':
+      return text;
+    case 'number': {
+      const [reading, other] = readingsOf(text);
+      if (!reading || other) {
+        throw new Refusal(other ? 'ambiguous-number' : 'not-a-number', {
+          field: input,
+          values: {text},
+        });
+      }
+      return Number(reading);
+    }
+    case 'date':
+      if (!isLocalDate(text)) {
+        throw new Refusal('invalid-date', {field: input});
+      }
+      return text;
+    case 'choice': {
+      const choice = choiceNamed(field, text);
+      if (!choice) {
+        throw new Refusal('invalid-value', {field: input});
+      }
+      return choice;
+    }
+  }
+}

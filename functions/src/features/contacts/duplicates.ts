@@ -1,0 +1,47 @@
+import * as commands from '@domain/contacts/commands';
+import {DuplicateFinder} from '@domain/contacts/duplicates';
+import type {Contact} from '@domain/contacts/records';
+import {unique} from '@domain/kernel/lists';
+import {handle, handleInSteps} from '@server/core/commands/handle';
+import {pagesOf} from '@server/core/store/reading';
+
+const mostPairs = 30;
+
+const summaryOf = ({
+  id,
+  names,
+  phones,
+  emails,
+  company,
+  handles,
+}: Contact): commands.ContactSummary => ({id, names, phones, emails, company, handles});
+
+export const findDuplicates = handleInSteps(commands.findDuplicates, async scope => {
+  const finder = new DuplicateFinder();
+  for await (const contacts of pagesOf(scope, 'contacts', {orderBy: 'sortName'}, 1000)) {
+    contacts.forEach(contact => finder.add(contact));
+    if (finder.pairs.length >= mostPairs) {
+      break;
+    }
+  }
+  return scope.batch(async ({store}) => {
+    const pairs = finder.pairs.slice(0, mostPairs).map(async ({shared, contactIds}) => {
+      const [first, second] = (await store.contacts.getMany(contactIds)).map(summaryOf);
+      return first && second ? [{shared, first, second}] : [];
+    });
+    return (await Promise.all(pairs)).flat();
+  });
+});
+
+export const keepApart = handle(
+  commands.keepApart,
+  async ({store: {contacts}}, {contactId, otherId}) => {
+    async function mark(id: string, distinctId: string) {
+      const contact = await contacts.require(id);
+      contacts.update(contact, {
+        distinctFrom: unique([...(contact.distinctFrom ?? []), distinctId]),
+      });
+    }
+    await Promise.all([mark(contactId, otherId), mark(otherId, contactId)]);
+  },
+);
