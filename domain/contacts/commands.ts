@@ -8,7 +8,6 @@ import {fieldTypes} from './customFields';
 import {distinctWords, tagsIn} from './details';
 import type {DuplicatePair} from './duplicates';
 import * as limits from './limits';
-import type {Contact} from './records';
 
 const text = (limit: number) => z.string().trim().max(limit);
 const emailOrBlank = text(254)
@@ -59,26 +58,20 @@ export const deleteContact = defineCommand({
   input: ofContact,
 });
 
-/** Where the two disagree, `keptId` wins. */
+/** Where the two disagree, the kept one wins unless `prefersMerged`. */
 export const mergeContacts = defineCommand({
   name: 'contacts.merge',
   permission: 'contacts.edit',
   input: z
-    .object({keptId: recordId, mergedId: recordId})
+    .object({keptId: recordId, mergedId: recordId, prefersMerged: z.boolean().default(false)})
     .refine(({keptId, mergedId}) => keptId !== mergedId, 'same-contact'),
 });
-
-export type ContactSummary = Pick<
-  Contact,
-  'id' | 'names' | 'phones' | 'emails' | 'company' | 'handles'
->;
 
 export const findDuplicates = defineCommand({
   name: 'contacts.findDuplicates',
   permission: 'contacts.view',
   input: z.object({}),
-  result:
-    returns<{shared: DuplicatePair['shared']; first: ContactSummary; second: ContactSummary}[]>(),
+  result: returns<DuplicatePair[]>(),
 });
 
 export const keepApart = defineCommand({

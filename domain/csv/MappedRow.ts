@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import {groupBy, isPresent, unique} from '../kernel/lists';
 import {decimalMarkOf, readDecimalWith, type Decimal, type DecimalMark} from '../money/decimal';
 import type {LocalDate} from '../time/zonedTime';
@@ -22,10 +23,16 @@ interface Notation<Way extends string> {
   ambiguous(text: string): Reason;
 }
 
+const withExponent = /^-?\d(?:[.,]\d{1,20})?e[+-]?\d{1,2}$/i;
+const totalLabel = /^(grand |sub ?)?total(e?s| general| geral)?:?$/i;
+
+const readNumber = (text: string, mark: DecimalMark) =>
+  withExponent.test(text) ? new Big(text.replace(',', '.')).toFixed() : readDecimalWith(text, mark);
+
 const numbers: Notation<DecimalMark> = {
   ways: ['.', ','],
   wayOf: decimalMarkOf,
-  read: readDecimalWith,
+  read: readNumber,
   unreadable: cellReasons.notANumber,
   ambiguous: cellReasons.ambiguousNumber,
 };
@@ -55,6 +62,8 @@ export class MappedTable {
       const row = new MappedRow(this, source);
       if (source.cells.slice(headers.length).some(Boolean)) {
         row.report(cellReasons.extraCells());
+      } else if (source === rows.at(-1) && totalLabel.test(source.cells.find(Boolean) ?? '')) {
+        row.report(cellReasons.totals());
       } else {
         this.rows.push(row);
       }
@@ -125,7 +134,7 @@ export class MappedRow {
   }
 
   private read<Way extends string>(key: string, notation: Notation<Way>, chosen?: Way | null) {
-    const text = this.text(key);
+    const text = this.text(key).normalize('NFKC').replace('−', '-');
     if (!text) {
       return null;
     }

@@ -20,6 +20,8 @@ export interface CsvTable {
 
 const separators = [',', ';', '\t', '|'];
 const separatorLine = /^"?sep=(.)"?[,;\t]*\n/i;
+/** What surrounds a table that was copied from a chat. */
+const codeFence = /^```\w*$/gm;
 /** How far down the header may be, counting rows that hold something. */
 const openingRows = 20;
 
@@ -75,7 +77,7 @@ export function readCsv(bytes: Uint8Array, columns: readonly Column[]): CsvTable
     throw new Refusal('csv-not-utf8');
   }
   const declared = separatorLine.exec(whole)?.[1];
-  const text = whole.replace(separatorLine, '');
+  const text = whole.replace(separatorLine, '').replace(codeFence, '');
 
   const header = findHeader(text, declared ? [declared] : separators, columns);
   if (!header) {

@@ -24,6 +24,10 @@ export const cellReasons = {
     en: 'This row has more cells than the header, so its columns may be shifted. Put quotes around any text that holds the separator.',
     es: 'Esta fila tiene más celdas que el encabezado y sus columnas pueden estar corridas. Pon entre comillas el texto que contenga el separador.',
   }),
+  totals: (): Reason => ({
+    en: 'This last row holds totals, not a record.',
+    es: 'Esta última fila tiene totales, no un registro.',
+  }),
   notANumber: (text: string): Reason => ({
     en: `${quoted(text)} is not a number.`,
     es: `${quoted(text)} no es un número.`,

@@ -31,7 +31,7 @@ function firstFew(row: MappedRow, values: string[]) {
   return values.slice(0, limits.mostListed);
 }
 
-const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
+const oneLine = (text: string) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
 function readNames(row: MappedRow) {
   const [whole, first] = [row.text('names'), row.text('firstName')];

@@ -14,12 +14,13 @@ export const contactCommands = [
 
   handle(commands.deleteContact, (unit, {contactId}) => deleteContact(unit, contactId)),
 
-  handle(commands.mergeContacts, async (unit, {keptId, mergedId}) => {
+  handle(commands.mergeContacts, async (unit, {keptId, mergedId, prefersMerged}) => {
     const {contacts} = unit.store;
-    await mergeContacts(
-      unit,
-      ...(await Promise.all([contacts.require(keptId), contacts.require(mergedId)])),
-    );
+    const [kept, merged] = await Promise.all([
+      contacts.require(keptId),
+      contacts.require(mergedId),
+    ]);
+    await mergeContacts(unit, kept, merged, prefersMerged);
   }),
 
   handle(commands.setMarketingConsent, async (unit, {contactId, channel, isAllowed}) =>

@@ -1,20 +1,10 @@
 import * as commands from '@domain/contacts/commands';
 import {DuplicateFinder} from '@domain/contacts/duplicates';
-import type {Contact} from '@domain/contacts/records';
 import {unique} from '@domain/kernel/lists';
 import {handle, handleInSteps} from '@server/core/commands/handle';
 import {pagesOf} from '@server/core/store/reading';
 
-const mostPairs = 30;
-
-const summaryOf = ({
-  id,
-  names,
-  phones,
-  emails,
-  company,
-  handles,
-}: Contact): commands.ContactSummary => ({id, names, phones, emails, company, handles});
+const mostPairs = 25;
 
 export const findDuplicates = handleInSteps(commands.findDuplicates, async scope => {
   const finder = new DuplicateFinder();
@@ -24,13 +14,7 @@ export const findDuplicates = handleInSteps(commands.findDuplicates, async scope
       break;
     }
   }
-  return scope.batch(async ({store}) => {
-    const pairs = finder.pairs.slice(0, mostPairs).map(async ({shared, contactIds}) => {
-      const [first, second] = (await store.contacts.getMany(contactIds)).map(summaryOf);
-      return first && second ? [{shared, first, second}] : [];
-    });
-    return (await Promise.all(pairs)).flat();
-  });
+  return finder.pairs.slice(0, mostPairs);
 });
 
 export const keepApart = handle(

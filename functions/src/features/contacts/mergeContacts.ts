@@ -37,13 +37,18 @@ async function handOverRest(scope: Scope, {mergedId}: {mergedId: string}) {
 
 export const finishMergeJob = defineJob({kind: 'contacts.finishMerge', run: handOverRest});
 
-export async function mergeContacts(unit: Unit, kept: Contact, merged: Contact): Promise<Contact> {
+export async function mergeContacts(
+  unit: Unit,
+  kept: Contact,
+  merged: Contact,
+  prefersMerged = false,
+): Promise<Contact> {
   const {store, now} = unit;
   const mergedId = merged.id;
   const {leadScore, leadReasons} = merged.leadScore > kept.leadScore ? merged : kept;
   const {source, createdAt} = merged.createdAt < kept.createdAt ? merged : kept;
   const contact = store.contacts.update(kept, {
-    ...filledIn(kept, merged),
+    ...(prefersMerged ? filledIn(merged, kept) : filledIn(kept, merged)),
     leadScore,
     leadReasons,
     source,

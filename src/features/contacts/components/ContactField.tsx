@@ -1,30 +1,44 @@
 import type {FieldValues} from 'react-hook-form';
 import {useLiveRecord} from '@core/live/useLiveRecord';
-import {contactLabel, type Contact} from '@domain/contacts/records';
-import {Avatar, noMatches, PickerButton, SearchSheet} from '@shared/components';
+import {useMembership} from '@core/session/Membership';
+import type {Contact} from '@domain/contacts/records';
+import {Avatar, PickerButton, SearchSheet} from '@shared/components';
 import {useDisclosure, useField, type FieldProps} from '@shared/hooks';
-import {useCommonText} from '@shared/locales';
+import {useContactsText} from '../locales';
+import {shownDetail, shownName} from '../services/contactTexts';
+import {QuickContactButton} from './QuickContactButton';
 
 interface PickerProps {
   title: string;
+  /** Without the offer to create a contact. */
+  isExistingOnly?: boolean;
   onPick(contact: Pick<Contact, 'id'>): unknown;
   onClose(): void;
 }
 
-export function ContactPicker(props: PickerProps) {
-  const t = useCommonText();
-  const describe = (contact: Contact) => ({
-    label: contactLabel(contact) || t('unnamedCustomer'),
-    hint: contact.phones[0] ?? contact.emails[0],
-    leading: <Avatar name={contact.names} />,
-  });
+const describe = (contact: Contact) => ({
+  label: shownName(contact),
+  hint: shownDetail(contact),
+  leading: <Avatar name={contact.names} />,
+});
+
+export function ContactPicker({isExistingOnly, ...props}: PickerProps) {
+  const t = useContactsText();
+  const canCreate = useMembership().can('contacts.edit') && !isExistingOnly;
+
+  function pickCreated(id: string) {
+    props.onClose();
+    props.onPick({id});
+  }
+
   return (
     <SearchSheet
       {...props}
       collection="contacts"
       query={{orderBy: 'sortName'}}
       describe={describe}
-      empty={noMatches()}
+      header={typed => canCreate && <QuickContactButton typed={typed} onCreated={pickCreated} />}
+      empty={{icon: 'users', title: t('empty.title'), hint: t('empty.hint')}}
     />
   );
 }
@@ -35,7 +49,6 @@ export function ContactField<Values extends FieldValues>({
   name,
   ...caption
 }: FieldProps<Values>) {
-  const t = useCommonText();
   const field = useField<string, Values>(form, name);
   const {record} = useLiveRecord('contacts', field.value);
   const sheet = useDisclosure();
@@ -45,7 +58,7 @@ export function ContactField<Values extends FieldValues>({
         {...caption}
         icon="user"
         error={field.error}
-        text={record ? contactLabel(record) || t('unnamedCustomer') : undefined}
+        text={record ? shownName(record) : undefined}
         onPress={sheet.open}
       />
       {sheet.isOpen && (

@@ -1,0 +1,68 @@
+import {useMembership} from '@core/session/Membership';
+import {setMarketingConsent} from '@domain/contacts/commands';
+import type {Contact, MarketingChannel} from '@domain/contacts/records';
+import {isPresent, unique} from '@domain/kernel/lists';
+import {Card, Group, Inline, ProgressBar, SwitchRow, Text} from '@shared/components';
+import {useCommandAction, useFormat} from '@shared/hooks';
+import {useCommonText} from '@shared/locales';
+import {useContactsText} from '../locales';
+import {DetailsGroup} from './DetailsGroup';
+
+export function ContactFacts({contact}: {contact: Contact}) {
+  const t = useContactsText();
+  const format = useFormat();
+  const {source, createdAt, leadScore, leadReasons = []} = contact;
+
+  return (
+    <>
+      <DetailsGroup
+        details={contact}
+        footnote={t('origin', {
+          source: t(`values.contacts.${source}`),
+          date: format.date(createdAt),
+        })}
+      />
+      <Card>
+        <Inline spread>
+          <Text variant="rowTitle">{t('label.leadScore')}</Text>
+          <Text variant="cardTitle">{leadScore}</Text>
+        </Inline>
+        <ProgressBar label={t('label.leadScore')} done={leadScore} total={100} />
+        {leadReasons.length > 0 && <Text color="secondary">{leadReasons.join(' · ')}</Text>}
+      </Card>
+      <Consent contact={contact} />
+    </>
+  );
+}
+
+function Consent({contact: {id: contactId, phones, emails, handles, optOuts}}: {contact: Contact}) {
+  const t = useContactsText();
+  const common = useCommonText();
+  const {can} = useMembership();
+  const stop = useCommandAction(setMarketingConsent);
+  const resume = useCommandAction(setMarketingConsent, {
+    confirm: {
+      title: t('consent.resume'),
+      message: t('consent.resumeHint'),
+      confirmLabel: t('consent.confirm'),
+    },
+  });
+  const reachable: (MarketingChannel | false)[] = [
+    Boolean(phones[0] ?? handles.whatsapp) && 'whatsapp',
+    emails.length > 0 && 'email',
+  ];
+  return (
+    <Group title={t('consent.title')} footnote={t('consent.hint')}>
+      {unique([...reachable.filter(isPresent), ...optOuts]).map(channel => (
+        <SwitchRow
+          key={channel}
+          label={channel === 'email' ? t('label.emails') : common(`channel.${channel}`)}
+          hint={optOuts.includes(channel) ? t('consent.optedOut') : undefined}
+          isOn={!optOuts.includes(channel)}
+          disabled={!can('contacts.edit')}
+          onChange={isAllowed => (isAllowed ? resume : stop).run({contactId, channel, isAllowed})}
+        />
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,48 @@
+import type {ContactDetails} from '@domain/contacts/details';
+import {spacedPhone} from '@domain/contacts/readPhone';
+import {ChannelTile, Group, GroupRow} from '@shared/components';
+import {useFormat} from '@shared/hooks';
+import {useCustomFields} from '../hooks/useCustomFields';
+import {useContactsText} from '../locales';
+import {channelsOf} from '../services/contactTexts';
+
+interface Props {
+  details: ContactDetails;
+  /** Rows above the usual ones. */
+  leading?: {label: string; value: string}[];
+  title?: string;
+  footnote?: string;
+}
+
+/** A row for each detail that has a value. */
+export function DetailsGroup({details, leading = [], ...captions}: Props) {
+  const t = useContactsText();
+  const format = useFormat();
+  const channels = channelsOf(details);
+  const facts = [
+    ...leading,
+    {label: t('label.phones'), value: details.phones.map(spacedPhone).join('\n')},
+    {label: t('label.emails'), value: details.emails.join('\n')},
+    {label: t('label.address'), value: details.address},
+    ...useCustomFields().rows.map(({id, name, type}) => {
+      const value = String(details.customFields[id] ?? '');
+      return {
+        label: name,
+        value: value && (type === 'date' || type === 'number' ? format[type](value) : value),
+      };
+    }),
+  ];
+  return (
+    <Group {...captions}>
+      {facts.map((fact, index) => fact.value !== '' && <GroupRow key={index} {...fact} />)}
+      {channels.length > 0 && (
+        <GroupRow
+          label={t('fields.handles')}
+          trailing={channels.map(type => (
+            <ChannelTile key={type} type={type} size={24} />
+          ))}
+        />
+      )}
+    </Group>
+  );
+}

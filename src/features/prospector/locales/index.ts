@@ -1,0 +1,8 @@
+import {defineTexts} from '@core/i18n/defineTexts';
+import {en} from './en';
+import {es} from './es';
+
+export const {useText: useProspectorText, text: prospectorText} = defineTexts('prospector', {
+  en,
+  es,
+});
