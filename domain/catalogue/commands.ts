@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {FileLink} from '../files/records';
+import {defineImport} from '../imports/defineImport';
 import {mostUnits} from '../inventory/stock';
 import {defineCommand, returns} from '../kernel/defineCommand';
 import {optionalText, recordId, requiredText, wholeNumber} from '../kernel/fields';
@@ -12,10 +13,13 @@ import {combinationKey} from './variantGrid';
 export const mostPhotos = 8;
 export const mostOptions = 3;
 export const mostVariants = 100;
+export const longestName = 255;
+export const longestCategory = 120;
+export const longestOption = 80;
 export const longestDescription = 5000;
 export const mostProductsInPdf = 1000;
 
-export const optionText = requiredText(80);
+export const optionText = requiredText(longestOption);
 
 const variantDetails = z.object({
   /** Left out for a new variant. */
@@ -41,9 +45,9 @@ export const productDetails = z
   .object({
     /** Left out for a new product. */
     productId: recordId.optional(),
-    name: requiredText(255),
+    name: requiredText(longestName),
     description: optionalText(longestDescription),
-    category: optionalText(120),
+    category: optionalText(longestCategory),
     kind: z.enum(productKinds).default('goods'),
     photos: z.array(recordId).max(mostPhotos).default([]),
     basePrice: money,
@@ -93,6 +97,19 @@ export const deleteProduct = defineCommand({
   permission: 'catalogue.edit',
   input: z.object({productId: recordId}),
   result: returns<{outcome: 'deleted' | 'archived'}>(),
+});
+
+export const productImport = defineImport({
+  name: 'products',
+  permission: 'catalogue.edit',
+  filePurpose: 'productImport',
+});
+
+export const exportProducts = defineCommand({
+  name: 'products.export',
+  permission: 'catalogue.edit',
+  input: z.object({}),
+  result: returns<FileLink>(),
 });
 
 /** Without ids, every active product. */

@@ -30,6 +30,8 @@ export interface Product {
   skus: string[];
   priceRange: {least: Decimal; most: Decimal};
   createdAt: Instant;
+  /** When a file last changed it. */
+  importedAt?: Instant;
   sortName: string;
   searchKeys: string[];
 }
@@ -66,7 +68,7 @@ export const catalogueCollections = {
     readers: ['catalogue.view'],
     audit: {
       label: product => product.name,
-      bookkeeping: ['skus', 'priceRange', 'createdAt', 'sortName', 'searchKeys'],
+      bookkeeping: ['skus', 'priceRange', 'createdAt', 'importedAt', 'sortName', 'searchKeys'],
       withheld: ['description', 'photos', 'options'],
     },
     derive: ({name, category, skus}) => ({

@@ -7,7 +7,7 @@ export const skuKeyOf = (sku: string) => sku.trim().toLowerCase();
 
 /** A readable SKU, such as `PIMA-POLO-BLACK-M`, with room left for a number. */
 export const skuFrom = (name: string, values: readonly string[]) =>
-  [...wordsOf(name).slice(0, 4), ...values.flatMap(wordsOf)]
+  [wordsOf(name).join('-').slice(0, 36), ...values.flatMap(wordsOf)]
     .join('-')
     .toUpperCase()
     .slice(0, longestSku - 6) || 'SKU';

@@ -8,6 +8,7 @@ declare module '@core/features/screens' {
     /** The ids of the chosen products, with commas between. */
     CataloguePdf: {only: string} | undefined;
     EditProduct: {productId: string} | undefined;
+    ImportProducts: undefined;
     Product: {productId: string};
   }
 }
@@ -33,6 +34,13 @@ export const catalogueFeature: AppFeature = {
         async () => (await import('./screens/EditProductScreen')).EditProductScreen,
       ),
       path: 'catalogue/edit',
+      permission: 'catalogue.edit',
+    },
+    ImportProducts: {
+      component: deferred(
+        async () => (await import('./screens/ImportProductsScreen')).ImportProductsScreen,
+      ),
+      path: 'catalogue/import',
       permission: 'catalogue.edit',
     },
     Product: {

@@ -1,6 +1,8 @@
 import type {Feature} from '@server/core/Feature';
 import {dropFile} from '@server/core/files/fileLifetime';
 import {react} from '@server/core/store/Unit';
+import {exportProducts} from './exportProducts';
+import {productImportFlow} from './importProducts';
 import {productCommands} from './productCommands';
 import {sharingCommands} from './sharing';
 
@@ -12,6 +14,7 @@ const dropUnusedPhotos = react('products', ({before, after}, unit) =>
 
 export const catalogueFeature: Feature = {
   name: 'catalogue',
-  commands: [...productCommands, ...sharingCommands],
+  commands: [...productCommands, ...sharingCommands, ...productImportFlow.commands, exportProducts],
+  jobs: productImportFlow.jobs,
   reactions: [dropUnusedPhotos],
 };

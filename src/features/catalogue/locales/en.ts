@@ -55,6 +55,12 @@ export const en = {
     ofChosen_other: 'PDF of {{count}} products',
     sent: 'Catalogue sent',
   },
+  import: {
+    title: 'Import products',
+    guide:
+      'Give each row a name and a price, or use Shopify’s product export. A known SKU updates its product, and stock goes to your first warehouse.',
+  },
+  export: 'Export products',
   card: {tool: 'Product', title: 'Send a product', wholeCatalogue: 'Send the catalogue PDF'},
   records: {products: 'Product', variants: 'Variant'},
   fields: {

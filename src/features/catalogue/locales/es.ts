@@ -58,6 +58,12 @@ export const es: typeof en = {
     ofChosen_other: 'PDF de {{count}} productos',
     sent: 'Catálogo enviado',
   },
+  import: {
+    title: 'Importar productos',
+    guide:
+      'Pon nombre y precio en cada fila, o usa la exportación de productos de Shopify. Un SKU conocido actualiza su producto, y el stock va a tu primer almacén.',
+  },
+  export: 'Exportar productos',
   card: {
     tool: 'Producto',
     title: 'Enviar un producto',

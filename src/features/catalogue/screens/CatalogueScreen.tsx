@@ -1,6 +1,9 @@
 import {useCallback, useState} from 'react';
+import {useCommand} from '@core/commands/useCommand';
 import type {ScreenProps} from '@core/features/screens';
+import {useDevice} from '@core/runtime/Runtime';
 import {useMembership} from '@core/session/Membership';
+import {exportProducts} from '@domain/catalogue/commands';
 import type {Product} from '@domain/catalogue/records';
 import {toggled} from '@domain/kernel/lists';
 import {
@@ -17,7 +20,7 @@ import {
   SearchBar,
   type BlankProps,
 } from '@shared/components';
-import {useSearch} from '@shared/hooks';
+import {useAction, useSearch} from '@shared/hooks';
 import {commonText} from '@shared/locales';
 import {ProductRow} from '../components/ProductRow';
 import {useCatalogueText} from '../locales';
@@ -33,6 +36,9 @@ export function CatalogueScreen({navigation}: ScreenProps<'Catalogue'>) {
     label: t('add'),
     onPress: () => navigation.navigate('EditProduct'),
   };
+  const {shareFile} = useDevice();
+  const makeExport = useCommand(exportProducts);
+  const exporting = useAction(async () => shareFile(await makeExport({})));
   const hasProducts = active && products.rows.length > 0;
 
   const renderRow = useCallback(
@@ -70,6 +76,12 @@ export function CatalogueScreen({navigation}: ScreenProps<'Catalogue'>) {
             label: t('pdf.choose'),
             onPress: () => setChosen([]),
           },
+          add && {
+            icon: 'upload',
+            label: t('import.title'),
+            onPress: () => navigation.navigate('ImportProducts'),
+          },
+          add && {icon: 'download', label: t('export'), onPress: exporting.run},
         ]}
       />
     </>

@@ -25,9 +25,9 @@ interface Line {
 const columns = 3;
 const gutter = 18;
 const cellWidth = (contentWidth - gutter * (columns - 1)) / columns;
-const photoHeight = cellWidth * 0.82;
+const photoHeight = cellWidth * 0.75;
 const priceWidth = 62;
-const rowGap = 20;
+const rowGap = 14;
 
 const mostPriceLines = 20;
 const blurbLength = 130;
