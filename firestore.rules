@@ -87,14 +87,29 @@ service cloud.firestore {
         allow read: if isMember() && resource.data.uid == request.auth.uid;
         allow get: if isOwn(id);
       }
+      match /products/{id} {
+        allow read: if hasAny(['catalogue.view']);
+      }
       match /roles/{id} {
         allow read: if isMember();
       }
       match /services/{id} {
         allow read: if hasAny(['agenda.view']);
       }
+      match /stockLevels/{id} {
+        allow read: if hasAny(['catalogue.view', 'inventory.view']);
+      }
+      match /stockMovements/{id} {
+        allow read: if hasAny(['inventory.view']);
+      }
       match /timeOff/{id} {
         allow read: if hasAny(['agenda.view']);
+      }
+      match /variants/{id} {
+        allow read: if hasAny(['catalogue.view', 'inventory.view', 'deals.edit', 'quotes.edit']);
+      }
+      match /warehouses/{id} {
+        allow read: if isMember();
       }
       match /workingHours/{id} {
         allow read: if hasAny(['agenda.view']);
