@@ -62,6 +62,9 @@ service cloud.firestore {
       match /channels/{id} {
         allow read: if isMember();
       }
+      match /contactFields/{id} {
+        allow read: if isMember();
+      }
       match /contacts/{id} {
         allow read: if hasAny(['contacts.view']);
       }
@@ -76,6 +79,9 @@ service cloud.firestore {
       }
       match /imports/{id} {
         allow read: if hasAny(['contacts.import', 'catalogue.edit']);
+      }
+      match /invites/{id} {
+        allow read: if hasAny(['admin.members']);
       }
       match /members/{id} {
         allow read: if isMember();
@@ -92,6 +98,9 @@ service cloud.firestore {
       }
       match /roles/{id} {
         allow read: if isMember();
+      }
+      match /segments/{id} {
+        allow read: if hasAny(['contacts.view', 'campaigns.view']);
       }
       match /services/{id} {
         allow read: if hasAny(['agenda.view']);
@@ -110,6 +119,12 @@ service cloud.firestore {
       }
       match /warehouses/{id} {
         allow read: if isMember();
+      }
+      match /webhookDeliveries/{id} {
+        allow read: if hasAny(['admin.webhooks']);
+      }
+      match /webhooks/{id} {
+        allow read: if hasAny(['admin.webhooks']);
       }
       match /workingHours/{id} {
         allow read: if hasAny(['agenda.view']);

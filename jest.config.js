@@ -7,7 +7,16 @@ const moduleNameMapper = Object.fromEntries(
 
 const inNode = {
   moduleNameMapper,
-  transform: {'\\.ts$': ['@swc/jest', {jsc: {target: 'es2022', parser: {syntax: 'typescript'}}}]},
+  // PDFKit requires these, and they come only as ES modules.
+  transformIgnorePatterns: [
+    'node_modules/(?!(fontkit|brotli|dfa|unicode-properties|unicode-trie|linebreak|@noble/ciphers)/)',
+  ],
+  transform: {
+    '\\.ts$|node_modules/.+\\.js$': [
+      '@swc/jest',
+      {jsc: {target: 'es2022', parser: {syntax: 'typescript'}}},
+    ],
+  },
 };
 
 module.exports = {

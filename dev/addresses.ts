@@ -8,6 +8,7 @@ export interface Addresses {
   functions: string;
   /** The HTTP function, behind a proxy that serves it from the root as a deployment does. */
   publicUrl: string;
+  portalUrl: string;
   standInsUrl: string;
   smtpPort: number;
 }

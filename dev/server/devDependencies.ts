@@ -2,9 +2,12 @@ import type {App} from 'firebase-admin/app';
 import type {Dependencies} from '@server/server';
 import {readSettings} from '@server/settings';
 import type {Addresses} from '../addresses';
+import {appleSettings} from '../standIns/apple';
 import {standInResolver} from '../standIns/dns';
+import {standInNetwork} from '../standIns/receiver';
 
-export type ServerAddresses = Pick<Addresses, 'publicUrl' | 'standInsUrl' | 'smtpPort'>;
+export type ServerAddresses = Pick<Addresses, 'publicUrl' | 'standInsUrl' | 'smtpPort'> &
+  Partial<Addresses>;
 
 export const devSettings = ({publicUrl, standInsUrl, smtpPort}: ServerAddresses) => ({
   PUBLIC_URL: publicUrl,
@@ -24,6 +27,7 @@ export const devSettings = ({publicUrl, standInsUrl, smtpPort}: ServerAddresses)
   GOOGLE_OAUTH_URL: `${standInsUrl}/google`,
   GOOGLE_API_URL: standInsUrl,
   APPLE_URL: `${standInsUrl}/apple`,
+  ...appleSettings,
 });
 
 /** The real server, with every outside service pointed at its stand-in. */
@@ -32,5 +36,9 @@ export const devDependencies = (firebase: App, addresses: ServerAddresses): Depe
   settings: readSettings(devSettings(addresses)),
   clock: Date.now,
   log: console,
+  network: standInNetwork(addresses.standInsUrl),
+  // The dev portal has a server of its own.
+  portal: ({url}, response, next) =>
+    addresses.portalUrl ? response.redirect(addresses.portalUrl + url) : next(),
   resolveTxt: standInResolver(addresses.standInsUrl),
 });

@@ -9,7 +9,7 @@ import {customerPage} from '../customers/customerPage';
 import {providerPage} from '../providers/providerPage';
 import {startStandIns} from '../standIns';
 import {aimAdminSdkAt, chooseEmulatorPorts, startEmulators} from './emulators';
-import {freePort, listen} from './listen';
+import {freePort, listen, loopback} from './listen';
 import {startPortal} from './portal';
 import {proxyTo} from './proxy';
 import {scratchFolder} from './scratchFolder';
@@ -46,9 +46,11 @@ export async function startStack({
     (request, response) => endpoint(request, response),
     await port('public'),
   );
+  const portalPort = await port('portal');
   const addresses: Addresses = {
     ...hosts,
     publicUrl: publicProxy.url,
+    portalUrl: `http://${loopback}:${portalPort}`,
     standInsUrl: standIns.url,
     smtpPort: standIns.smtpPort,
   };
@@ -58,7 +60,7 @@ export async function startStack({
   await bundler.rebuild();
   const [emulators, portal] = await Promise.all([
     startEmulators({folder, config, dataFolder, onLine}),
-    startPortal({addresses, folder, port: await port('portal'), isLive}),
+    startPortal({addresses, folder, port: portalPort, isLive}),
     isLive && bundler.watch(),
   ]);
 

@@ -39,3 +39,4 @@ export type PermissionArea = keyof typeof permissionsByArea;
 export type Permission = (typeof permissionsByArea)[PermissionArea][number];
 
 export const allPermissions: readonly Permission[] = Object.values(permissionsByArea).flat();
+export const permissionAreas = Object.keys(permissionsByArea) as PermissionArea[];

@@ -1,5 +1,7 @@
 import {defineCollection} from '../kernel/defineCollection';
 import type {Instant} from '../kernel/fields';
+import type {Counter} from '../system/records';
+import type {Invite, InviteCode} from './invites';
 import type {Permission} from './permissions';
 
 export const mostMembers = 200;
@@ -13,7 +15,7 @@ export interface Member {
   roleId: string;
   displayName: string;
   email: string;
-  status: 'invited' | 'active' | 'disabled';
+  status: 'active' | 'disabled';
   joinedAt: Instant;
 }
 
@@ -41,4 +43,20 @@ export const teamCollections = {
     groupIndexes: [['status', 'uid']],
   }),
   roles: defineCollection<Role>({readers: 'members', audit: {label: role => role.name}}),
+  invites: defineCollection<Invite>({
+    readers: ['admin.members'],
+    audit: {label: invite => invite.email, bookkeeping: ['codeHash']},
+  }),
+  inviteCodes: defineCollection<InviteCode>({
+    global: true,
+    readers: 'nobody',
+    audit: false,
+    keepForDays: 8,
+  }),
+  joinAttempts: defineCollection<Counter>({
+    global: true,
+    readers: 'nobody',
+    audit: false,
+    keepForDays: 1,
+  }),
 };

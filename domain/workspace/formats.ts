@@ -1,5 +1,6 @@
 import 'dayjs/locale/es';
 import type {Instant} from '../kernel/fields';
+import type {DateRange} from '../time/dateRanges';
 import {calendar, wallClock, type LocalDate} from '../time/zonedTime';
 import type {Workspace} from './records';
 
@@ -31,6 +32,11 @@ export function formatsOf({
     date: (at: Instant | LocalDate) => pattern(at, 'D MMM YYYY'),
     weekdayAndDate: (at: Instant | LocalDate) => pattern(at, 'ddd D MMM'),
     longDate: (at: Instant | LocalDate) => pattern(at, longDatePatterns[language]),
+    range({from, to}: DateRange) {
+      const first = pattern(from, from.slice(0, 4) === to.slice(0, 4) ? 'D MMM' : 'D MMM YYYY');
+      const last = pattern(to, 'D MMM YYYY');
+      return from === to ? last : `${first} – ${last}`;
+    },
     /** From a decimal string. Amounts stay far below where a double would lose a hundredth. */
     money: (amount: string) => money.format(Number(amount)),
     number: (value: number | string) => number.format(Number(value)),

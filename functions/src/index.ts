@@ -1,11 +1,13 @@
 /** The production entry. */
-import {resolveTxt} from 'node:dns/promises';
+import {lookup, resolveTxt} from 'node:dns/promises';
+import {request} from 'node:https';
 import {parseEnv} from 'node:util';
 import {initializeApp} from 'firebase-admin/app';
 import * as log from 'firebase-functions/logger';
 import {defineSecret} from 'firebase-functions/params';
 import deployment from '../../deployment.json';
 import {cloudFunctions} from './cloudFunctions';
+import {servePortal} from './features/portal';
 import {createServer} from './server';
 import {readSettings} from './settings';
 
@@ -20,6 +22,11 @@ export const {commands, http, newJob, dueJobs} = cloudFunctions(
       clock: Date.now,
       log,
       resolveTxt,
+      network: {resolve: hostname => lookup(hostname, {all: true}), request},
+      portal: servePortal(
+        'portal',
+        `https://${deployment.region}-${deployment.firebase.projectId}.cloudfunctions.net`,
+      ),
     }),
   {secrets: [serverSettings], region: deployment.region},
 );

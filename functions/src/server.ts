@@ -1,3 +1,4 @@
+import type {RequestHandler} from 'express';
 import type {App} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
@@ -5,12 +6,14 @@ import {createRouter} from './core/commands/createRouter';
 import type {Feature} from './core/Feature';
 import {firestoreFiles} from './core/files/firestoreFiles';
 import {createHttpApp} from './core/http/createHttpApp';
+import type {Network} from './core/http/publicHttps';
 import {JobRunner} from './core/jobs/JobRunner';
 import type {ResolveTxt} from './core/mail/Mailer';
 import {sendMailJob} from './core/mail/queueMail';
 import {Vault} from './core/secrets/Vault';
 import type {Services} from './core/services';
 import {Database} from './core/store/Database';
+import {accountFeature} from './features/account';
 import {agendaFeature} from './features/agenda';
 import {assistantFeature} from './features/assistant';
 import {calendarSyncFeature} from './features/calendarSync';
@@ -28,16 +31,20 @@ import {leadScoreFeature} from './features/leadScore';
 import {notesFeature} from './features/notes';
 import {notificationsFeature} from './features/notifications';
 import {partnersFeature} from './features/partners';
+import {portalFeature} from './features/portal';
 import {prospectorFeature} from './features/prospector';
 import {quotesFeature} from './features/quotes';
 import {reportsFeature} from './features/reports';
 import {segmentsFeature} from './features/segments';
 import {sellingFeature} from './features/selling';
 import {surveysFeature} from './features/surveys';
+import {teamFeature} from './features/team';
 import {templatesFeature} from './features/templates';
 import {ticketsFeature} from './features/tickets';
 import {webchatFeature} from './features/webchat';
+import {webhooksFeature} from './features/webhooks';
 import {workspaceFeature} from './features/workspace';
+import {createAppleRevoker} from './providers/apple';
 import {createChannelProviders} from './providers/channels';
 import {createGoogleCalendar} from './providers/googleCalendar';
 import {createOpenAiCompatible} from './providers/openAiCompatible';
@@ -49,14 +56,27 @@ export interface Dependencies extends Pick<Services, 'clock' | 'log'> {
   firebase: App;
   settings: Settings;
   resolveTxt: ResolveTxt;
+  /** For addresses that users typed. */
+  network: Network;
+  portal: RequestHandler;
 }
 
 export type Server = ReturnType<typeof createServer>;
 
-export function createServer({firebase, settings, clock, log, resolveTxt}: Dependencies) {
+export function createServer({
+  firebase,
+  settings,
+  clock,
+  log,
+  resolveTxt,
+  network,
+  portal,
+}: Dependencies) {
   const whatsappBusiness = createWhatsappBusiness(settings);
   const features: Feature[] = [
     workspaceFeature,
+    teamFeature,
+    accountFeature(createAppleRevoker(settings)),
     channelsFeature,
     inboxFeature,
     surveysFeature,
@@ -84,6 +104,8 @@ export function createServer({firebase, settings, clock, log, resolveTxt}: Depen
     reportsFeature,
     sellingFeature,
     emailDomainFeature({resolveTxt, spfMechanism: settings.MAIL_SPF_MECHANISM}),
+    webhooksFeature(network),
+    portalFeature(portal),
   ];
 
   const firestore = getFirestore(firebase);

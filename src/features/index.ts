@@ -2,6 +2,7 @@ import type {AppFeature} from '@core/features/AppFeature';
 import {accountFeature} from './account';
 import {agendaFeature} from './agenda';
 import {assistantFeature} from './assistant';
+import {auditFeature} from './audit';
 import {campaignsFeature} from './campaigns';
 import {catalogueFeature} from './catalogue';
 import {channelsFeature} from './channels';
@@ -19,14 +20,18 @@ import {prospectorFeature} from './prospector';
 import {quotesFeature} from './quotes';
 import {reportsFeature} from './reports';
 import {sellingFeature} from './selling';
+import {settingsFeature} from './settings';
+import {teamFeature} from './team';
 import {templatesFeature} from './templates';
 import {ticketsFeature} from './tickets';
+import {webhooksFeature} from './webhooks';
 import {workspaceFeature} from './workspace';
 
 /** In the order of their tabs and menu entries. */
 export const features: readonly AppFeature[] = [
   accountFeature,
   workspaceFeature,
+  teamFeature,
   inboxFeature,
   contactsFeature,
   dealsFeature,
@@ -47,5 +52,8 @@ export const features: readonly AppFeature[] = [
   emailDomainFeature,
   partnersFeature,
   notificationsFeature,
+  webhooksFeature,
+  auditFeature,
+  settingsFeature,
   moreFeature,
 ];

@@ -17,9 +17,10 @@ import {seconds} from '@domain/time/durations';
 import {NotReady} from '@shared/components';
 import {fonts, type Palette} from '@shared/constants';
 import {useIsWide, usePalette} from '@shared/theme/theme';
-import {linkingOf, screensOf, type RootRoutes} from './routes';
+import {linkingOf, screensOf, stateOfUrl, type RootRoutes} from './routes';
 import {Sidebar} from './Sidebar';
 import {TabNavigator} from './TabNavigator';
+import {useStartingState} from './useStartingState';
 
 const Stack = createNativeStackNavigator();
 
@@ -71,25 +72,37 @@ export function RootNavigator({
     return () => clearTimeout(timer);
   }, [shouldPrefetch]);
 
+  const screens = useMemo(
+    () => [
+      ...(membership ? [{name: 'Tabs', component: TabNavigator}] : []),
+      ...screensOf(features).filter(
+        ({stages = ['working'], permission}) =>
+          stages.includes(stage) && (membership?.can(permission) ?? true),
+      ),
+    ],
+    [features, membership, stage],
+  );
   const navigator = useMemo(
     () => (
       <Stack.Navigator screenOptions={{headerShown: false}}>
-        {/* Switching workspace closes the screens of the one before. */}
-        <Stack.Group navigationKey={membership?.workspace.id ?? stage}>
-          {membership && <Stack.Screen name="Tabs" component={TabNavigator} />}
-          {screensOf(features)
-            .filter(
-              ({stages = ['working'], permission}) =>
-                stages.includes(stage) && (membership?.can(permission) ?? true),
-            )
-            .map(({name, component}) => (
-              <Stack.Screen key={name} name={name} component={component} getId={identify} />
-            ))}
-        </Stack.Group>
+        {screens.map(({name, component}) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            getId={name === 'Tabs' ? undefined : identify}
+          />
+        ))}
       </Stack.Navigator>
     ),
-    [features, membership, stage],
+    [screens],
   );
+  const visit = status === 'ready' ? (membership?.workspace.id ?? stage) : null;
+  const initialState = useStartingState({
+    visit,
+    screenNames: screens.map(({name}) => name),
+    stateOfUrl: url => stateOfUrl(linking, url),
+  });
 
   function noteOpenRoutes() {
     const routes = isWide ? (container.getRootState()?.routes ?? []) : [];
@@ -105,6 +118,8 @@ export function RootNavigator({
   }
   return (
     <NavigationContainer
+      key={visit}
+      initialState={initialState}
       ref={container}
       theme={theme}
       linking={linking}

@@ -1,4 +1,9 @@
-import type {LinkingOptions, NavigatorScreenParams, ParamListBase} from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+  type ParamListBase,
+} from '@react-navigation/native';
 import type {AppFeature, ScreenDefinition, TabDefinition} from '@core/features/AppFeature';
 
 export type RootRoutes = {Tabs: NavigatorScreenParams<ParamListBase>};
@@ -33,3 +38,6 @@ export const linkingOf = (
     screens: {Tabs: {screens: pathsOf(tabsOf(features))}, ...pathsOf(screensOf(features))},
   },
 });
+
+export const stateOfUrl = ({config}: LinkingOptions<RootRoutes>, url: string) =>
+  getStateFromPath(url.replace(/^(https?:\/\/[^/]+|hilanda:\/)/, ''), config);

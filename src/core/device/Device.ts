@@ -2,6 +2,7 @@
 import type {AuthCredential} from 'firebase/auth';
 import type {ComponentType, PropsWithChildren} from 'react';
 import type {ScrollViewProps} from 'react-native';
+import type {AppleGrant} from '@domain/account/commands';
 import type {Media} from './Media';
 
 export interface DeviceRegion {
@@ -18,7 +19,7 @@ export interface ProviderGrant {
   /** Apple gives the name once, and outside the token. */
   name?: string;
   /** What the server needs to revoke Apple's grant when the account is deleted. */
-  apple?: {authorizationCode: string; client: 'app' | 'web'};
+  apple?: AppleGrant;
 }
 
 export interface SkeletonProps {

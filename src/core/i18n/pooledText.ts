@@ -7,7 +7,9 @@ export const pooledText = (
   key: string,
   values?: RefusalValues,
 ): string | undefined =>
-  i18n.exists(key, {...values, ns: section}) ? i18n.t(key, {...values, ns: section}) : undefined;
+  i18n.exists(key, {...values, ns: section, returnObjects: false})
+    ? i18n.t(key, {...values, ns: section})
+    : undefined;
 
 export const refusalText = ({code, values}: RefusalDetails): string =>
   pooledText('refusals', code, values) ?? i18n.t('unexpected', {ns: 'refusals'});

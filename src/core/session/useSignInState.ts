@@ -89,7 +89,7 @@ export function useSignInState(): SignInState {
   const {account, sources} = useAccountRecords();
   const member =
     account?.memberships.find(each => each.workspaceId === account.preferences.activeWorkspaceId) ??
-    account?.memberships[0];
+    [...(account?.memberships ?? [])].sort((a, b) => a.joinedAt - b.joinedAt)[0];
   const workspaces = useSource<Workspace>(
     member ? live.record(member.uid, 'workspaces', member.workspaceId) : null,
   );

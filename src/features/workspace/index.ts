@@ -1,10 +1,11 @@
 import type {AppFeature} from '@core/features/AppFeature';
 import {deferred} from '@core/features/deferred';
-import './locales';
+import {workspaceText} from './locales';
 
 declare module '@core/features/screens' {
   interface ScreenParams {
     CreateWorkspace: undefined;
+    WorkspaceDetails: undefined;
   }
 }
 
@@ -15,7 +16,25 @@ export const workspaceFeature: AppFeature = {
         async () => (await import('./screens/CreateWorkspaceScreen')).CreateWorkspaceScreen,
       ),
       path: 'create-workspace',
-      stages: ['no-workspace'],
+      stages: ['no-workspace', 'working'],
     },
+    WorkspaceDetails: {
+      component: deferred(
+        async () => (await import('./screens/WorkspaceDetailsScreen')).WorkspaceDetailsScreen,
+      ),
+      path: 'admin/workspace',
+      permission: 'admin.workspace',
+    },
+  },
+  slots: {
+    menu: [
+      {
+        section: 'admin',
+        screen: 'WorkspaceDetails',
+        icon: 'briefcase',
+        label: () => workspaceText('records.workspaces'),
+        permission: 'admin.workspace',
+      },
+    ],
   },
 };

@@ -4,5 +4,6 @@ export * from './useDisclosure';
 export * from './useForm';
 export * from './useFormat';
 export * from './useNow';
+export * from './useOnceFresh';
 export * from './useCustomerActions';
 export * from './useSearch';

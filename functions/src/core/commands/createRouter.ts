@@ -2,10 +2,9 @@ import {commandEnvelope} from '@domain/kernel/commandEnvelope';
 import {Refusal} from '@domain/kernel/Refusal';
 import {parseOrRefuse} from '@domain/kernel/refusalFromIssue';
 import type {Database} from '../store/Database';
-import {provided} from '../store/provided';
 import {stableId} from '../store/stableId';
-import type {Scope, Work} from '../store/Unit';
 import {admit} from './admit';
+import {commitOnce} from './commitOnce';
 import type {Caller, CommandHandler} from './handle';
 
 export type CommandRouter = (caller: Caller | null, envelope: unknown) => Promise<unknown>;
@@ -40,34 +39,4 @@ export function createRouter(
       parseOrRefuse(command.input, input),
     );
   };
-}
-
-class AlreadyDone extends Error {
-  constructor(readonly sealedResult: string) {
-    super();
-  }
-}
-
-/** Results are sealed because some hold a secret that is shown once. */
-async function commitOnce<Result>(
-  scope: Scope,
-  receiptId: string,
-  work: Work<Result>,
-): Promise<Result> {
-  const {vault} = scope.services;
-  try {
-    return await scope.transact(async unit => {
-      const isNew = unit.store.receipts
-        .get(receiptId)
-        .then(receipt => receipt && Promise.reject(new AlreadyDone(receipt.sealed)));
-      const result = await provided(isNew, () => work(unit));
-      unit.store.receipts.create({id: receiptId, sealed: vault.seal(result, receiptId)});
-      return result;
-    });
-  } catch (error) {
-    if (error instanceof AlreadyDone) {
-      return vault.open(error.sealedResult, receiptId) as Result;
-    }
-    throw error;
-  }
 }

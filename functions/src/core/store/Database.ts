@@ -26,6 +26,17 @@ export class Database {
     return createStore(new Ledger(this.services, workspaceId));
   }
 
+  /** For bookkeeping about someone who has no workspace yet. Nothing reacts, and nothing is audited. */
+  outsideWorkspaces(work: (store: Store) => Promise<void>): Promise<void> {
+    return retryOnConflict('', async () => {
+      const ledger = new Ledger(this.services, '');
+      const batch = this.services.firestore.batch();
+      await work(createStore(ledger));
+      flush(ledger, batch, this.services.clock());
+      await batch.commit();
+    });
+  }
+
   /** Null when there is no such workspace, or it has been deleted. */
   async open(workspaceId: string, actor: Actor): Promise<Scope | null> {
     const workspace = recordId.safeParse(workspaceId).success
@@ -84,7 +95,7 @@ export class Database {
     scope: Scope,
     attempt: () => Promise<Attempt<Result>>,
   ): Promise<Result> {
-    const {result, written, followUps} = await retryOnConflict(attempt);
+    const {result, written, followUps} = await retryOnConflict(scope.workspace.id, attempt);
     this.services.meter.written += written;
     for (const followUp of followUps) {
       await followUp(scope).catch((error: unknown) =>

@@ -4,8 +4,9 @@ import {seconds} from '@domain/time/durations';
 
 const patience = seconds(40);
 const mostAttempts = 60;
-/** In milliseconds. */
+// In milliseconds.
 const longestPause = 400;
+const pausePerDeadlock = 200;
 
 /** Whether someone else wrote, created or deleted a document between our read and our commit. */
 function isConflict(error: unknown): boolean {
@@ -27,16 +28,28 @@ function isConflict(error: unknown): boolean {
   }
 }
 
-export async function retryOnConflict<Result>(attempt: () => Promise<Result>): Promise<Result> {
+/**
+ * Transactions that wait on each other's locks would do so again if they all came back together.
+ * So after such a deadlock, those in one `lane` go one at a time, after a longer pause.
+ */
+export async function retryOnConflict<Result>(
+  lane: string,
+  attempt: () => Promise<Result>,
+): Promise<Result> {
   const deadline = performance.now() + patience;
+  let deadlocks = 0;
   for (let count = 1; ; count++) {
     try {
-      return await attempt();
+      return await (deadlocks > 0 ? inTurn(lane, attempt) : attempt());
     } catch (error) {
       if (!isConflict(error) || count === mostAttempts || performance.now() > deadline) {
         throw error;
       }
-      await sleep(Math.random() * Math.min(longestPause, 5 * 2 ** count));
+      deadlocks += Number(Object(error).code === GrpcStatus.ABORTED);
+      await sleep(
+        Math.random() *
+          (Math.min(longestPause, 5 * 2 ** count) + deadlocks ** 2 * pausePerDeadlock),
+      );
     }
   }
 }

@@ -1,5 +1,7 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  reauthenticateWithCredential,
   sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCredential,
@@ -9,7 +11,12 @@ import {
   type User,
 } from 'firebase/auth';
 import type {z} from 'zod';
-import type {IdentityProvider} from '@core/device/Device';
+import {
+  identityProviders,
+  type Device,
+  type IdentityProvider,
+  type ProviderGrant,
+} from '@core/device/Device';
 import {i18n} from '@core/i18n/defineTexts';
 import type {AppDependencies} from '@core/runtime/AppDependencies';
 import type {newAccount, passwordSignIn} from '@domain/account/credentials';
@@ -65,4 +72,24 @@ export async function sendResetLink(auth: Auth, email: string) {
   await sendPasswordResetEmail(auth, email.trim()).catch((error: unknown) =>
     Object(error).code === 'auth/user-not-found' ? undefined : throwAsRefusal(error),
   );
+}
+
+/** Apple comes first, because only a fresh prompt gives the code that revokes its grant. */
+export const wayOfSigningIn = ({providerData}: User) =>
+  identityProviders.find(provider =>
+    providerData.some(({providerId}) => providerId === `${provider}.com`),
+  ) ?? 'password';
+
+/** Proves that it is still the same person, and gives Apple's grant if that is how they did. */
+export async function signInAgain(device: Device, user: User, password: string) {
+  const way = wayOfSigningIn(user);
+  const grant: ProviderGrant | null =
+    way === 'password'
+      ? {credential: EmailAuthProvider.credential(user.email ?? '', password)}
+      : await device.askForGrant(way);
+  if (!grant) {
+    throw new Refusal('sign-in-again');
+  }
+  await reauthenticateWithCredential(user, grant.credential).catch(throwAsRefusal);
+  return grant.apple;
 }

@@ -1,9 +1,8 @@
-import {StyleSheet} from 'react-native';
 import {useMembership} from '@core/session/Membership';
 import {findFreeSlots} from '@domain/agenda/commands';
 import type {InputOf} from '@domain/kernel/defineCommand';
 import {toLocalDateTime, type LocalDateTime} from '@domain/time/zonedTime';
-import {Captioned, Chip, Inline} from '@shared/components';
+import {Captioned, Chip, ChipGroup} from '@shared/components';
 import {useCommandResult, useFormat} from '@shared/hooks';
 import {useAgendaText} from '../locales';
 
@@ -26,7 +25,7 @@ export function FreeSlotChips({search, chosen, onPick}: Props) {
       <Captioned
         label={t('form.nextFree')}
         hint={record.starts.length === 0 ? t('form.noneFree') : undefined}>
-        <Inline wrap role="radiogroup" aria-label={t('form.nextFree')} style={styles.chips}>
+        <ChipGroup label={t('form.nextFree')}>
           {record.starts.map(start => {
             const local = toLocalDateTime(start, timeZone);
             return (
@@ -40,10 +39,8 @@ export function FreeSlotChips({search, chosen, onPick}: Props) {
               />
             );
           })}
-        </Inline>
+        </ChipGroup>
       </Captioned>
     )
   );
 }
-
-const styles = StyleSheet.create({chips: {rowGap: 0}});

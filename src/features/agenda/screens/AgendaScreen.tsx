@@ -4,6 +4,8 @@ import type {ScreenProps} from '@core/features/screens';
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {useMembership} from '@core/session/Membership';
 import {useTeam} from '@core/session/useTeam';
+import {unique} from '@domain/kernel/lists';
+import {periodOf} from '@domain/time/dateRanges';
 import {addDays, startOfWeek} from '@domain/time/zonedTime';
 import {
   ActionMenu,
@@ -26,7 +28,6 @@ import {SyncState} from '../components/SyncState';
 import {TimeGrid} from '../components/TimeGrid';
 import {useAgendaRecords} from '../hooks/useAgendaRecords';
 import {useAgendaText} from '../locales';
-import {periodOfDays} from '../services/gridLayout';
 
 export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
   const t = useAgendaText();
@@ -45,16 +46,18 @@ export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
   const first = isWeek ? startOfWeek(date) : date;
   const dayCount = isWeek ? 7 : 1;
   const {records, status, retry} = useAgendaRecords(
-    periodOfDays(first, dayCount, workspace.timeZone),
+    periodOf({from: first, to: addDays(first, dayCount - 1)}, workspace.timeZone),
     agentUid,
   );
   const {record: link} = useLiveRecord('calendarLinks', agentUid ?? member.uid);
+  // Someone who has left still gets a column while appointments are in it.
   const agents = useMemo(
     () =>
-      team
-        .membersWho('agenda.book')
-        .map(({uid, displayName}) => ({value: uid, label: displayName})),
-    [team],
+      unique([
+        ...team.membersWho('agenda.book').map(({uid}) => uid),
+        ...records.appointments.map(each => each.agentUid),
+      ]).map(value => ({value, label: team.nameOf(value) ?? common('formerMember')})),
+    [team, records.appointments, common],
   );
 
   const columns = useMemo(

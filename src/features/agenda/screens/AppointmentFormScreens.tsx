@@ -39,7 +39,10 @@ export function EditAppointmentScreen({
   const t = useAgendaText();
   const {timeZone} = useMembership().workspace;
   return (
-    <ScreenOfRecord title={t('reschedule')} live={useLiveRecord('appointments', appointmentId)}>
+    <ScreenOfRecord
+      forEditing
+      title={t('reschedule')}
+      live={useLiveRecord('appointments', appointmentId)}>
       {({contactId, agentUid, serviceId, start, durationMin, reminders, note}) => (
         <AppointmentForm
           defaults={{

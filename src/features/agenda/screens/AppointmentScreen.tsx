@@ -133,13 +133,7 @@ function AppointmentDetail({appointment}: {appointment: Appointment}) {
             leading={<Avatar name={contactName} />}
             label={contactName || common('unnamedCustomer')}
             onPress={
-              can('contacts.view')
-                ? () =>
-                    navigation.dispatch({
-                      type: 'NAVIGATE',
-                      payload: {name: 'Contact', params: {contactId}},
-                    })
-                : undefined
+              can('contacts.view') ? () => navigation.navigate('Contact', {contactId}) : undefined
             }
           />
           <GroupRow

@@ -2,7 +2,8 @@ import type {Appointment} from '@domain/agenda/appointment';
 import {overlap, usualShifts, workingPeriods, type Period} from '@domain/agenda/availability';
 import type {CalendarBlock, TimeOff, WorkingHours} from '@domain/agenda/records';
 import type {Instant} from '@domain/kernel/fields';
-import {addDays, startOfDay, wallClock, type LocalDate} from '@domain/time/zonedTime';
+import {periodOf} from '@domain/time/dateRanges';
+import {wallClock, type LocalDate} from '@domain/time/zonedTime';
 
 /** In minutes on the wall clock since midnight. */
 export interface Span {
@@ -26,11 +27,6 @@ export type GridColumn = ReturnType<typeof layOutColumn>;
 const wholeDay = 24 * 60;
 const alwaysShown: Span = {from: 9 * 60, to: 18 * 60};
 
-export const periodOfDays = (first: LocalDate, count: number, zone: string): Period => ({
-  start: startOfDay(first, zone),
-  end: startOfDay(addDays(first, count), zone),
-});
-
 export function minuteOfDay(at: Instant, zone: string) {
   const clock = wallClock(at, zone);
   return clock.hour() * 60 + clock.minute();
@@ -45,7 +41,7 @@ export function layOutColumn(
   {appointments, absences, hours}: AgendaRecords,
   zone: string,
 ) {
-  const day = periodOfDays(date, 1, zone);
+  const day = periodOf({from: date, to: date}, zone);
   const spanOf = ({start, end}: Period): Span => ({
     from: start <= day.start ? 0 : minuteOfDay(start, zone),
     to: end >= day.end ? wholeDay : minuteOfDay(end, zone),

@@ -7,6 +7,14 @@ export const en = {
     hint: 'Your team shares one workspace. You can change all of this later.',
     submit: 'Create workspace',
   },
+  logoHint: 'On quotes, catalogues and public pages.',
+  currencyHint: 'Changing the currency converts no prices.',
+  haveInvite: 'I have an invite code',
+  deleteAccount: 'Delete account',
+  export: {
+    action: 'Export all data',
+    hint: 'Take a copy of every record and file, as one ZIP archive.',
+  },
   records: {workspaces: 'Workspace'},
   fields: {
     country: 'Country',

@@ -9,6 +9,14 @@ export const es: typeof en = {
     hint: 'Tu equipo comparte un mismo espacio. Podrás cambiar todo esto después.',
     submit: 'Crear espacio',
   },
+  logoHint: 'En cotizaciones, catálogos y páginas públicas.',
+  currencyHint: 'Cambiar la moneda no convierte los precios.',
+  haveInvite: 'Tengo un código de invitación',
+  deleteAccount: 'Eliminar la cuenta',
+  export: {
+    action: 'Exportar todos los datos',
+    hint: 'Llévate una copia de cada registro y archivo, en un ZIP.',
+  },
   records: {workspaces: 'Espacio de trabajo'},
   fields: {
     country: 'País',

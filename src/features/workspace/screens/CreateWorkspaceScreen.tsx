@@ -1,17 +1,28 @@
 import {useCommand} from '@core/commands/useCommand';
+import type {ScreenProps} from '@core/features/screens';
 import {useLanguage} from '@core/i18n/defineTexts';
 import {useDevice} from '@core/runtime/Runtime';
 import {useAccount} from '@core/session/Account';
 import {createWorkspace, workspaceDetails} from '@domain/workspace/commands';
 import {SignOutRow} from '@features/account/components/SignOutRow';
 import {VerifyEmailNotice} from '@features/account/components/VerifyEmailNotice';
-import {Card, Screen, ScrollBody, Submit, Text, TextField} from '@shared/components';
+import {
+  Button,
+  Card,
+  Group,
+  GroupRow,
+  Screen,
+  ScrollBody,
+  Submit,
+  Text,
+  TextField,
+} from '@shared/components';
 import {useForm} from '@shared/hooks';
 import {RegionFields} from '../components/RegionFields';
 import {useWorkspaceText} from '../locales';
 import {regionDefaults} from '../services/regions';
 
-export function CreateWorkspaceScreen() {
+export function CreateWorkspaceScreen({navigation}: ScreenProps<'CreateWorkspace'>) {
   const t = useWorkspaceText();
   const {name: ownerName, memberships, setPreferences} = useAccount();
   const create = useCommand(createWorkspace);
@@ -30,8 +41,24 @@ export function CreateWorkspaceScreen() {
           <TextField form={form} name="name" label={t('businessName')} kind="name" />
           <RegionFields form={form} />
         </Card>
+        <Group>
+          <GroupRow
+            icon="log-in"
+            label={t('haveInvite')}
+            onPress={() => navigation.navigate('JoinWorkspace')}
+          />
+        </Group>
         <VerifyEmailNotice />
-        {memberships.length === 0 && <SignOutRow />}
+        {memberships.length === 0 && (
+          <>
+            <SignOutRow />
+            <Button
+              variant="plain"
+              label={t('deleteAccount')}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </>
+        )}
       </ScrollBody>
     </Screen>
   );

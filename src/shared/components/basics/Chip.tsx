@@ -36,6 +36,19 @@ export function Chip({label, onPress, isSelected = false, icon, kind = 'radio'}:
   );
 }
 
+/** Chips that wrap onto further lines. With `isMultiple`, several may be chosen. */
+export function ChipGroup({
+  label,
+  isMultiple,
+  children,
+}: PropsWithChildren<{label: string; isMultiple?: boolean}>) {
+  return (
+    <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={useStyles().group}>
+      {children}
+    </View>
+  );
+}
+
 /** A row of filters above a list, which scrolls sideways when they do not fit. */
 export function ChipBar({children}: PropsWithChildren) {
   const styles = useStyles();
@@ -67,6 +80,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   selected: {borderColor: palette.primary, backgroundColor: palette.primary},
+  group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
   bar: {flexGrow: 0, flexShrink: 0},
   barContent: {gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm},
 }));

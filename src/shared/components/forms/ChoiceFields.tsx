@@ -1,10 +1,8 @@
 import type {FieldValues} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
 import {toggled} from '@domain/kernel/lists';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useField, type FieldProps} from '../../hooks/useForm';
-import {Chip} from '../basics/Chip';
-import {Inline} from '../basics/Stack';
+import {Chip, ChipGroup} from '../basics/Chip';
 import {SwitchRow} from '../lists/Group';
 import {PickerSheet, type Option} from '../overlays/PickerSheet';
 import {Captioned, PickerButton} from './Input';
@@ -30,7 +28,7 @@ export function ChoiceField<Values extends FieldValues, Value>({
   };
   return (
     <Captioned {...caption} error={field.error}>
-      <Inline wrap role="radiogroup" aria-label={caption.label} style={styles.chips}>
+      <ChipGroup label={caption.label}>
         {options.map(({value, label}) => (
           <Chip
             key={String(value)}
@@ -39,7 +37,7 @@ export function ChoiceField<Values extends FieldValues, Value>({
             onPress={() => pick(value)}
           />
         ))}
-      </Inline>
+      </ChipGroup>
     </Captioned>
   );
 }
@@ -54,7 +52,7 @@ export function MultiChoiceField<Values extends FieldValues, Value>({
   const {value: chosen = [], onChange, error} = useField<Value[], Values>(form, name);
   return (
     <Captioned {...caption} error={error}>
-      <Inline wrap role="group" aria-label={caption.label} style={styles.chips}>
+      <ChipGroup label={caption.label} isMultiple>
         {options.map(({value, label}) => (
           <Chip
             key={String(value)}
@@ -64,7 +62,7 @@ export function MultiChoiceField<Values extends FieldValues, Value>({
             onPress={() => onChange(toggled(chosen, value))}
           />
         ))}
-      </Inline>
+      </ChipGroup>
     </Captioned>
   );
 }
@@ -148,5 +146,3 @@ export function FilterChip<Value>({label, options, value, onChange, anyLabel}: F
     </>
   );
 }
-
-const styles = StyleSheet.create({chips: {rowGap: 0}});

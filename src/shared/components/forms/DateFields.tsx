@@ -6,7 +6,7 @@ import {useField, type FieldProps} from '../../hooks/useForm';
 import {useFormat} from '../../hooks/useFormat';
 import {useCommonText} from '../../locales';
 import {Button} from '../basics/Button';
-import {Chip} from '../basics/Chip';
+import {Chip, ChipGroup} from '../basics/Chip';
 import {Inline, Stack} from '../basics/Stack';
 import {Text} from '../basics/Text';
 import {Sheet} from '../overlays/Sheet';
@@ -74,7 +74,7 @@ export function TimePicker({value, onChange, ...caption}: PickerProps) {
     onPick: (choice: string) => void,
   ) => (
     <Captioned label={label}>
-      <Inline wrap role="radiogroup" aria-label={label} style={styles.chips}>
+      <ChipGroup label={label}>
         {choices.map(choice => (
           <Chip
             key={choice}
@@ -83,7 +83,7 @@ export function TimePicker({value, onChange, ...caption}: PickerProps) {
             onPress={() => onPick(choice)}
           />
         ))}
-      </Inline>
+      </ChipGroup>
     </Captioned>
   );
 
@@ -161,4 +161,4 @@ export function DateTimeField<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({chips: {rowGap: 0}, date: {flex: 1.4}});
+const styles = StyleSheet.create({date: {flex: 1.4}});

@@ -1,12 +1,6 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigationState, useRoute} from '@react-navigation/native';
-import {
-  useContext,
-  useEffect,
-  type ComponentProps,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import {useContext, useEffect, type PropsWithChildren, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {SafeAreaView} from 'react-native-safe-area-context';
@@ -15,7 +9,6 @@ import {useDevice} from '@core/runtime/Runtime';
 import {readingWidth, space} from '../../constants';
 import {themedStyles} from '../../theme/theme';
 import {ErrorBoundary} from '../feedback/ErrorBoundary';
-import {WithRecord} from '../feedback/NotReady';
 import {OfflineBanner} from '../feedback/OfflineBanner';
 import {Header, type HeaderProps} from './Header';
 
@@ -67,22 +60,6 @@ export function Screen({children, footer, isFullWidth, ...header}: FrameProps) {
         ) : null}
       </KeyboardFrame>
     </SafeAreaView>
-  );
-}
-
-interface RecordProps<Row> extends ComponentProps<typeof WithRecord<Row>> {
-  /** Shown until the record is there. */
-  title: string;
-}
-
-/** For a screen whose header or form needs its record: `children` renders the whole screen. */
-export function ScreenOfRecord<Row>({title, live, children}: RecordProps<Row>) {
-  return live.record ? (
-    children(live.record)
-  ) : (
-    <Screen title={title}>
-      <WithRecord live={live}>{children}</WithRecord>
-    </Screen>
   );
 }
 

@@ -1,0 +1,46 @@
+import type {en} from './en';
+
+export const es: typeof en = {
+  title: 'Auditoría',
+  person: 'Persona',
+  anyone: 'Cualquiera',
+  kind: 'Registro',
+  anyKind: 'Cualquier registro',
+  emptyTitle: 'Ningún cambio coincide',
+  emptyHint: 'Prueba con otra persona, registro o fecha.',
+  nothing: 'vacío',
+  yes: 'sí',
+  no: 'no',
+  added: 'Se añadió',
+  removed: 'Se quitó',
+  withheld: 'contenido no registrado',
+  deletedRecord: '(eliminado)',
+  actor: {system: 'Hilanda', assistant: 'Asistente de IA', customer: 'Cliente'},
+  action: {
+    create: 'Creado por {{who}}',
+    update: 'Modificado por {{who}}',
+    delete: 'Eliminado por {{who}}',
+  },
+  jobs: {
+    title: 'Tareas fallidas',
+    emptyTitle: 'Nada ha fallado',
+    emptyHint: 'Aquí aparecen las tareas automáticas que fallan tras todos los reintentos.',
+    other: 'Tarea automática',
+    retry: 'Reintentar',
+    retrying: 'Reintentando',
+    dismiss: 'Descartar',
+    attempts_one: '{{count}} intento',
+    attempts_other: '{{count}} intentos',
+  },
+  values: {
+    failedJobs: {
+      messages: 'Envío de un mensaje',
+      mail: 'Envío de un correo',
+      agenda: 'Recordatorio de cita',
+      calendar: 'Sincronización con Google Calendar',
+      files: 'Borrado de un archivo',
+      team: 'Traspaso de trabajo',
+      webhooks: 'Entrega de un webhook',
+    },
+  },
+};

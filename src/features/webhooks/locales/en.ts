@@ -1,0 +1,33 @@
+export const en = {
+  title: 'Webhooks',
+  add: 'Add a webhook',
+  paused: 'Paused',
+  test: 'Send a test',
+  emptyTitle: 'No webhooks yet',
+  emptyHint: 'Tell your other systems when a contact, deal or appointment changes.',
+  deleteTitle: 'Delete this webhook?',
+  deleteMessage: 'Its address gets no more events, and its secret stops working.',
+  secret: {
+    title: 'Signing secret',
+    hint: 'Copy it now: it is shown only once. Your receiver uses it to check that events come from you.',
+    done: 'I have saved it',
+  },
+  log: {
+    title: 'Deliveries, last 30 days',
+    emptyTitle: 'Nothing sent yet',
+    emptyHint: 'Send a test to see your receiver answer.',
+    attempt: 'Attempt {{attempts}}: {{result}}',
+    pending: 'Pending',
+    delivered: 'Delivered',
+    failed: 'Failed',
+  },
+  records: {webhooks: 'Webhook'},
+  fields: {url: 'Address', events: 'Events', active: 'Active'},
+  refusals: {
+    'not-https': 'Enter an address that starts with https://.',
+    'host-not-found': 'That host could not be found.',
+    'private-address': 'That address is on a private network. Use a public one.',
+    'no-answer': 'No answer',
+    'webhook-paused': 'The webhook was paused',
+  },
+};
