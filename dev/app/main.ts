@@ -4,13 +4,16 @@ import {browserDevice} from '@platform/web/browserDevice';
 import {mountPortal} from '../../web/mountPortal';
 import type {Addresses} from '../addresses';
 import {connectEmulators, emulatedIdentity} from './connectEmulators';
+import {localPush} from './localPush';
 
 void fetch('/addresses.json')
   .then(response => response.json())
-  .then((addresses: Addresses) =>
+  .then((addresses: Addresses) => {
+    const firebase = connectEmulators(addresses, browserLocalPersistence);
     mountPortal({
-      ...connectEmulators(addresses, browserLocalPersistence),
+      ...firebase,
+      push: localPush(firebase.firestore),
       publicUrl: addresses.publicUrl,
       device: browserDevice(emulatedIdentity),
-    }),
-  );
+    });
+  });

@@ -4,11 +4,14 @@ import {phonePersistence, registerPhoneApp} from '@platform/phone/registerPhoneA
 import config from '../../firebase.dev.json';
 import {hostsOf, usualPorts} from '../addresses';
 import {connectEmulators, emulatedIdentity} from './connectEmulators';
+import {localPush} from './localPush';
 
 const publicUrl = `http://127.0.0.1:${usualPorts.public}`;
+const firebase = connectEmulators(hostsOf(config), phonePersistence);
 
 registerPhoneApp({
-  ...connectEmulators(hostsOf(config), phonePersistence),
+  ...firebase,
+  push: localPush(firebase.firestore),
   publicUrl,
   device: phoneDevice(publicUrl, emulatedIdentity),
 });

@@ -1,13 +1,10 @@
-import {randomInt} from 'node:crypto';
 import {connectWhatsapp, type WhatsappCredentials} from '@domain/channels/commands';
 import type {Choice} from '@domain/inbox/message';
 import {newId} from '@domain/kernel/newId';
 import type {Backend} from '../backend/Backend';
 import type {Business} from '../backend/Business';
 import type {Delivery} from '../standIns/Deliveries';
-import {Line, type Customer} from './Line';
-
-export const newAccountId = () => String(randomInt(1e14, 2e14));
+import {Line, newAccountId, type Customer, type CustomerFile} from './Line';
 
 /** Credentials that the stand-in accepts, for a number that no workspace has yet. */
 export const newWhatsappCredentials = (phoneNumberId = newAccountId()): WhatsappCredentials => ({
@@ -31,8 +28,7 @@ export class WhatsappLine extends Line {
     );
   }
 
-  messageFrom({name, id}: Customer, said: string | Choice) {
-    const userId = `PE.${id}`;
+  messageFrom(customer: Customer, said: string | Choice) {
     const content =
       typeof said === 'string'
         ? {type: 'text', text: {body: said}}
@@ -40,6 +36,18 @@ export class WhatsappLine extends Line {
             type: 'interactive',
             interactive: {type: 'list_reply', list_reply: {id: said.id, title: said.label}},
           };
+    return this.contentFrom(customer, content);
+  }
+
+  fileFrom(customer: Customer, {kind, name, mimeType}: CustomerFile) {
+    return this.contentFrom(customer, {
+      type: kind,
+      [kind]: {id: name, mime_type: mimeType, filename: kind === 'document' ? name : undefined},
+    });
+  }
+
+  contentFrom({name, id}: Customer, content: object) {
+    const userId = `PE.${id}`;
     return this.change({
       contacts: [{profile: {name}, wa_id: id, user_id: userId}],
       messages: [
@@ -84,6 +92,6 @@ export class WhatsappLine extends Line {
   }
 
   private timestamp() {
-    return String(Math.floor(this.backend.clock.now() / 1000));
+    return String(this.timeInSeconds());
   }
 }

@@ -5,7 +5,10 @@ import {z} from 'zod';
 import type {Backend} from '../backend/Backend';
 import {devPage} from '../devPage';
 import type {Delivery} from '../standIns/Deliveries';
+import {newMetaCredentials} from './DirectLine';
+import {photo, voiceMessage} from './Line';
 import {lineFor} from './lineFor';
+import {newBotCredentials} from './TelegramLine';
 import {newWhatsappCredentials} from './WhatsappLine';
 
 const form = z.object({
@@ -17,6 +20,7 @@ const form = z.object({
     .transform(typed => typed.replace(/\D/g, '')),
   text: z.string().default(''),
   choice: z.string().optional(),
+  file: z.enum(['photo', 'voiceMessage']).optional(),
 });
 
 type Form = z.infer<typeof form>;
@@ -48,8 +52,11 @@ export function customerPage(backend: Backend): Router {
       response.send(await devPage('Write as a customer', writingForm(form.parse(query), options)));
     })
     .post('/', async ({body}, response) => {
-      const {text, choice, ...who} = form.parse(body);
-      await (await findLine(who.line))?.write(who, choice ? JSON.parse(choice) : text);
+      const {text, choice, file, ...who} = form.parse(body);
+      const line = await findLine(who.line);
+      await (file
+        ? line?.sendFile(who, {photo, voiceMessage}[file])
+        : line?.write(who, choice ? JSON.parse(choice) : text));
       response.redirect(303, `/?${new URLSearchParams(who)}`);
     })
     .post('/received', async ({body}, response) => {
@@ -68,8 +75,16 @@ export function customerPage(backend: Backend): Router {
     });
 }
 
-const bubble = ({text, choices}: Delivery) =>
+const goodCredentials = () => ({
+  WhatsApp: newWhatsappCredentials(),
+  'Messenger and Facebook comments': newMetaCredentials('facebook'),
+  'Instagram and its comments': newMetaCredentials('instagram'),
+  Telegram: newBotCredentials(),
+});
+
+const bubble = ({text, choices, files}: Delivery) =>
   html`<div class="bubble">
+    ${files.map(({kind, url, name}) => html`<p><a href="${url}">${kind === 'image' ? html`<img src="${url}" alt="Photo" width="160" />` : (name ?? 'Document')}</a></p>`)}
     ${text}
     <div>
       ${choices.map(choice => html`<button name="choice" value="${JSON.stringify(choice)}" formnovalidate>${choice.label}</button>`)}
@@ -89,6 +104,9 @@ function writingForm({line, name, id}: Form, options: {id: string; label: string
         <label>Your number or id <input name="id" value="${id}" required /></label>
         <label>Message <input name="text" required autofocus autocomplete="off" /></label>
         <button>Send</button>
+        <button name="file" value="photo" formnovalidate>Send a photo</button>
+        <button name="file" value="voiceMessage" formnovalidate>Send a voice message</button>
+        <p>For web chat, open its page from More › Channels in the app.</p>
       </section>
       <section>
         <h2>What you receive</h2>
@@ -96,8 +114,12 @@ function writingForm({line, name, id}: Form, options: {id: string; label: string
       </section>
     </form>
     <section>
-      <h2>WhatsApp credentials that the stand-in accepts</h2>
-      ${Object.entries(newWhatsappCredentials()).map(([field, value]) => html`<div>${field}: <code>${value}</code></div>`)}
+      <h2>Credentials that the stand-ins accept</h2>
+      ${Object.entries(goodCredentials()).map(
+        ([channel, credentials]) =>
+          html`<h3>${channel}</h3>
+            ${Object.entries(credentials).map(([field, value]) => html`<div>${field}: <code>${value}</code></div>`)}`,
+      )}
     </section>
     <script>
       let shown;

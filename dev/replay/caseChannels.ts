@@ -1,20 +1,24 @@
-import type {ChannelType} from '@domain/channels/channelTypes';
-import type {Backend} from '../backend/Backend';
-import type {Business} from '../backend/Business';
-import type {Line} from '../customers/Line';
-import {newWhatsappCredentials, WhatsappLine} from '../customers/WhatsappLine';
+import type {Network} from '@domain/channels/channelTypes';
+import type {LineType} from '../customers/lineFor';
 
-interface CaseChannel {
-  /** Connects the account whose id the recorded cases carry. */
-  connect(backend: Backend, business: Business): Promise<Line>;
-  /** The provider's answer to a send that it accepts under this id. */
-  acceptance(providerId: string): object;
-}
+const metaAccounts = {facebook: '110022003300440', instagram: '17840000000000001'};
 
-export const caseChannels: Partial<Record<ChannelType, CaseChannel>> = {
-  whatsapp: {
-    connect: (backend, business) =>
-      WhatsappLine.connect(backend, business, newWhatsappCredentials('100200300400500')),
-    acceptance: id => ({messages: [{id}]}),
-  },
-};
+/** The id of the account that the recorded cases are addressed to. */
+export const caseAccountId = (type: LineType, network: Network) =>
+  ({
+    whatsapp: '100200300400500',
+    messenger: metaAccounts.facebook,
+    instagram: metaAccounts.instagram,
+    telegram: '7000000001',
+    social_comments: metaAccounts[network],
+  })[type];
+
+/** The provider's answer to a send that it accepts under this id. */
+export const acceptanceOf = (type: LineType, id: string): object =>
+  ({
+    whatsapp: {messages: [{id}]},
+    messenger: {message_id: id},
+    instagram: {message_id: id},
+    telegram: {ok: true, result: {message_id: Number(id.split(':')[1])}},
+    social_comments: {id},
+  })[type];

@@ -59,6 +59,20 @@ const messagesThatAre =
         ),
     );
 
+/** What an agent can read in a message's bubble. */
+const wordsIn = ({text, place, about, contactCards = [], order = [], attachments = []}: Message) =>
+  [
+    text,
+    place?.name,
+    place && (place.address || `${place.lat}, ${place.lng}`),
+    about?.text || about?.url,
+    ...contactCards.flatMap(({name, phones}) => [name, ...phones]),
+    ...order.map(({qty, sku}) => `${qty} × ${sku}`),
+    ...attachments.map(({kind, name}) => kind === 'document' && name),
+  ]
+    .filter(Boolean)
+    .join('\n');
+
 export const observations: Record<string, Observation> = {
   contacts: ({contacts}) => contacts.length,
   conversations: ({conversations}) => conversations.length,
@@ -74,9 +88,18 @@ export const observations: Record<string, Observation> = {
   texts: perContact(({id}, {messages}) =>
     messages.filter(({contactId, text}) => contactId === id && text).map(({text}) => text),
   ),
-  shows: perMessage(({text}, _outcome, expected) =>
-    strings(expected).map(wanted => (text.includes(wanted) ? wanted : text)),
+  shows: perMessage((message, _outcome, expected) =>
+    strings(expected).map(wanted =>
+      wordsIn(message).includes(wanted) ? wanted : wordsIn(message),
+    ),
   ),
+  edited: messagesThatAre(({editedAt}) => editedAt),
+  deleted: messagesThatAre(
+    message => message.deletedAt && !wordsIn(message) && !message.attachments && !message.about,
+  ),
+  attachments: perMessage(({attachments = []}) => attachments.length),
+  reactions: perMessage(({reaction}) => (reaction?.emoji ? [reaction.emoji] : [])),
+  storyId: perMessage(({about}) => (about?.kind === 'story' ? about.id : null)),
   placeholders: messagesThatAre(({unsupported}) => unsupported),
   status: perMessage(({status}) => status),
   read: messagesThatAre(({readAt}) => readAt),

@@ -5,7 +5,9 @@ import {deliverMessageJob} from '@server/core/messaging/deliver';
 import type {Backend} from '../backend/Backend';
 import {startIsolatedBackend} from '../backend/startIsolatedBackend';
 import type {Line} from '../customers/Line';
-import {caseChannels} from './caseChannels';
+import {connectLine} from '../customers/lineFor';
+import {graphError} from '../standIns/meta/graphError';
+import {acceptanceOf, caseAccountId} from './caseChannels';
 import {caseFile} from './caseFile';
 import {observations, type Outcome} from './observations';
 import {seedGiven} from './seedGiven';
@@ -45,25 +47,37 @@ function compare(outcome: Outcome, key: string, expected: unknown): string[] {
 }
 
 async function play(backend: Backend, {channel: type, given, deliveries}: Case) {
-  const caseChannel = caseChannels[type];
-  if (!caseChannel) {
+  if (type === 'webchat') {
     throw new Error(`${type} has no webhook`);
   }
   const {clock, standIns} = backend;
   clock.set(given.now);
   const business = await backend.createBusiness();
-  const line = await caseChannel.connect(backend, business);
+  const network = deliveries.some(body => Object(body).object === 'instagram')
+    ? 'instagram'
+    : 'facebook';
+  const line = await connectLine(backend, business, type, {
+    network,
+    accountId: caseAccountId(type, network),
+  });
   await business.write(unit => seedGiven(unit, line.channel, given));
 
   let sendUnderWay: Promise<void> | undefined;
   if (given.sendResponseAfterDeliveries) {
     const {message: messageId, providerId} = given.sendResponseAfterDeliveries;
-    await standIns.inject({path: '', hold: true, body: caseChannel.acceptance(providerId)});
+    await standIns.inject({path: '', hold: true, body: acceptanceOf(type, providerId)});
     await business.write(unit => enqueue(unit, deliverMessageJob, {messageId}));
     sendUnderWay = backend.settle();
     await standIns.untilHeld();
   }
   const statuses = await deliver(line, deliveries, given.deliverConcurrently);
+  for (const {handles} of given.profileLookupFails ? await business.list('contacts') : []) {
+    await standIns.inject({
+      path: `/${handles[type]}`,
+      status: 400,
+      body: graphError(100, 'Unsupported get request'),
+    });
+  }
   await standIns.releaseHeld();
   await sendUnderWay;
   await backend.settle();

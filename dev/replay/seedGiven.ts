@@ -1,4 +1,4 @@
-import type {Channel} from '@domain/channels/records';
+import {networkOf, type Channel} from '@domain/channels/records';
 import {blankContact} from '@domain/contacts/records';
 import {blankConversation} from '@domain/inbox/conversation';
 import {hours, minutes} from '@domain/time/durations';
@@ -14,14 +14,23 @@ export function seedGiven({store}: Unit, channel: Channel, given: Given) {
       phones,
       handles,
     });
+    const commentId =
+      channel.type === 'social_comments'
+        ? given.messages.findLast(each => each.contact === name && each.direction === 'in')
+            ?.providerId
+        : undefined;
     const conversations = given.conversations
       .filter(each => each.contact === name)
-      .map(({status, aiEnabled, csatSent, lastCustomerMessageAt = null}, index) =>
+      .map(({status, aiEnabled, csatSent, postId, lastCustomerMessageAt = null}, index) =>
         store.conversations.create({
           ...blankConversation({contact, channel, previous: null, now: earlier + index}),
           status,
           aiEnabled,
           lastCustomerMessageAt,
+          postId,
+          lastComment: commentId
+            ? {id: commentId, threadId: commentId, network: networkOf(channel)}
+            : undefined,
           survey: csatSent ? 'sent' : null,
           closedAt: status === 'closed' ? given.now - minutes(10) : null,
         }),
@@ -35,6 +44,7 @@ export function seedGiven({store}: Unit, channel: Channel, given: Given) {
         text,
         status,
         providerId,
+        commentId: direction === 'out' ? commentId : undefined,
         conversationId: conversations.at(-1)?.id ?? '',
         contactId: contact.id,
         channelId: channel.id,

@@ -1,6 +1,6 @@
 import {defineCollection} from '../kernel/defineCollection';
 import type {Instant} from '../kernel/fields';
-import type {ChannelType} from './channelTypes';
+import type {ChannelType, Network} from './channelTypes';
 
 export const mostChannels = 30;
 
@@ -12,6 +12,8 @@ export interface Channel {
   name: string;
   /** How customers know the account: a number, a handle or a site. */
   address: string;
+  /** What a web chat shows before the visitor has written. */
+  greeting?: string;
   status: 'connected' | 'error' | 'disconnected';
   lastError: string | null;
   createdAt: Instant;
@@ -25,6 +27,10 @@ export interface ChannelClaim {
 
 /** Ids follow from the account, so a webhook finds its channel without a query. */
 export const channelIdOf = (type: ChannelType, externalId: string) => `${type}-${externalId}`;
+
+/** For Meta's channels other than WhatsApp: an Instagram account goes by a handle, a page by its address. */
+export const networkOf = ({address}: Channel): Network =>
+  address.startsWith('@') ? 'instagram' : 'facebook';
 
 export const channelCollections = {
   channels: defineCollection<Channel>({

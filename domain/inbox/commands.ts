@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {defineCommand} from '../kernel/defineCommand';
-import {recordId, requiredText} from '../kernel/fields';
+import {instant, optionalText, recordId, requiredText} from '../kernel/fields';
 
 const inConversation = z.object({conversationId: recordId});
 
@@ -8,7 +8,17 @@ export const sendReply = defineCommand({
   name: 'inbox.reply',
   permission: 'inbox.reply',
   /** The app makes the message's id, so a reply that it sends twice is stored once. */
-  input: inConversation.extend({messageId: recordId, text: requiredText(4096)}),
+  input: inConversation.extend({
+    messageId: recordId,
+    text: requiredText(4096),
+    isPrivateReply: z.boolean().optional(),
+  }),
+});
+
+export const sendPhoto = defineCommand({
+  name: 'inbox.sendPhoto',
+  permission: 'inbox.reply',
+  input: inConversation.extend({fileId: recordId, text: optionalText(1000)}),
 });
 
 /** Sends a failed message again, or fetches the files of one whose download failed. */
@@ -40,4 +50,13 @@ export const reopenConversation = defineCommand({
   name: 'inbox.reopen',
   permission: 'inbox.close',
   input: inConversation,
+});
+
+export const longestSnoozeDays = 90;
+
+export const snoozeConversation = defineCommand({
+  name: 'inbox.snooze',
+  permission: 'inbox.close',
+  /** Null wakes it now. */
+  input: inConversation.extend({until: instant.nullable()}),
 });

@@ -1,10 +1,20 @@
-import type {ChannelType} from '../channels/channelTypes';
+import type {ChannelType, Network} from '../channels/channelTypes';
 import type {Channel} from '../channels/records';
 import type {Sender} from '../contacts/matching';
 import {contactLabel, type Contact} from '../contacts/records';
 import type {Instant} from '../kernel/fields';
+import {searchKeysOf} from '../search/searchKeys';
 import {hours} from '../time/durations';
 import type {MessagePreview} from './message';
+
+/** A public comment, by the provider's ids. */
+export interface Comment {
+  id: string;
+  /** The top-level comment, under which every public answer goes. */
+  threadId: string;
+  network: Network;
+  isAnsweredPrivately?: boolean;
+}
 
 export interface Conversation {
   id: string;
@@ -31,10 +41,40 @@ export interface Conversation {
   survey: 'sent' | 'skipped' | 'answered' | null;
   closedAt: Instant | null;
   closedByUid: string | null;
+  /** Since when the customer has been without an answer. */
+  waitingSince: Instant | null;
+  snoozedUntil: Instant | null;
+  /** The customer's last word on whether the business may write to them. */
+  block?: {isOn: boolean; at: Instant};
+  /** Comments make one conversation for each customer and post. */
+  postId?: string;
+  lastComment?: Comment;
   createdAt: Instant;
+  /** The part of the inbox that lists it. A snoozed conversation is still open. */
+  tray: 'open' | 'snoozed' | 'closed';
+  searchKeys: string[];
 }
 
-export const reopened = {status: 'open', closedAt: null, closedByUid: null} as const;
+export type Derived = 'tray' | 'searchKeys';
+
+export const derivedOf = ({
+  status,
+  snoozedUntil,
+  contactName,
+  recipient: {phone},
+}: Conversation): Pick<Conversation, Derived> => ({
+  tray: status === 'open' && snoozedUntil ? 'snoozed' : status,
+  searchKeys: searchKeysOf({texts: [contactName], phones: phone ? [phone] : []}),
+});
+
+export const conversationLink = ({id}: Pick<Conversation, 'id'>) => `/conversations/${id}`;
+
+export const reopened = {
+  status: 'open',
+  closedAt: null,
+  closedByUid: null,
+  snoozedUntil: null,
+} as const;
 
 const reopeningPeriod = hours(24);
 
@@ -56,7 +96,7 @@ export const blankConversation = ({
   channel,
   previous,
   now,
-}: Opening): Omit<Conversation, 'id'> => ({
+}: Opening): Omit<Conversation, 'id' | Derived> => ({
   contactId: contact.id,
   contactName: contactLabel(contact),
   channelId: channel.id,
@@ -78,6 +118,11 @@ export const blankConversation = ({
   survey: null,
   closedAt: null,
   closedByUid: null,
+  waitingSince: null,
+  snoozedUntil: null,
+  block: previous?.block,
+  postId: previous?.postId,
+  lastComment: previous?.lastComment,
   // Later than the previous one even if clocks disagree, since the latest is found by this field.
   createdAt: Math.max(now, (previous?.createdAt ?? 0) + 1),
 });

@@ -123,6 +123,8 @@ export interface Message extends MessageContent {
   earlierPartIds?: string[];
   /** The provider's id of the comment that this answers. */
   commentId?: string;
+  /** In web chat, the one browser that may read this, whatever contacts are merged later. */
+  visitorId?: string;
   /** Our id of the message that this quotes. */
   quotedId?: string;
   /** The customer's. A removed one keeps its time, so that a late delivery cannot bring it back. */

@@ -1,9 +1,27 @@
 import {defineCollection} from '../kernel/defineCollection';
-import type {Conversation} from './conversation';
+import type {Instant} from '../kernel/fields';
+import {derivedOf, type Conversation, type Derived} from './conversation';
 import type {Message} from './message';
+import {notes} from './notes';
+import {savedReplies} from './savedReplies';
+
+/** Named after a uid: where that member is typing. */
+export interface Presence {
+  id: string;
+  uid: string;
+  conversationId: string;
+  until: Instant;
+}
+
+/** Named after a message that has not arrived yet: the edits, unsends and answers that beat it. */
+export interface EarlyEvents {
+  id: string;
+  events: unknown[];
+}
 
 export const inboxCollections = {
-  conversations: defineCollection<Conversation>({
+  conversations: defineCollection<Conversation, Derived>({
+    derive: derivedOf,
     ofContact: {copiesName: true},
     readers: ['inbox.view'],
     audit: {
@@ -22,19 +40,30 @@ export const inboxCollections = {
         'survey',
         'closedAt',
         'closedByUid',
+        'waitingSince',
+        'block',
+        'postId',
+        'lastComment',
+        'tray',
+        'searchKeys',
         'createdAt',
       ],
     },
-    // Firestore joins the first three to serve any combination of the inbox's filters.
+    // Firestore joins the first four to serve any combination of the inbox's filters.
     indexes: [
       ['status', '-lastMessageAt'],
+      ['tray', '-lastMessageAt'],
       ['assigneeUid', '-lastMessageAt'],
       ['channelId', '-lastMessageAt'],
       ['contactId', '-lastMessageAt'],
+      ['[]searchKeys', '-lastMessageAt'],
       ['contactId', 'channelId', '-createdAt'],
+      ['contactId', 'channelId', 'postId', '-createdAt'],
     ],
     unindexed: [
       'preview',
+      'waitingSince',
+      'lastComment',
       'recipient',
       'lastCustomerMessageAt',
       'firstCustomerMessageAt',
@@ -67,6 +96,7 @@ export const inboxCollections = {
         'commentId',
         'isPrivateReply',
         'quotedId',
+        'visitorId',
         'about',
         'reaction',
         'editedAt',
@@ -78,6 +108,8 @@ export const inboxCollections = {
       ['conversationId', '-createdAt'],
       ['channelId', 'providerId'],
       ['contactId', '-createdAt'],
+      ['visitorId', '-createdAt'],
+      ['commentId', '-createdAt'],
     ],
     unindexed: [
       'text',
@@ -94,5 +126,20 @@ export const inboxCollections = {
       'readAt',
       'sendingSince',
     ],
+  }),
+  notes,
+  savedReplies,
+  presence: defineCollection<Presence>({
+    readers: ['inbox.view'],
+    ownerWrites: `data.keys().hasOnly(['uid', 'conversationId', 'until']) && data.uid == request.auth.uid
+      && data.conversationId is string && data.conversationId.size() <= 160 && data.until is int`,
+    audit: false,
+    unindexed: ['until'],
+  }),
+  earlyEvents: defineCollection<EarlyEvents>({
+    readers: 'nobody',
+    audit: false,
+    keepForDays: 7,
+    unindexed: ['events'],
   }),
 };

@@ -19,7 +19,7 @@ export function windowShutsAt({
 }
 
 export interface SendAttempt {
-  conversation: Omit<Conversation, 'id'>;
+  conversation: Pick<Conversation, 'channelType' | 'recipient' | 'lastCustomerMessageAt' | 'block'>;
   channel: Channel | null | undefined;
   purpose: Purpose;
   now: Instant;
@@ -43,6 +43,9 @@ export function sendObstacle({
   }
   if (!recipient.handle && !recipient.phone) {
     return 'unreachable';
+  }
+  if (conversation.block?.isOn) {
+    return 'blocked-by-customer';
   }
   if (purpose !== 'reply' && channelTraits[channelType].isPublic) {
     return 'not-private';

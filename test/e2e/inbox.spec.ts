@@ -21,6 +21,7 @@ test.describe('the inbox', {tag: '@inbox'}, () => {
     const {phoneNumberId, businessAccountId, accessToken, appSecret} = newWhatsappCredentials();
     await app.signIn(business);
     await app.press('Connect a channel');
+    await app.row('WhatsApp').click();
     await app.fill({
       'Phone number ID': phoneNumberId,
       'Business account ID': businessAccountId,

@@ -1,16 +1,34 @@
-import {Router} from 'express';
+import {Router, type RequestHandler} from 'express';
 import type {Deliveries} from '../Deliveries';
+import {accountsStandIn} from './accounts';
 import {graphError} from './graphError';
 import {templatesStandIn} from './templates';
 import {whatsappStandIn} from './whatsapp';
 
-/** Meta's Graph API. Any token that starts as real ones do, with `EAA`, is a good one. */
-export const metaStandIn = (deliveries: Deliveries) =>
+/** Any token that starts as real ones do is a good one. */
+const requireToken =
+  (prefix: string): RequestHandler =>
+  (request, response, next) =>
+    request.get('Authorization')?.startsWith(`Bearer ${prefix}`)
+      ? next()
+      : response.status(401).json(graphError(190, 'Invalid OAuth access token'));
+
+export const metaStandIn = (deliveries: Deliveries, names: ReadonlyMap<string, string>) =>
+  Router().use(
+    requireToken('EAA'),
+    templatesStandIn(),
+    whatsappStandIn(deliveries),
+    accountsStandIn('facebook', deliveries, names),
+  );
+
+export const instagramStandIn = (deliveries: Deliveries, names: ReadonlyMap<string, string>) =>
   Router()
-    .use((request, response, next) =>
-      request.get('Authorization')?.startsWith('Bearer EAA')
-        ? next()
-        : response.status(401).json(graphError(190, 'Invalid OAuth access token')),
+    .use(requireToken('IG'))
+    .get('/refresh_access_token', ({query}, response) =>
+      response.json({
+        access_token: `${String(query.access_token).split('.')[0]}.renewed`,
+        token_type: 'bearer',
+        expires_in: 5_184_000,
+      }),
     )
-    .post('/:accountId/subscribed_apps', (_request, response) => response.json({success: true}))
-    .use(templatesStandIn(), whatsappStandIn(deliveries));
+    .use('/:version', accountsStandIn('instagram', deliveries, names));

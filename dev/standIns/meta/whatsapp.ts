@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {newId} from '@domain/kernel/newId';
 import type {Deliveries, Shown} from '../Deliveries';
 import {limited} from '../limited';
+import {originOf, serveMedia} from '../media';
 import {graphError} from './graphError';
 
 const option = (titleLength: number) =>
@@ -106,6 +107,12 @@ export const whatsappStandIn = (deliveries: Deliveries) =>
             display_phone_number: `+1 555-010-${params.phoneNumberId.slice(-4)}`,
           })
         : next(),
+    )
+    .get('/media/:name', serveMedia)
+    .get('/:mediaId', (request, response, next) =>
+      request.query.fields
+        ? next()
+        : response.json({url: `${originOf(request)}/meta/media/${request.params.mediaId}`}),
     )
     .post('/:phoneNumberId/messages', ({params, body}, response, next) => {
       if (!body.messaging_product) {

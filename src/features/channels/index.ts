@@ -1,11 +1,14 @@
 import type {AppFeature} from '@core/features/AppFeature';
 import {deferred} from '@core/features/deferred';
+import type {ChannelType} from '@domain/channels/channelTypes';
+import {ChannelTroubleBanner} from './components/ChannelTroubleBanner';
 import {channelsText} from './locales';
 
 declare module '@core/features/screens' {
   interface ScreenParams {
     Channels: undefined;
-    ConnectChannel: undefined;
+    /** With a `channelId`, that channel is connected again. */
+    ConnectChannel: {type: ChannelType; channelId?: string} | undefined;
     Channel: {channelId: string};
   }
 }
@@ -33,6 +36,7 @@ export const channelsFeature: AppFeature = {
     },
   },
   slots: {
+    inboxBanners: [{Banner: ChannelTroubleBanner, permission}],
     menu: [
       {
         section: 'admin',

@@ -1,4 +1,7 @@
 import type {AppFeature} from '@core/features/AppFeature';
+import {deferred} from '@core/features/deferred';
+import {takesPhotos} from '@domain/inbox/comments';
+import {NotificationCount} from '@features/notifications/components/NotificationBell';
 import {timelineSource} from '@features/timeline/timelineSource';
 import {MessageBubble} from './components/MessageBubble';
 import {SurveyEntry} from './components/SurveyEntry';
@@ -13,6 +16,7 @@ declare module '@core/features/screens' {
   }
   interface ScreenParams {
     Conversation: {conversationId: string};
+    SavedReplies: undefined;
   }
 }
 
@@ -24,6 +28,7 @@ export const inboxFeature: AppFeature = {
       component: InboxScreen,
       path: 'inbox',
       icon: 'message-circle',
+      Badge: NotificationCount,
       label: () => inboxText('title'),
       permission,
     },
@@ -34,8 +39,40 @@ export const inboxFeature: AppFeature = {
       path: 'conversations/:conversationId',
       permission,
     },
+    SavedReplies: {
+      component: deferred(
+        async () => (await import('./screens/SavedRepliesScreen')).SavedRepliesScreen,
+      ),
+      path: 'saved-replies',
+      permission: 'inbox.savedReplies',
+    },
   },
   slots: {
+    menu: [
+      {
+        section: 'serve',
+        screen: 'SavedReplies',
+        icon: 'bookmark',
+        label: () => inboxText('saved.title'),
+        permission: 'inbox.savedReplies',
+      },
+    ],
+    composerTools: [
+      {
+        icon: 'image',
+        label: () => inboxText('kind.image'),
+        isOffered: ({lastComment}) => takesPhotos(lastComment),
+        Sheet: deferred(async () => (await import('./components/PhotoSheet')).PhotoSheet),
+      },
+      {
+        icon: 'bookmark',
+        label: () => inboxText('records.savedReplies'),
+        onlyInsertsText: true,
+        Sheet: deferred(
+          async () => (await import('./components/SavedReplyPicker')).SavedReplyPicker,
+        ),
+      },
+    ],
     timeline: [
       timelineSource('messages', {
         permission,

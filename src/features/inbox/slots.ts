@@ -19,6 +19,8 @@ export interface ComposerTool extends Labelled {
   worksWhenShut?: boolean;
   /** It sends the customer nothing, so it is offered whatever keeps a reply from going out. */
   isForTeam?: boolean;
+  /** It only adds to the draft, so it is also offered for a private answer to a comment. */
+  onlyInsertsText?: boolean;
 }
 
 declare module '@core/features/AppFeature' {
@@ -26,6 +28,8 @@ declare module '@core/features/AppFeature' {
     composerTools: ComposerTool;
     /** Above the list of conversations. */
     inboxBanners: Guarded & {Banner: ComponentType};
+    /** An icon button in the inbox's header. */
+    inboxControls: Guarded & {Control: ComponentType};
     /** An icon button in a conversation's header. */
     conversationControls: Guarded & {Control: ComponentType<{conversation: Conversation}>};
     /** Under a message's bubble. It renders nothing for messages that are not its concern. */

@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {replayCase} from '@dev/replay/replayCase';
 
 const folder = 'test/cases/webhooks';
-const cases = readdirSync(folder).filter(name => /^(0[1-57-9]|1[23])-/.test(name));
+const cases = readdirSync(folder).filter(name => name.endsWith('.json'));
 
 test.each(cases)('%s', async name => {
   expect(await replayCase(join(folder, name))).toEqual([]);

@@ -1,5 +1,7 @@
 import type {ChannelType} from '@domain/channels/channelTypes';
+import {readSecret} from '../secrets/storedSecrets';
 import type {Services} from '../services';
+import type {Unit} from '../store/Unit';
 import type {ChannelProvider, WebhookSetup} from './ChannelProvider';
 
 export function providerOf({channels}: Services, type: ChannelType): ChannelProvider {
@@ -21,3 +23,22 @@ export const webhookSetupOf = (
   url: `${publicUrl}/hooks/${workspaceId}/${channelId}`,
   verifyToken: vault.sign('webhook', workspaceId, channelId),
 });
+
+/** What a call to a channel's provider takes. Null for a channel that is gone or disconnected. */
+export async function accessTo(unit: Unit, channelId: string) {
+  const [channel, credentials] = await Promise.all([
+    unit.store.channels.get(channelId),
+    readSecret(unit, credentialsId(channelId)),
+  ]);
+  return channel && channel.status !== 'disconnected'
+    ? {channel, credentials, provider: providerOf(unit.services, channel.type)}
+    : null;
+}
+
+/** Marks a channel as needing to be reconnected. */
+export async function flagChannel({store}: Unit, channelId: string, lastError: string) {
+  const channel = await store.channels.get(channelId);
+  if (channel && channel.status !== 'disconnected') {
+    store.channels.update(channel, {status: 'error', lastError});
+  }
+}

@@ -5,8 +5,16 @@ import {previewOf, type Message} from '@domain/inbox/message';
 import {stableId} from '../store/stableId';
 import type {Unit} from '../store/Unit';
 
-export const latestConversation = ({store}: Unit, contactId: string, channelId: string) =>
-  store.conversations.first({where: {contactId, channelId}, orderBy: '-createdAt'});
+export const latestConversation = (
+  {store}: Unit,
+  contactId: string,
+  channelId: string,
+  postId?: string,
+) =>
+  store.conversations.first({
+    where: {contactId, channelId, ...(postId && {postId})},
+    orderBy: '-createdAt',
+  });
 
 /** Its id follows from the one before, so that simultaneous writers agree on one conversation. */
 export function startConversation(
@@ -14,10 +22,12 @@ export function startConversation(
   contact: Contact,
   channel: Channel,
   previous: Conversation | null,
+  postId = previous?.postId,
 ): Conversation {
   return store.conversations.create({
     ...blankConversation({contact, channel, previous, now}),
-    id: stableId(channel.id, contact.id, previous?.id ?? String(contact.createdAt)),
+    postId,
+    id: stableId(channel.id, contact.id, previous?.id ?? `${contact.createdAt}${postId ?? ''}`),
   });
 }
 
@@ -38,3 +48,30 @@ export const rowAfter = ({preview, lastMessageAt}: Conversation, message: Messag
   preview && message.createdAt < lastMessageAt
     ? {}
     : {preview: previewOf(message), lastMessageAt: message.createdAt};
+
+/** What follows for a conversation from a message that the business sent in it. */
+export function afterOutgoing(conversation: Conversation, message: Message): Partial<Conversation> {
+  const {firstCustomerMessageAt, lastCustomerMessageAt, firstResponseAt} = conversation;
+  const {author, createdAt} = message;
+  if (author !== 'agent' && author !== 'ai') {
+    return rowAfter(conversation, message);
+  }
+  const isFirstResponse =
+    firstResponseAt === null && createdAt >= (firstCustomerMessageAt ?? Infinity);
+  return {
+    ...rowAfter(conversation, message),
+    ...(isFirstResponse && {firstResponseAt: createdAt, firstResponseBy: author}),
+    ...(createdAt >= (lastCustomerMessageAt ?? 0) && {waitingSince: null}),
+  };
+}
+
+/** The fields that every new message takes from its conversation. */
+export const envelopeOf = ({id, contactId, channelId, channelType, recipient}: Conversation) => ({
+  conversationId: id,
+  contactId,
+  channelId,
+  channelType,
+  visitorId: channelType === 'webchat' ? recipient.handle : undefined,
+  readAt: null,
+  failure: null,
+});

@@ -5,7 +5,7 @@ import type {FailureReason, Message, SendFailure} from '@domain/inbox/message';
 import {sendObstacle} from '@domain/inbox/sendingRules';
 import type {Instant} from '@domain/kernel/fields';
 import {days, minutes, seconds} from '@domain/time/durations';
-import {credentialsId, providerOf} from '../channels/channelAccess';
+import {credentialsId, flagChannel, providerOf} from '../channels/channelAccess';
 import type {SendOutcome} from '../channels/ChannelProvider';
 import {linkToFile} from '../files/fileLinks';
 import {defineJob, enqueue, schedule, unschedule, type JobDefinition} from '../jobs/defineJob';
@@ -127,7 +127,9 @@ async function recordOutcome(unit: Unit, messageId: string, outcome: SendOutcome
     unschedule(unit, deliverMessageJob, messageId);
   } else if (outcome.result === 'failed') {
     fail(unit, message, outcome.failure);
-    await flagChannel(unit, message.channelId, outcome.channelError);
+    if (outcome.channelError) {
+      await flagChannel(unit, message.channelId, outcome.channelError);
+    }
   } else if (attempts < mostAttempts) {
     enqueue(
       unit,
@@ -147,11 +149,4 @@ function fail(unit: Unit, message: Message, failure: SendFailure) {
     unit.store.messages.update(message, {status: 'failed', failure, sendingSince: null});
   }
   unschedule(unit, deliverMessageJob, message.id);
-}
-
-async function flagChannel({store}: Unit, channelId: string, lastError: string | undefined) {
-  const channel = lastError ? await store.channels.get(channelId) : null;
-  if (channel?.status === 'connected') {
-    store.channels.update(channel, {status: 'error', lastError});
-  }
 }

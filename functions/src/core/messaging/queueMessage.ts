@@ -1,9 +1,11 @@
+import {channelTraits} from '@domain/channels/channelTypes';
+import {canReplyPrivately, carrierOf, publicFormOf} from '@domain/inbox/comments';
 import type {Conversation} from '@domain/inbox/conversation';
 import type {Message, MessageContent, Purpose} from '@domain/inbox/message';
 import {textTooLong} from '@domain/inbox/sendingRules';
 import {Refusal} from '@domain/kernel/Refusal';
 import type {Actor, Unit} from '../store/Unit';
-import {rowAfter} from './conversations';
+import {afterOutgoing, envelopeOf} from './conversations';
 import {dispatch, obstacleTo} from './deliver';
 
 export interface Draft {
@@ -34,44 +36,53 @@ export async function queueMessage(
   const obstacle = await obstacleTo(unit, conversation, {purpose, template: content.template});
   const refusal = obstacle
     ? new Refusal(obstacle)
-    : textTooLong(conversation.channelType, content.text);
+    : textTooLong(carrierOf(conversation, content.isPrivateReply), content.text);
   if (refusal) {
     throw refusal;
   }
   const author = authors[actor.kind];
   const message = store.messages.create({
-    ...content,
+    ...(channelTraits[conversation.channelType].isPublic
+      ? await answerToComment(unit, conversation, content)
+      : content),
+    ...envelopeOf(conversation),
     id,
-    conversationId: conversation.id,
-    contactId: conversation.contactId,
-    channelId: conversation.channelId,
-    channelType: conversation.channelType,
     direction: 'out',
     author: purpose === 'reply' ? author : 'system',
     authorUid: purpose === 'reply' && author === 'agent' ? actor.uid : null,
     purpose,
     origin,
     status: 'pending',
-    readAt: null,
-    failure: null,
     providerId: null,
     // After what it answers, even when the provider's clock is ahead of ours.
     createdAt: Math.max(now, conversation.preview ? conversation.lastMessageAt + 1 : now),
   });
-  store.conversations.update(conversation, {
-    ...rowAfter(conversation, message),
-    ...firstResponse(conversation, message),
-  });
+  store.conversations.update(conversation, afterOutgoing(conversation, message));
   await dispatch(unit, message);
   return message;
 }
 
-function firstResponse(
-  {firstCustomerMessageAt, firstResponseAt}: Conversation,
-  {author, createdAt}: Message,
-) {
-  const isAwaited = firstCustomerMessageAt !== null && firstResponseAt === null;
-  return isAwaited && (author === 'agent' || author === 'ai')
-    ? {firstResponseAt: createdAt, firstResponseBy: author}
-    : {};
+async function answerToComment(
+  {store, services, now}: Unit,
+  conversation: Conversation,
+  content: MessageContent,
+): Promise<MessageContent & Pick<Message, 'commentId'>> {
+  const {lastComment, contactId} = conversation;
+  if (!lastComment) {
+    throw new Refusal('unreachable');
+  }
+  if (!content.isPrivateReply) {
+    const contact = await store.contacts.require(contactId);
+    return {
+      ...publicFormOf(content, lastComment, contact, services.publicUrl),
+      commentId: lastComment.threadId,
+    };
+  }
+  if (!canReplyPrivately(conversation, now)) {
+    throw new Refusal('no-private-reply');
+  }
+  store.conversations.update(conversation, {
+    lastComment: {...lastComment, isAnsweredPrivately: true},
+  });
+  return {...content, commentId: lastComment.id};
 }

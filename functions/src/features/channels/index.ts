@@ -1,7 +1,10 @@
 import type {Feature} from '@server/core/Feature';
-import {connectWhatsapp, readWebhookSetup} from './connect';
+import {connectCommands, disconnectChannel, readWebhookSetup} from './connect';
+import {renewTokenJob, tellAdminsOfTrouble, testChannel} from './health';
 
 export const channelsFeature: Feature = {
   name: 'channels',
-  commands: [connectWhatsapp, readWebhookSetup],
+  commands: [...connectCommands, disconnectChannel, testChannel, readWebhookSetup],
+  jobs: [renewTokenJob],
+  reactions: [tellAdminsOfTrouble],
 };

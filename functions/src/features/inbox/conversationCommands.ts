@@ -36,6 +36,8 @@ export const closeConversation = handle(
         closedAt: now,
         closedByUid: actor.uid,
         unread: 0,
+        waitingSince: null,
+        snoozedUntil: null,
       });
     }
   },
@@ -45,7 +47,12 @@ export const reopenConversation = handle(
   commands.reopenConversation,
   async (unit, {conversationId}) => {
     const conversation = await unit.store.conversations.require(conversationId);
-    const latest = await latestConversation(unit, conversation.contactId, conversation.channelId);
+    const latest = await latestConversation(
+      unit,
+      conversation.contactId,
+      conversation.channelId,
+      conversation.postId,
+    );
     // The customer's answers go to their latest conversation, so an older one would hear nothing.
     if (latest?.id !== conversation.id) {
       throw new Refusal('newer-conversation');

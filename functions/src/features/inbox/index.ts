@@ -6,19 +6,28 @@ import {
   markConversationRead,
   reopenConversation,
 } from './conversationCommands';
+import {copyMediaJob, dropUnusedMedia} from './media/copyMedia';
+import {lookUpPostJob, lookUpSenderJob} from './receiving/lookUps';
 import {webhookRoutes} from './receiving/webhookRoutes';
-import {retryMessage, sendReply} from './replyCommands';
+import {retryMessage, sendPhoto, sendReply} from './replyCommands';
+import {deleteSavedReply, saveSavedReply} from './savedReplies';
+import {snoozeConversation, wakeConversationJob} from './snooze';
 
 export const inboxFeature: Feature = {
   name: 'inbox',
   commands: [
     sendReply,
+    sendPhoto,
     retryMessage,
     markConversationRead,
     assignConversation,
     closeConversation,
     reopenConversation,
+    snoozeConversation,
+    saveSavedReply,
+    deleteSavedReply,
   ],
-  jobs: [deliverMessageJob],
+  jobs: [deliverMessageJob, copyMediaJob, lookUpSenderJob, lookUpPostJob, wakeConversationJob],
+  reactions: [dropUnusedMedia],
   routes: webhookRoutes,
 };

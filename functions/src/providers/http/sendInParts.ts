@@ -19,3 +19,17 @@ export async function sendInParts<Part>(
   }
   return earlierPartIds.length > 0 ? {...outcome, earlierPartIds} : outcome;
 }
+
+/** What became of a send that the provider did not refuse. `data` is the sent message's id. */
+export function outcomeWithoutError(
+  answer: {kind: 'ok'; data: string} | {kind: 'unreachable' | 'lost'},
+): PartOutcome {
+  switch (answer.kind) {
+    case 'ok':
+      return {result: 'accepted', providerId: answer.data};
+    case 'unreachable':
+      return {result: 'busy', code: null};
+    case 'lost':
+      return {result: 'failed', failure: {reason: 'outcome-unknown', code: null}};
+  }
+}

@@ -24,6 +24,12 @@ interface GraphRequest<Data> {
 }
 
 const expiredTokenCode = 190;
+const mediaOrigins = /^https:\/\/[\w.-]+\.(fbcdn\.net|fbsbx\.com)$/;
+
+/** A rate limit or a temporary fault. */
+export const isPassing = ({code}: GraphError) => [2, 4, 17, 32, 613].includes(code);
+export const isLostAccess = (code: number) =>
+  code === expiredTokenCode || (code >= 200 && code <= 299);
 
 /** Meta's Graph API, which WhatsApp, Messenger and Instagram share. */
 export class GraphApi {
@@ -56,11 +62,30 @@ export class GraphApi {
     if (answer.kind === 'ok') {
       return answer.data;
     }
-    if (answer.kind !== 'error') {
+    if (answer.kind !== 'error' || isPassing(answer.error)) {
       throw new Refusal('provider-unreachable');
     }
-    throw answer.error.code === expiredTokenCode
-      ? new Refusal('token-refused', {field: 'accessToken'})
-      : new Refusal('provider-said', {values: {message: answer.error.message}});
+    const {code, message} = answer.error;
+    throw code === expiredTokenCode
+      ? new Refusal('token-refused', {field: 'accessToken', values: {message}})
+      : new Refusal('provider-said', {values: {message}});
+  }
+
+  /** For details that Meta may withhold: null when it does, and an error when asking again may help. */
+  async lookUp<Data>(request: GraphRequest<Data>): Promise<Data | null> {
+    const answer = await this.call(request);
+    if (answer.kind === 'ok') {
+      return answer.data;
+    }
+    if (answer.kind === 'error' && !isPassing(answer.error)) {
+      return null;
+    }
+    throw new Error('Meta did not answer');
+  }
+
+  /** A workspace knows its own app secret and could sign any address, so only Meta's are fetched. */
+  servesMediaAt(url: string): boolean {
+    const {origin} = new URL(url);
+    return origin === new URL(this.baseUrl).origin || mediaOrigins.test(origin);
   }
 }

@@ -10,3 +10,6 @@ export function isSignedByMeta(
   const expected = `sha256=${createHmac('sha256', appSecret).update(rawBody).digest('hex')}`;
   return isSameSecret(header('X-Hub-Signature-256') ?? '', expected);
 }
+
+/** A Meta app has one address for all its accounts, so a disconnected one's must keep answering. */
+export const keepAppSecret = async ({appSecret}: {appSecret: string}) => ({appSecret});

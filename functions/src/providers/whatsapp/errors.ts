@@ -1,4 +1,5 @@
 import type {FailureReason} from '@domain/inbox/message';
+import {isLostAccess} from '../meta/GraphApi';
 
 const codesByReason: [FailureReason, number[]][] = [
   ['provider-busy', [2, 4, 80007, 130429, 131000, 131016, 131056, 131057, 133004]],
@@ -7,13 +8,11 @@ const codesByReason: [FailureReason, number[]][] = [
   ['opted-out', [131050]],
   ['template-problem', [132000, 132001, 132005, 132007, 132012, 132015, 132016, 132018]],
   ['account-restricted', [368, 131031, 131042, 131048, 131064]],
-  ['channel-unavailable', [0, 3, 10, 190, 131005, 133010]],
+  ['channel-unavailable', [0, 3, 10, 131005, 133010]],
 ];
 
-const isLostPermission = (code: number) => code >= 200 && code <= 299;
-
 export function reasonOfCode(code: number): FailureReason {
-  if (isLostPermission(code)) {
+  if (isLostAccess(code)) {
     return 'channel-unavailable';
   }
   return codesByReason.find(([, codes]) => codes.includes(code))?.[0] ?? 'provider-rejected';

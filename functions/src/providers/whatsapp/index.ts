@@ -1,10 +1,11 @@
 import {z} from 'zod';
 import type {WhatsappCredentials} from '@domain/channels/commands';
 import type {ChannelProvider} from '@server/core/channels/ChannelProvider';
+import {download} from '../http/download';
 import {sendInParts} from '../http/sendInParts';
 import type {GraphApi} from '../meta/GraphApi';
 import {sendOutcomeOf} from '../meta/sendOutcome';
-import {isSignedByMeta} from '../meta/signature';
+import {isSignedByMeta, keepAppSecret} from '../meta/signature';
 import {reasonOfCode} from './errors';
 import {messageBodies} from './messageBody';
 import {readEvents} from './readEvents';
@@ -16,7 +17,21 @@ const sendResponse = z
 
 export const createWhatsapp = (graph: GraphApi): ChannelProvider<WhatsappCredentials> => ({
   isAuthentic: isSignedByMeta,
+  release: keepAppSecret,
   readEvents,
+
+  // The address lasts five minutes, so each try asks for a new one.
+  async download(mediaId, {accessToken: token}) {
+    const answer = await graph.call({
+      path: encodeURIComponent(mediaId),
+      token,
+      expect: z.object({url: z.url()}),
+    });
+    if (answer.kind !== 'ok') {
+      throw new Error('WhatsApp gave no address for the file');
+    }
+    return download(answer.data.url, {Authorization: `Bearer ${token}`});
+  },
 
   async identify({phoneNumberId, accessToken}) {
     const number = await graph.callOrRefuse({

@@ -2,18 +2,10 @@ import {z} from 'zod';
 import {channelIdOf, type Channel} from '@domain/channels/records';
 import type {DeliveryReport} from '@domain/inbox/deliveryState';
 import {recordId} from '@domain/kernel/fields';
-import {seconds} from '@domain/time/durations';
-import type {ChannelEvent} from '@server/core/channels/ChannelProvider';
-import {readableItems} from '../http/readableItems';
+import type {ChannelEvent} from '@server/core/channels/ChannelEvent';
+import {epochSeconds, ifReadable, providerId, readableItems} from '../http/readableItems';
 import {reasonOfCode} from './errors';
-import {readContent} from './readContent';
-
-const ifReadable = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);
-
-const providerId = z.string().min(1).max(512);
-const timestamp = z.coerce.number().int().positive().transform(seconds);
-const phoneDigits = ifReadable(z.string().regex(/^\d{5,15}$/));
-const userId = ifReadable(z.string().min(1).max(160));
+import {message, phoneDigits, readMessage, senderOf, userId} from './readMessage';
 
 const profile = z.object({
   wa_id: phoneDigits,
@@ -26,17 +18,9 @@ const profile = z.object({
   ),
 });
 
-const message = z.looseObject({
-  id: providerId,
-  timestamp,
-  type: z.string().catch('unknown'),
-  from: phoneDigits,
-  from_user_id: userId,
-});
-
 const status = z.object({
   id: providerId,
-  timestamp,
+  timestamp: epochSeconds,
   status: z.enum(['sent', 'delivered', 'read', 'played', 'failed']),
   biz_opaque_callback_data: ifReadable(recordId),
   errors: readableItems(z.object({code: z.number()})),
@@ -46,6 +30,7 @@ const messagesValue = z.object({
   metadata: z.object({phone_number_id: recordId}),
   contacts: readableItems(profile),
   messages: readableItems(message),
+  message_echoes: readableItems(message),
   statuses: readableItems(status),
 });
 
@@ -62,7 +47,7 @@ const noticeTopics = new Set([
   'template_category_update',
   'user_preferences',
 ]);
-const silentTypes = new Set(['request_welcome', 'reaction', 'system']);
+const messageFields = new Set(['messages', 'smb_message_echoes']);
 
 export function readEvents(body: unknown, channel: Channel): ChannelEvent[] {
   return webhook
@@ -73,7 +58,7 @@ export function readEvents(body: unknown, channel: Channel): ChannelEvent[] {
         return [{kind: 'notice', channelId: channel.id, topic: field, payload: value}];
       }
       const {data} = messagesValue.safeParse(value);
-      return field === 'messages' && data ? eventsOf(data) : [];
+      return messageFields.has(field) && data ? eventsOf(data) : [];
     });
 }
 
@@ -81,6 +66,7 @@ function eventsOf({
   metadata,
   contacts,
   messages,
+  message_echoes: typedInApp,
   statuses,
 }: z.infer<typeof messagesValue>): ChannelEvent[] {
   const channelId = channelIdOf('whatsapp', metadata.phone_number_id);
@@ -90,29 +76,17 @@ function eventsOf({
     ),
   );
 
-  const incoming = messages.flatMap((each): ChannelEvent[] => {
+  const incoming = messages.flatMap(each => {
     const known = profiles.get(each.from_user_id ?? '') ?? profiles.get(each.from ?? '');
-    const handle = each.from_user_id ?? known?.user_id;
-    const digits = each.from ?? known?.wa_id;
-    if (silentTypes.has(each.type) || !(handle || digits)) {
-      return [];
-    }
-    const sender = {
-      handle,
-      phone: digits && `+${digits}`,
+    const sender = senderOf(each.from_user_id ?? known?.user_id, each.from ?? known?.wa_id);
+    return readMessage('message', each, channelId, {
+      ...sender,
       name: known?.profile?.name || known?.profile?.username,
-    };
-    return [
-      {
-        kind: 'message',
-        channelId,
-        providerId: each.id,
-        at: each.timestamp,
-        sender,
-        content: readContent(each),
-      },
-    ];
+    });
   });
+  const echoes = typedInApp.flatMap(each =>
+    readMessage('echo', each, channelId, senderOf(each.to_user_id, each.to)),
+  );
   const reports = statuses.map((each): ChannelEvent => ({
     kind: 'status',
     channelId,
@@ -120,7 +94,7 @@ function eventsOf({
     messageId: each.biz_opaque_callback_data,
     report: reportOf(each),
   }));
-  return [...incoming, ...reports];
+  return [...incoming, ...echoes, ...reports];
 }
 
 function reportOf({

@@ -1,44 +1,45 @@
 import type {ScreenProps} from '@core/features/screens';
-import {connectWhatsapp} from '@domain/channels/commands';
-import {Card, FormScreen, Notice, TextField} from '@shared/components';
-import {useCommandForm} from '@shared/hooks';
+import {channelTypes} from '@domain/channels/channelTypes';
+import {ChannelTile, Group, GroupRow, Screen, ScrollBody} from '@shared/components';
+import {useCommonText} from '@shared/locales';
+import {connectForms} from '../components/connectForms';
+import {useChannels} from '../hooks/useChannels';
 import {useChannelsText} from '../locales';
 
-export function ConnectChannelScreen({navigation}: ScreenProps<'ConnectChannel'>) {
+export function ConnectChannelScreen({route: {params}, navigation}: ScreenProps<'ConnectChannel'>) {
   const t = useChannelsText();
-  const form = useCommandForm(connectWhatsapp, {
-    defaults: {phoneNumberId: '', businessAccountId: '', accessToken: '', appSecret: ''},
-    onDone: ({channelId}) => navigation.replace('Channel', {channelId}),
-  });
-  return (
-    <FormScreen title={t('whatsapp.title')} form={form} submitLabel={t('testAndConnect')}>
-      <Notice
-        title={t('whatsapp.guide')}
-        steps={[t('whatsapp.findIds'), t('whatsapp.makeToken'), t('whatsapp.findSecret')]}
+  const common = useCommonText();
+  const existing = useChannels().rows.find(({id}) => id === params?.channelId);
+  const chosen = channelTypes.find(type => type === params?.type);
+  if (chosen) {
+    const Form = connectForms[chosen];
+    return (
+      <Form
+        key={existing?.id}
+        existing={existing}
+        onDone={({channelId}) =>
+          channelId === existing?.id
+            ? navigation.goBack()
+            : navigation.replace('Channel', {channelId})
+        }
       />
-      <Card>
-        <TextField
-          form={form}
-          name="phoneNumberId"
-          label={t('whatsapp.phoneNumberId')}
-          kind="digits"
-        />
-        <TextField
-          form={form}
-          name="businessAccountId"
-          label={t('whatsapp.businessAccountId')}
-          kind="digits"
-        />
-        <TextField form={form} name="accessToken" label={t('accessToken')} kind="secret" />
-        <TextField
-          form={form}
-          name="appSecret"
-          label={t('appSecret')}
-          hint={t('secretsHint')}
-          kind="secret"
-          isLast
-        />
-      </Card>
-    </FormScreen>
+    );
+  }
+  return (
+    <Screen title={t('connectOne')}>
+      <ScrollBody>
+        <Group footnote={t('severalHint')}>
+          {channelTypes.map(type => (
+            <GroupRow
+              key={type}
+              leading={<ChannelTile type={type} />}
+              label={common(`channel.${type}`)}
+              hint={t(`${type}.about`)}
+              onPress={() => navigation.replace('ConnectChannel', {type})}
+            />
+          ))}
+        </Group>
+      </ScrollBody>
+    </Screen>
   );
 }

@@ -25,9 +25,18 @@ function useTools(conversation: Conversation, isUsable: (tool: ComposerTool) => 
   };
 }
 
-export function ToolsMenu({conversation}: {conversation: Conversation}) {
+export function ToolsMenu({
+  conversation,
+  isTextOnly,
+}: {
+  conversation: Conversation;
+  isTextOnly: boolean;
+}) {
   const t = useInboxText();
-  const {actions, sheet} = useTools(conversation, () => true);
+  const {actions, sheet} = useTools(
+    conversation,
+    tool => !isTextOnly || tool.isForTeam || tool.onlyInsertsText,
+  );
   return (
     <>
       <ActionMenu

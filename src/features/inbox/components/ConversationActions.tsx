@@ -1,17 +1,25 @@
 import {useSlot} from '@core/features/AppFeature';
 import {useMembership} from '@core/session/Membership';
 import {useTeam} from '@core/session/useTeam';
-import {assignConversation, closeConversation, reopenConversation} from '@domain/inbox/commands';
+import {
+  assignConversation,
+  closeConversation,
+  reopenConversation,
+  snoozeConversation,
+} from '@domain/inbox/commands';
 import type {Conversation} from '@domain/inbox/conversation';
 import {ActionMenu, Avatar, IconButton, PickerSheet} from '@shared/components';
 import {useCommandAction, useCustomerActions, useDisclosure} from '@shared/hooks';
 import {useInboxText} from '../locales';
+import {SnoozeSheet} from './SnoozeSheet';
 
 export function ConversationActions({conversation}: {conversation: Conversation}) {
   const t = useInboxText();
   const {can} = useMembership();
-  const {id: conversationId, contactId, status, assigneeUid} = conversation;
+  const {id: conversationId, contactId, status, tray, assigneeUid} = conversation;
   const assigning = useDisclosure();
+  const snoozing = useDisclosure();
+  const wake = useCommandAction(snoozeConversation);
   const assign = useCommandAction(assignConversation);
   const close = useCommandAction(closeConversation, {toast: t('closedToast')});
   const reopen = useCommandAction(reopenConversation);
@@ -51,9 +59,18 @@ export function ConversationActions({conversation}: {conversation: Conversation}
         title={t('records.conversations')}
         actions={[
           can('inbox.assign') && {icon: 'user-check', label: t('assign'), onPress: assigning.open},
+          can('inbox.close') &&
+            tray === 'open' && {icon: 'clock', label: t('snooze.title'), onPress: snoozing.open},
+          can('inbox.close') &&
+            tray === 'snoozed' && {
+              icon: 'sunrise',
+              label: t('snooze.wake'),
+              onPress: () => wake.run({conversationId, until: null}),
+            },
           ...customerActions,
         ]}
       />
+      {snoozing.isOpen && <SnoozeSheet conversationId={conversationId} onClose={snoozing.close} />}
       {assigning.isOpen && (
         <PickerSheet<string | null>
           title={t('assign')}

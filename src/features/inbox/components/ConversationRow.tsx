@@ -8,10 +8,12 @@ import {useInboxText} from '../locales';
 
 interface Props {
   conversation: Conversation;
+  /** Showing beside the list. */
+  isOpen: boolean;
   onOpen(conversationId: string): void;
 }
 
-export const ConversationRow = memo(function Row({conversation, onOpen}: Props) {
+export const ConversationRow = memo(function Row({conversation, isOpen, onOpen}: Props) {
   const t = useInboxText();
   const common = useCommonText();
   const format = useFormat();
@@ -27,6 +29,7 @@ export const ConversationRow = memo(function Row({conversation, onOpen}: Props) 
       subtitle={preview && said ? t(`previewBy.${preview.author}`, {said}) : undefined}
       meta={format.recent(lastMessageAt)}
       trailing={<CountBadge count={unread} label={t('unread', {count: unread})} />}
+      isSelected={isOpen}
       isEmphasised={unread > 0}
       badges={
         <>
@@ -40,6 +43,12 @@ export const ConversationRow = memo(function Row({conversation, onOpen}: Props) 
             label={t(aiEnabled ? 'aiOn' : 'aiOff')}
             tone={aiEnabled ? 'primary' : 'secondary'}
           />
+          {conversation.status === 'closed' && (
+            <Badge icon="check" label={t('values.conversations.closed')} />
+          )}
+          {conversation.snoozedUntil ? (
+            <Badge icon="clock" label={format.dayAndTime(conversation.snoozedUntil)} />
+          ) : null}
         </>
       }
       onPress={() => onOpen(id)}

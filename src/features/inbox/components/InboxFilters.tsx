@@ -4,10 +4,10 @@ import {useChannels} from '@features/channels/hooks/useChannels';
 import {ChannelTile, Chip, ChipBar, FilterChip} from '@shared/components';
 import {useInboxText} from '../locales';
 
-export type InboxFilter = Pick<Conversation, 'status'> &
+export type InboxFilter = Pick<Conversation, 'tray'> &
   Partial<Pick<Conversation, 'assigneeUid' | 'channelId'>>;
 
-export const everyOpenConversation: InboxFilter = {status: 'open'};
+export const everyOpenConversation: InboxFilter = {tray: 'open'};
 
 export function InboxFilters({
   filter,
@@ -36,18 +36,20 @@ export function InboxFilters({
       />
     );
   };
-  const isClosed = filter.status === 'closed';
+  const trayChip = (tray: 'snoozed' | 'closed') => (
+    <Chip
+      kind="checkbox"
+      label={t(`filter.${tray}`)}
+      isSelected={filter.tray === tray}
+      onPress={() => onChange({...filter, tray: filter.tray === tray ? 'open' : tray})}
+    />
+  );
 
   return (
     <ChipBar>
       {assigneeChip(t('filter.mine'), member.uid)}
       {assigneeChip(t('unassigned'), null)}
-      <Chip
-        kind="checkbox"
-        label={t('filter.closed')}
-        isSelected={isClosed}
-        onPress={() => onChange({...filter, status: isClosed ? 'open' : 'closed'})}
-      />
+      {trayChip('closed')}
       <FilterChip
         label={t('filter.channel')}
         anyLabel={t('filter.anyChannel')}
@@ -55,6 +57,7 @@ export function InboxFilters({
         value={filter.channelId}
         onChange={channelId => onChange({...filter, channelId})}
       />
+      {trayChip('snoozed')}
     </ChipBar>
   );
 }

@@ -17,13 +17,13 @@ export function useDraft(conversationId: string) {
     setText,
     insertText: (more: string) => setText(text.trim() ? `${text.trimEnd()}\n${more}` : more),
     /** Moves the draft to the reply queue, which sends it when it can. */
-    send: () =>
+    send: (options: {isPrivateReply?: boolean}) =>
       dispatch(
         replyQueued({
           uid,
           workspaceId,
           queuedAt: Date.now(),
-          input: {conversationId, messageId: newId(), text: text.trim()},
+          input: {...options, conversationId, messageId: newId(), text: text.trim()},
         }),
       ),
   };

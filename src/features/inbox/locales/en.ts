@@ -16,8 +16,16 @@ export const en = {
   rated: 'Rated {{score}} out of 5',
   unsupportedHint:
     'This kind of message cannot be shown here. Ask the customer to send it another way.',
-  filter: {mine: 'Mine', closed: 'Closed', channel: 'Channel', anyChannel: 'All channels'},
+  filter: {
+    snoozed: 'Snoozed',
+    mine: 'Mine',
+    closed: 'Closed',
+    channel: 'Channel',
+    anyChannel: 'All channels',
+  },
   empty: {
+    noneOpen: 'No conversation open',
+    noneOpenHint: 'Choose one from the list to read it and reply.',
     noChannel: 'Your inbox is ready',
     connectHint:
       'Connect the accounts that your customers write to, and their messages will arrive here.',
@@ -43,7 +51,39 @@ export const en = {
     'too-large': 'Larger than the limit of {{limit}} MB',
     'download-failed': 'It could not be downloaded. Tap to try again.',
   },
+  search: 'Search by customer',
+  publicReply: 'Public reply',
+  snooze: {
+    title: 'Snooze',
+    wake: 'Bring back now',
+    until: 'Until',
+    hour: 'In an hour',
+    tomorrow: 'Tomorrow',
+    nextWeek: 'Next week',
+    hint: 'It comes back sooner if the customer writes.',
+    note: 'Snoozed until: {{time}}',
+  },
+  photo: {
+    choose: 'Choose a photo',
+    take: 'Take a photo',
+    caption: 'Caption (optional)',
+    send: 'Send photo',
+    limits: 'JPEG, PNG or WebP, up to {{limit}} MB on this channel.',
+  },
+  saved: {
+    title: 'Saved replies',
+    add: 'New saved reply',
+    empty: 'No saved replies yet',
+    emptyHint: 'Write the answers that you give often, and add them to a reply in two taps.',
+    pickerHint: 'Write them under More › Saved replies.',
+    variableHint: '{{variable}} becomes the customer’s first name.',
+    delete: 'Delete this saved reply?',
+    deleteHint: 'It will be gone for the whole team.',
+  },
   composer: {
+    audience: 'Who reads the reply',
+    replying_one: '{{names}} is replying…',
+    replying_other: '{{names}} are replying…',
     tools: 'Add to reply',
     label: 'Write a reply',
     send: 'Send',
@@ -80,8 +120,14 @@ export const en = {
     deleted: 'This message was deleted',
     unsupported: 'Unsupported message',
   },
-  records: {conversations: 'Conversation', messages: 'Message', csatResponses: 'Survey answer'},
+  records: {
+    savedReplies: 'Saved reply',
+    conversations: 'Conversation',
+    messages: 'Message',
+    csatResponses: 'Survey answer',
+  },
   fields: {
+    snoozedUntil: 'Snoozed until',
     place: 'Location',
     contactCards: 'Contact cards',
     assigneeUid: 'Assignee',
@@ -95,7 +141,7 @@ export const en = {
     comment: 'Comment',
   },
   values: {
-    conversations: {open: 'Open', closed: 'Closed'},
+    conversations: {snoozed: 'Snoozed', open: 'Open', closed: 'Closed'},
     messages: {
       in: 'Incoming',
       out: 'Outgoing',
@@ -110,10 +156,13 @@ export const en = {
     'opted-out': 'This customer has opted out of these messages.',
     unreachable: 'This customer cannot be reached on this channel.',
     'channel-unavailable': 'This channel needs to be reconnected by an admin.',
-    'not-private': 'This cannot be sent where everyone can read it.',
+    'not-private':
+      'Personal details, documents and surveys cannot be sent where everyone can read them.',
     'blocked-by-customer':
       'This customer has blocked your bot. You can reply once they unblock it.',
     'no-private-reply': 'A comment can be answered privately once, within 7 days.',
+    'conversation-closed': 'This conversation is closed.',
+    'snooze-out-of-range': 'Choose a time within the next {{limit}} days.',
     'template-problem': 'WhatsApp refused the template or its values.',
     'account-restricted': 'The provider has restricted this account.',
     'provider-busy': 'The provider stayed busy after several tries.',

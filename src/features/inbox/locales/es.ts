@@ -18,8 +18,16 @@ export const es: typeof en = {
   rated: 'Calificó con {{score}} de 5',
   unsupportedHint:
     'Este tipo de mensaje no se puede mostrar aquí. Pide al cliente que lo envíe de otra forma.',
-  filter: {mine: 'Mías', closed: 'Cerradas', channel: 'Canal', anyChannel: 'Todos los canales'},
+  filter: {
+    snoozed: 'Pospuestas',
+    mine: 'Mías',
+    closed: 'Cerradas',
+    channel: 'Canal',
+    anyChannel: 'Todos los canales',
+  },
   empty: {
+    noneOpen: 'Ninguna conversación abierta',
+    noneOpenHint: 'Elige una de la lista para leerla y responder.',
     noChannel: 'Tu bandeja está lista',
     connectHint:
       'Conecta las cuentas a las que escriben tus clientes y sus mensajes llegarán aquí.',
@@ -45,7 +53,39 @@ export const es: typeof en = {
     'too-large': 'Supera el límite de {{limit}} MB',
     'download-failed': 'No se pudo descargar. Toca para reintentar.',
   },
+  search: 'Buscar por cliente',
+  publicReply: 'Respuesta pública',
+  snooze: {
+    title: 'Posponer',
+    wake: 'Retomar ahora',
+    until: 'Hasta',
+    hour: 'En una hora',
+    tomorrow: 'Mañana',
+    nextWeek: 'La próxima semana',
+    hint: 'Vuelve antes si el cliente escribe.',
+    note: 'Pospuesta hasta: {{time}}',
+  },
+  photo: {
+    choose: 'Elegir una foto',
+    take: 'Tomar una foto',
+    caption: 'Texto (opcional)',
+    send: 'Enviar foto',
+    limits: 'JPEG, PNG o WebP, de hasta {{limit}} MB en este canal.',
+  },
+  saved: {
+    title: 'Respuestas guardadas',
+    add: 'Nueva respuesta guardada',
+    empty: 'Aún no hay respuestas guardadas',
+    emptyHint: 'Escribe las respuestas que das a menudo y añádelas con dos toques.',
+    pickerHint: 'Escríbelas en Más › Respuestas guardadas.',
+    variableHint: '{{variable}} se convierte en el nombre del cliente.',
+    delete: '¿Eliminar esta respuesta guardada?',
+    deleteHint: 'Desaparecerá para todo el equipo.',
+  },
   composer: {
+    audience: 'Quién lee la respuesta',
+    replying_one: '{{names}} está respondiendo…',
+    replying_other: '{{names}} están respondiendo…',
     tools: 'Añadir a la respuesta',
     label: 'Escribe una respuesta',
     send: 'Enviar',
@@ -83,11 +123,13 @@ export const es: typeof en = {
     unsupported: 'Mensaje no compatible',
   },
   records: {
+    savedReplies: 'Respuesta guardada',
     conversations: 'Conversación',
     messages: 'Mensaje',
     csatResponses: 'Respuesta de encuesta',
   },
   fields: {
+    snoozedUntil: 'Pospuesta hasta',
     place: 'Ubicación',
     contactCards: 'Tarjetas de contacto',
     assigneeUid: 'Responsable',
@@ -101,7 +143,7 @@ export const es: typeof en = {
     comment: 'Comentario',
   },
   values: {
-    conversations: {open: 'Abierta', closed: 'Cerrada'},
+    conversations: {snoozed: 'Pospuesta', open: 'Abierta', closed: 'Cerrada'},
     messages: {
       in: 'Entrante',
       out: 'Saliente',
@@ -117,10 +159,13 @@ export const es: typeof en = {
     'opted-out': 'Este cliente pidió no recibir estos mensajes.',
     unreachable: 'No se puede contactar a este cliente por este canal.',
     'channel-unavailable': 'Un administrador debe reconectar este canal.',
-    'not-private': 'Esto no se puede enviar donde todos pueden leerlo.',
+    'not-private':
+      'Los datos personales, documentos y encuestas no se pueden enviar donde todos pueden leerlos.',
     'blocked-by-customer': 'Este cliente bloqueó tu bot. Podrás responder cuando lo desbloquee.',
     'no-private-reply':
       'Un comentario se puede responder en privado una sola vez, dentro de 7 días.',
+    'conversation-closed': 'Esta conversación está cerrada.',
+    'snooze-out-of-range': 'Elige un momento dentro de los próximos {{limit}} días.',
     'template-problem': 'WhatsApp rechazó la plantilla o sus valores.',
     'account-restricted': 'El proveedor restringió esta cuenta.',
     'provider-busy': 'El proveedor siguió ocupado tras varios intentos.',

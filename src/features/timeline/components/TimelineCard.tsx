@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Instant} from '@domain/kernel/fields';
 import {Icon, Inline, Stack, Text, Touchable, type Glyph} from '@shared/components';
@@ -14,10 +14,21 @@ interface Props extends PropsWithChildren {
   text?: string;
   at: Instant;
   onPress?(): void;
+  /** An icon button under the time, for a card that has no `onPress`. */
+  action?: ReactNode;
 }
 
 /** A record on the rail between a customer's messages. */
-export function TimelineCard({icon, tone = 'primary', title, text, at, onPress, children}: Props) {
+export function TimelineCard({
+  icon,
+  tone = 'primary',
+  title,
+  text,
+  at,
+  onPress,
+  action,
+  children,
+}: Props) {
   const styles = useStyles();
   const palette = usePalette();
   const format = useFormat();
@@ -35,9 +46,12 @@ export function TimelineCard({icon, tone = 'primary', title, text, at, onPress, 
             {text ? <Text>{text}</Text> : null}
             {children}
           </Stack>
-          <Text variant="meta" color="secondary">
-            {format.time(at)}
-          </Text>
+          <View style={styles.end}>
+            <Text variant="meta" color="secondary">
+              {format.time(at)}
+            </Text>
+            {action ? <View style={styles.action}>{action}</View> : null}
+          </View>
         </Inline>
       </Frame>
     </View>
@@ -54,6 +68,8 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     backgroundColor: palette.divider,
   },
+  end: {alignItems: 'flex-end'},
+  action: {marginHorizontal: -space.sm, marginBottom: -space.sm},
   dot: {width: dotSize, height: dotSize, marginTop: space.xl, borderRadius: radius.pill},
   card: {
     flex: 1,

@@ -1,12 +1,11 @@
 import pLimit from 'p-limit';
 import type {Channel} from '@domain/channels/records';
 import {groupBy} from '@domain/kernel/lists';
-import type {ChannelEvent} from '@server/core/channels/ChannelProvider';
+import type {ChannelEvent} from '@server/core/channels/ChannelEvent';
 import type {Feature} from '@server/core/Feature';
 import {inTurn} from '@server/core/store/conflicts';
-import type {Scope, Unit} from '@server/core/store/Unit';
-import {receiveMessage} from './receiveMessage';
-import {receiveStatus} from './receiveStatus';
+import type {Scope} from '@server/core/store/Unit';
+import {applyEvent} from './applyEvent';
 
 const subjectsAtOnce = 10;
 
@@ -55,29 +54,11 @@ async function channelsOf(scope: Scope, addressed: Channel, events: readonly Cha
 
 function subjectOf(event: ChannelEvent) {
   switch (event.kind) {
-    case 'message':
-      return event.sender.handle ?? event.sender.phone;
     case 'status':
       return event.providerId;
     case 'notice':
       return event.topic;
-  }
-}
-
-async function applyEvent(
-  unit: Unit,
-  features: readonly Feature[],
-  channel: Channel,
-  event: ChannelEvent,
-): Promise<void> {
-  switch (event.kind) {
-    case 'message':
-      return receiveMessage(unit, features, channel, event);
-    case 'status':
-      return receiveStatus(unit, event);
-    case 'notice':
-      for (const feature of features) {
-        await feature.accountNotices?.[event.topic]?.(unit, event.payload, channel);
-      }
+    default:
+      return event.customer.handle ?? event.customer.phone;
   }
 }

@@ -1,6 +1,7 @@
-import type {ChannelType} from '@domain/channels/channelTypes';
+import {typesSharingHandles, type ChannelType} from '@domain/channels/channelTypes';
 import {
   bestMatch,
+  handleKey,
   identifiersOf,
   matchKeysOf,
   withSender,
@@ -27,10 +28,16 @@ export async function findContact(
   if (namesake?.matchKeys.includes(strongest)) {
     return namesake;
   }
-  return bestMatch(
-    await store.contacts.find({where: {matchKeys: {containsAny: keys}}, limit: 10}),
-    type,
-    sender,
+  const aliases = (typesSharingHandles[type] ?? []).map(other =>
+    handleKey(other, sender.handle ?? ''),
+  );
+  const candidates = await store.contacts.find({
+    where: {matchKeys: {containsAny: [...keys, ...aliases]}},
+    limit: 10,
+  });
+  return (
+    bestMatch(candidates, type, sender) ??
+    candidates.find(({matchKeys}) => aliases.some(alias => matchKeys.includes(alias)))
   );
 }
 

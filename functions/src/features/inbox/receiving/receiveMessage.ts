@@ -1,16 +1,13 @@
 import type {Channel} from '@domain/channels/records';
 import {continuesAt, reopened} from '@domain/inbox/conversation';
 import {placeInThread} from '@domain/inbox/placeInThread';
-import type {IncomingMessage} from '@server/core/channels/ChannelProvider';
+import type {IncomingMessage} from '@server/core/channels/ChannelEvent';
 import type {CustomerMessage, Feature} from '@server/core/Feature';
-import {
-  latestConversation,
-  rowAfter,
-  startConversation,
-} from '@server/core/messaging/conversations';
-import {stableId} from '@server/core/store/stableId';
+import {rowAfter, startConversation} from '@server/core/messaging/conversations';
 import type {Unit} from '@server/core/store/Unit';
-import {createContact, findContact, learnFromSender} from './contactOfSender';
+import {findContact} from './contactOfSender';
+import {messageIdOf, storeSaid} from './storedMessages';
+import {threadOf} from './threadOf';
 
 export async function receiveMessage(
   unit: Unit,
@@ -19,24 +16,18 @@ export async function receiveMessage(
   event: IncomingMessage,
 ) {
   const {store, now} = unit;
-  const {sender, content, providerId} = event;
+  const {customer, content, providerId, comment} = event;
   // A time in the future would hold the reply window open and pin the conversation to the top.
   const at = Math.min(event.at, now);
-  const id = stableId(channel.id, providerId);
   const [stored, known] = await Promise.all([
-    store.messages.get(id),
-    findContact(unit, channel.type, sender),
+    store.messages.get(messageIdOf(channel.id, providerId)),
+    findContact(unit, channel.type, customer),
   ]);
   if (stored) {
     return;
   }
 
-  const contact = known
-    ? learnFromSender(unit, known, channel.type, sender)
-    : await createContact(unit, channel.type, sender);
-  const latest =
-    (known && (await latestConversation(unit, contact.id, channel.id))) ??
-    startConversation(unit, contact, channel, null);
+  const {contact, latest} = await threadOf(unit, channel, known, event);
   const claimedBy = await findClaimant(unit, features, {
     contact,
     conversation: latest,
@@ -47,35 +38,28 @@ export async function receiveMessage(
     claimedBy || continuesAt(latest, at)
       ? latest
       : startConversation(unit, contact, channel, latest);
-
-  const message = store.messages.create({
-    ...content,
-    id,
-    conversationId: conversation.id,
-    contactId: contact.id,
-    channelId: channel.id,
-    channelType: channel.type,
+  const recipient = {handle: customer.handle, phone: customer.phone};
+  const message = await storeSaid(unit, {...conversation, recipient}, event, {
     direction: 'in',
     author: 'customer',
-    authorUid: null,
     status: 'delivered',
-    readAt: null,
-    failure: null,
-    providerId,
     claimedBy,
-    createdAt: placeInThread(conversation, at),
   });
-  const isNewest = at >= (conversation.lastCustomerMessageAt ?? 0);
+
+  const {lastCustomerMessageAt, firstCustomerMessageAt, unread, waitingSince, block} = conversation;
   store.conversations.update(conversation, {
     ...rowAfter(conversation, message),
-    ...(isNewest && {
+    ...(at >= (lastCustomerMessageAt ?? 0) && {
       lastCustomerMessageAt: at,
-      recipient: {handle: sender.handle, phone: sender.phone},
+      recipient,
+      lastComment: comment,
     }),
+    ...(block?.isOn && at > block.at && {block: {isOn: false, at}}),
     ...(!claimedBy && {
       ...reopened,
-      unread: conversation.unread + 1,
-      firstCustomerMessageAt: Math.min(at, conversation.firstCustomerMessageAt ?? at),
+      unread: unread + 1,
+      waitingSince: waitingSince ?? now,
+      firstCustomerMessageAt: Math.min(at, firstCustomerMessageAt ?? at),
     }),
   });
 }

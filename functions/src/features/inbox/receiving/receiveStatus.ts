@@ -1,5 +1,5 @@
 import {afterReport} from '@domain/inbox/deliveryState';
-import type {StatusReport} from '@server/core/channels/ChannelProvider';
+import type {StatusReport} from '@server/core/channels/ChannelEvent';
 import type {Unit} from '@server/core/store/Unit';
 
 /** A report about a message that we never sent is dropped. */

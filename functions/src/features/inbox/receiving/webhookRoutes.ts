@@ -61,7 +61,8 @@ export function webhookRoutes(router: Router, {database, features}: FeatureHost)
       channel,
       provider.readEvents(request.body, channel),
     );
-    return response.sendStatus(200);
+    const answer = provider.answerTo?.(request.body);
+    return answer ? response.json(answer) : response.sendStatus(200);
   });
 }
 
