@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {defineCommand, returns} from '../kernel/defineCommand';
 import {optionalText, recordId, shortName, wholeNumber} from '../kernel/fields';
+import {localDateTime} from '../time/fields';
 import {reasonsByType} from './records';
 import {mostUnits} from './stock';
 
@@ -47,4 +48,24 @@ export const countStock = defineCommand({
     note,
   }),
   result: returns<{difference: number}>(),
+});
+
+export const placeHold = defineCommand({
+  name: 'inventory.placeHold',
+  permission: 'inventory.hold',
+  /** Without a warehouse, the units are held wherever they are. */
+  input: z.object({
+    contactId: recordId,
+    variantId: recordId,
+    warehouseId: side,
+    qty: wholeNumber(1, mostUnits),
+    until: localDateTime,
+  }),
+  result: returns<{holdId: string}>(),
+});
+
+export const releaseHold = defineCommand({
+  name: 'inventory.releaseHold',
+  permission: 'inventory.hold',
+  input: z.object({holdId: recordId}),
 });

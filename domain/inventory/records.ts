@@ -1,6 +1,7 @@
 import {defineCollection} from '../kernel/defineCollection';
 import type {Instant} from '../kernel/fields';
-import {isPresent} from '../kernel/lists';
+import {isPresent, unique} from '../kernel/lists';
+import type {Hold} from './holds';
 
 export const mostWarehouses = 30;
 
@@ -19,13 +20,6 @@ export interface StockLevel {
   qty: number;
   /** The part of `qty` that is set aside for customers. */
   held: number;
-}
-
-/** Some units of one variant in one warehouse. */
-export interface Lot {
-  variantId: string;
-  warehouseId: string;
-  qty: number;
 }
 
 export const movementTypes = ['in', 'out', 'transfer'] as const;
@@ -82,5 +76,23 @@ export const inventoryCollections = {
       ['[]warehouseIds', '-at'],
     ],
     unindexed: ['name', 'note'],
+  }),
+  holds: defineCollection<Hold, 'variantIds'>({
+    readers: ['inventory.view'],
+    ofContact: {copiesName: true},
+    audit: {
+      label: hold => hold.contactName,
+      bookkeeping: ['contactName', 'dealId', 'placedByUid', 'createdAt', 'variantIds'],
+      withheld: ['lots'],
+    },
+    derive: ({lots}) => ({variantIds: unique(lots.map(({variantId}) => variantId))}),
+    indexes: [
+      ['status', 'until'],
+      ['contactId', 'status', 'until'],
+      ['dealId', 'status', 'until'],
+      ['[]variantIds', 'until'],
+      ['contactId', '-createdAt'],
+    ],
+    unindexed: ['lots'],
   }),
 };

@@ -3,5 +3,6 @@ export default {
   variants: {read: ['catalogue.view', 'inventory.view', 'deals.edit', 'quotes.edit']},
   warehouses: {read: 'members'},
   stockLevels: {read: ['catalogue.view', 'inventory.view']},
+  holds: {read: ['inventory.view']},
   stockMovements: {read: ['inventory.view']},
 };

@@ -5,7 +5,7 @@ import {mergeImported, type Merged} from '@domain/catalogue/mergeImported';
 import {productFormat, type ImportedProduct} from '@domain/catalogue/productImport';
 import type {Variant} from '@domain/catalogue/records';
 import {skuKeyOf} from '@domain/catalogue/skus';
-import type {Lot} from '@domain/inventory/records';
+import type {Lot} from '@domain/inventory/holds';
 import {groupBy} from '@domain/kernel/lists';
 import {fold} from '@domain/search/searchKeys';
 import type {Unit} from '@server/core/store/Unit';

@@ -1,8 +1,10 @@
 import * as commands from '@domain/inventory/commands';
 import {availableOf} from '@domain/inventory/stock';
+import {handle} from '@server/core/commands/handle';
 import type {Feature} from '@server/core/Feature';
 import {automatic, react} from '@server/core/store/Unit';
 import {notifyAllWho} from '@server/core/team/notify';
+import {endHold, expireHoldJob, freeRemovedHold, holdStock} from './holds';
 import {countStock, handleStock, moveStock} from './stock';
 import {deleteWarehouse, openFirstWarehouse, saveWarehouse} from './warehouses';
 
@@ -28,6 +30,13 @@ export const inventoryFeature: Feature = {
     deleteWarehouse,
     handleStock(commands.moveStock, moveStock),
     handleStock(commands.countStock, countStock),
+    handleStock(commands.placeHold, async (unit, details) => ({
+      holdId: (await holdStock(unit, details)).id,
+    })),
+    handle(commands.releaseHold, async (unit, {holdId}) =>
+      endHold(unit, await unit.store.holds.require(holdId), 'released'),
+    ),
   ],
-  reactions: [openFirstWarehouse, warnOfLowStock],
+  jobs: [expireHoldJob],
+  reactions: [openFirstWarehouse, warnOfLowStock, freeRemovedHold],
 };

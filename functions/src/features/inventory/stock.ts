@@ -1,5 +1,6 @@
 import {type z} from 'zod';
-import type {Lot, StockMovement} from '@domain/inventory/records';
+import type {Lot} from '@domain/inventory/holds';
+import type {StockMovement} from '@domain/inventory/records';
 import {availableAt, levelId} from '@domain/inventory/stock';
 import type {Command, ParsedInputOf, ResultOf} from '@domain/kernel/defineCommand';
 import {isPresent} from '@domain/kernel/lists';

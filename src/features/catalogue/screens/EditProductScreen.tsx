@@ -4,17 +4,9 @@ import {useLiveList} from '@core/live/useLiveList';
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {mostVariants} from '@domain/catalogue/commands';
 import {productKinds, type Product, type Variant} from '@domain/catalogue/records';
-import {
-  Card,
-  ChoiceField,
-  FormScreen,
-  NotReady,
-  NumberField,
-  Screen,
-  TextField,
-  WithRecord,
-} from '@shared/components';
+import {Card, ChoiceField, FormScreen, NumberField, TextField} from '@shared/components';
 import {commonText} from '@shared/locales';
+import {FormNotReady} from '../components/FormNotReady';
 import {PhotosField} from '../components/PhotosField';
 import {VariantsEditor} from '../components/VariantsEditor';
 import {useOnceFresh} from '../hooks/useOnceFresh';
@@ -74,16 +66,5 @@ export function EditProductScreen({route}: ScreenProps<'EditProduct'>) {
   if (!productId || (live.record && canStart)) {
     return <ProductEditor product={live.record} variants={variants.rows} />;
   }
-  return (
-    <Screen title={t('edit')}>
-      <WithRecord live={live}>
-        {() => (
-          <NotReady
-            status={variants.status === 'ready' ? 'loading' : variants.status}
-            retry={variants.retry}
-          />
-        )}
-      </WithRecord>
-    </Screen>
-  );
+  return <FormNotReady title={t('edit')} reads={[live, variants]} isMissing={canStart} />;
 }

@@ -74,6 +74,8 @@ export const en = {
     'stock-is-held':
       '{{warehouse}} has only {{count, number}} of {{name}} available, with {{held, number}} held for customers.',
     'count-below-held': 'Holds here come to {{held, number}}. Release some before counting fewer.',
+    'not-enough-to-hold': 'Only {{count, number}} left to hold.',
+    'hold-period': 'Choose a time in the next {{days}} days.',
     'same-warehouse': 'Source and destination must differ.',
     'service-has-no-stock': 'A service carries no stock.',
     'warehouse-name-taken': 'Another warehouse has this name.',

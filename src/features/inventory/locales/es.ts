@@ -82,6 +82,8 @@ export const es: typeof en = {
       '{{warehouse}} solo dispone de {{count, number}} de {{name}}; hay {{held, number}} en reserva para clientes.',
     'count-below-held':
       'Las reservas aquí suman {{held, number}}. Libera alguna antes de contar menos.',
+    'not-enough-to-hold': 'Solo hay {{count, number}} para reservar.',
+    'hold-period': 'Elige un momento de los próximos {{days}} días.',
     'same-warehouse': 'El origen y el destino deben ser distintos.',
     'service-has-no-stock': 'Un servicio no lleva stock.',
     'warehouse-name-taken': 'Otro almacén tiene este nombre.',

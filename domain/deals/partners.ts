@@ -1,0 +1,54 @@
+import {z} from 'zod';
+import type {FileLink} from '../files/records';
+import {defineCommand, returns} from '../kernel/defineCommand';
+import {recordId, shortName} from '../kernel/fields';
+import type {Query} from '../kernel/query';
+import {toMoney, type Decimal} from '../money/decimal';
+import {percentage} from '../money/fields';
+import {percentOf} from '../quotes/quoteTotals';
+import {localDate} from '../time/fields';
+import {addDays, startOfDay, type LocalDate} from '../time/zonedTime';
+import type {Commission} from './records';
+
+const permission = 'admin.partners';
+
+export const commissionOn = (netValue: Decimal, commissionPct: Decimal) =>
+  toMoney(percentOf(netValue, commissionPct));
+
+/** Both days are included. */
+export const commissionsWithin = (
+  {partnerId, from, to}: {partnerId: string; from: LocalDate; to: LocalDate},
+  zone: string,
+): Query<Commission> => ({
+  where: {partnerId, at: {gte: startOfDay(from, zone), lt: startOfDay(addDays(to, 1), zone)}},
+  orderBy: '-at',
+});
+
+export const savePartner = defineCommand({
+  name: 'partners.save',
+  permission,
+  input: z.object({partnerId: recordId.optional(), name: shortName, commissionPct: percentage}),
+  result: returns<{partnerId: string}>(),
+});
+
+export const deletePartner = defineCommand({
+  name: 'partners.delete',
+  permission,
+  input: z.object({partnerId: recordId}),
+});
+
+const period = z.object({partnerId: recordId, from: localDate, to: localDate});
+
+export const readStatement = defineCommand({
+  name: 'partners.readStatement',
+  permission,
+  input: period,
+  result: returns<{count: number; netValue: Decimal; amount: Decimal}>(),
+});
+
+export const exportStatement = defineCommand({
+  name: 'partners.exportStatement',
+  permission,
+  input: period,
+  result: returns<FileLink>(),
+});

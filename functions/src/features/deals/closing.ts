@@ -1,0 +1,90 @@
+import type {Deal, DealStatus} from '@domain/deals/records';
+import {needsOf, type Need} from '@domain/inventory/holds';
+import {levelId} from '@domain/inventory/stock';
+import {Refusal} from '@domain/kernel/Refusal';
+import type {QuoteLine} from '@domain/quotes/lines';
+import type {Unit} from '@server/core/store/Unit';
+import {activeHoldsOf, takeFromHolds} from '@server/features/inventory/holds';
+import {moveStock, preloadStock} from '@server/features/inventory/stock';
+import {mainWarehouse} from '@server/features/inventory/warehouses';
+import {requireOpenDeal, stepTo} from './editing';
+import {variantsOfLines} from './pricing';
+import {firstStage} from './stages';
+
+const closedAs = (unit: Unit, {stageId, stageHistory}: Deal, status: DealStatus) =>
+  stepTo(unit, stageHistory, {id: stageId, name: stageHistory.at(-1)?.stageName ?? ''}, status);
+
+/** What the lines take from stock, which leaves out services and free text. */
+export async function goodsOf(unit: Unit, lines: readonly QuoteLine[]): Promise<Need[]> {
+  const stocked = (await variantsOfLines(unit, lines))
+    .filter(({isStocked}) => isStocked)
+    .map(({id}) => id);
+  return needsOf(lines).filter(({variantId}) => stocked.includes(variantId));
+}
+
+/** Held units leave from where they are held, and the rest from the chosen warehouse. */
+export async function winDeal(
+  unit: Unit,
+  {dealId, warehouseId}: {dealId: string; warehouseId: string | null},
+): Promise<void> {
+  const deal = await requireOpenDeal(unit, dealId);
+  const places = warehouseId ? needsOf(deal.items).map(need => ({...need, warehouseId})) : [];
+  const [goods, holds] = await Promise.all([
+    goodsOf(unit, deal.items),
+    activeHoldsOf(unit, deal.contactId),
+    preloadStock(unit, places),
+    // The commission will need it.
+    deal.partnerId && unit.store.partners.get(deal.partnerId),
+  ]);
+  const {taken: soldLots, missing} = await takeFromHolds(unit, holds, dealId, goods);
+  for (const need of missing) {
+    if (!warehouseId) {
+      throw new Refusal('required', {field: 'warehouseId'});
+    }
+    soldLots.push({...need, warehouseId});
+  }
+  for (const lot of soldLots) {
+    await moveStock(unit, {...lot, fromWh: lot.warehouseId, reason: 'sale', dealId});
+  }
+  unit.store.deals.update(deal, {...closedAs(unit, deal, 'won'), soldLots});
+}
+
+export async function loseDeal(
+  unit: Unit,
+  {dealId, reason}: {dealId: string; reason: string},
+): Promise<void> {
+  const deal = await requireOpenDeal(unit, dealId);
+  unit.store.deals.update(deal, {...closedAs(unit, deal, 'lost'), lostReason: reason});
+}
+
+/** Units whose warehouse has since been deleted return to the main one. */
+async function putBack(unit: Unit, {id: dealId, soldLots}: Deal) {
+  const {store} = unit;
+  await Promise.all(
+    soldLots.flatMap(({variantId, warehouseId}) => [
+      store.variants.get(variantId),
+      store.warehouses.get(warehouseId),
+      store.stockLevels.get(levelId(variantId, warehouseId)),
+    ]),
+  );
+  for (const lot of soldLots) {
+    if ((await store.variants.get(lot.variantId))?.isStocked) {
+      const {id: toWh} =
+        (await store.warehouses.get(lot.warehouseId)) ?? (await mainWarehouse(unit));
+      await moveStock(unit, {...lot, toWh, reason: 'dealReopened', dealId});
+    }
+  }
+}
+
+export async function reopenDeal(unit: Unit, {dealId}: {dealId: string}): Promise<void> {
+  const {store} = unit;
+  const deal = await store.deals.require(dealId);
+  if (deal.status !== 'open') {
+    const [stage] = await Promise.all([store.stages.get(deal.stageId), putBack(unit, deal)]);
+    store.deals.update(deal, {
+      ...stepTo(unit, deal.stageHistory, stage ?? (await firstStage(unit))),
+      soldLots: [],
+      lostReason: '',
+    });
+  }
+}

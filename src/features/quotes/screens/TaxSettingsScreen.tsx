@@ -1,0 +1,71 @@
+import {saveTaxSettings} from '@domain/quotes/commands';
+import type {TaxSettings} from '@domain/quotes/records';
+import {FormNotReady} from '@features/catalogue/components/FormNotReady';
+import {useOnceFresh} from '@features/catalogue/hooks/useOnceFresh';
+import {
+  Card,
+  FormScreen,
+  NumberField,
+  SectionTitle,
+  Stack,
+  SwitchField,
+  TextField,
+  useToast,
+} from '@shared/components';
+import {useCommandForm} from '@shared/hooks';
+import {commonText} from '@shared/locales';
+import {useTaxSettings} from '../hooks/useTaxSettings';
+import {useQuotesText} from '../locales';
+
+function TaxSettingsForm({settings: {id, ...defaults}}: {settings: TaxSettings}) {
+  const t = useQuotesText();
+  const toast = useToast();
+  const form = useCommandForm(saveTaxSettings, {
+    defaults,
+    onDone: () => toast(commonText('saved')),
+  });
+  return (
+    <FormScreen form={form} title={t('records.taxSettings')}>
+      <Card>
+        <TextField
+          form={form}
+          name="legalName"
+          kind="name"
+          label={t('fields.legalName')}
+          hint={t('tax.printed')}
+        />
+        <TextField form={form} name="taxId" kind="code" label={t('fields.taxId')} />
+        <TextField form={form} name="defaultRate" kind="decimal" label={t('fields.defaultRate')} />
+        <SwitchField
+          form={form}
+          name="pricesIncludeTax"
+          label={t('fields.pricesIncludeTax')}
+          hint={t('tax.includedHint')}
+        />
+      </Card>
+      <Stack gap="sm">
+        <SectionTitle>{t('tax.newQuotes')}</SectionTitle>
+        <Card>
+          <NumberField form={form} name="validForDays" label={t('fields.validForDays')} />
+          <TextField
+            form={form}
+            name="terms"
+            lines={3}
+            label={t('fields.terms')}
+            hint={t('tax.termsHint')}
+          />
+        </Card>
+      </Stack>
+    </FormScreen>
+  );
+}
+
+export function TaxSettingsScreen() {
+  const t = useQuotesText();
+  const tax = useTaxSettings();
+  return useOnceFresh([tax]) ? (
+    <TaxSettingsForm settings={tax.settings} />
+  ) : (
+    <FormNotReady title={t('records.taxSettings')} reads={[tax]} isMissing={false} />
+  );
+}
