@@ -27,12 +27,10 @@ const contents: Record<string, z.ZodType<Shown>> = {
   sendPhoto: z
     .object({photo: z.url(), caption})
     .transform((call): Shown => ({text: call.caption, files: [{kind: 'image', url: call.photo}]})),
-  sendDocument: z
-    .object({document: z.url(), caption})
-    .transform((call): Shown => ({
-      text: call.caption,
-      files: [{kind: 'document', url: call.document}],
-    })),
+  sendDocument: z.object({document: z.url(), caption}).transform((call): Shown => ({
+    text: call.caption,
+    files: [{kind: 'document', url: call.document}],
+  })),
 };
 
 export function telegramStandIn(deliveries: Deliveries) {

@@ -6,8 +6,8 @@ import type {Query} from '../kernel/query';
 import {toMoney, type Decimal} from '../money/decimal';
 import {percentage} from '../money/fields';
 import {percentOf} from '../quotes/quoteTotals';
+import {periodOf, type DateRange} from '../time/dateRanges';
 import {localDate} from '../time/fields';
-import {addDays, startOfDay, type LocalDate} from '../time/zonedTime';
 import type {Commission} from './records';
 
 const permission = 'admin.partners';
@@ -15,14 +15,13 @@ const permission = 'admin.partners';
 export const commissionOn = (netValue: Decimal, commissionPct: Decimal) =>
   toMoney(percentOf(netValue, commissionPct));
 
-/** Both days are included. */
-export const commissionsWithin = (
-  {partnerId, from, to}: {partnerId: string; from: LocalDate; to: LocalDate},
+export function commissionsWithin(
+  {partnerId, ...range}: DateRange & {partnerId: string},
   zone: string,
-): Query<Commission> => ({
-  where: {partnerId, at: {gte: startOfDay(from, zone), lt: startOfDay(addDays(to, 1), zone)}},
-  orderBy: '-at',
-});
+): Query<Commission> {
+  const {start, end} = periodOf(range, zone);
+  return {where: {partnerId, at: {gte: start, lt: end}}, orderBy: '-at'};
+}
 
 export const savePartner = defineCommand({
   name: 'partners.save',

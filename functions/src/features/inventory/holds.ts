@@ -50,13 +50,11 @@ export async function findStock({store}: Unit, needs: readonly Need[]) {
       store.stockLevels.find({where: {variantId: {in: some.map(({variantId}) => variantId)}}}),
     ),
   );
-  const lots = levels
-    .flat()
-    .map(level => ({
-      variantId: level.variantId,
-      warehouseId: level.warehouseId,
-      qty: availableAt(level),
-    }));
+  const lots = levels.flat().map(level => ({
+    variantId: level.variantId,
+    warehouseId: level.warehouseId,
+    qty: availableAt(level),
+  }));
   return drawFrom(
     lots.sort((a, b) => b.qty - a.qty),
     needs,

@@ -36,12 +36,10 @@ export const createComments = (
     return accounts[network].graph.lookUp({
       path: `${encodeURIComponent(postId)}?fields=${postText},${postUrl}`,
       token,
-      expect: z
-        .looseObject({})
-        .transform(post => ({
-          text: cut(textOrEmpty.parse(post[postText]), postExcerptLength),
-          url: webAddress.catch('').parse(post[postUrl]),
-        })),
+      expect: z.looseObject({}).transform(post => ({
+        text: cut(textOrEmpty.parse(post[postText]), postExcerptLength),
+        url: webAddress.catch('').parse(post[postUrl]),
+      })),
     });
   },
 

@@ -33,13 +33,11 @@ function partsOf({message: {text, choices = []}, files, language}: Outgoing): ob
   const media = files.map(({kind, url}) => ({
     attachment: {type: kind === 'image' ? 'image' : 'file', payload: {url}},
   }));
-  const quickReplies = choices
-    .slice(0, mostQuickReplies)
-    .map(({id, label}) => ({
-      content_type: 'text',
-      title: cut(label, quickReplyLength),
-      payload: id,
-    }));
+  const quickReplies = choices.slice(0, mostQuickReplies).map(({id, label}) => ({
+    content_type: 'text',
+    title: cut(label, quickReplyLength),
+    payload: id,
+  }));
   if (quickReplies.length > 0) {
     return [...media, {text: text || chooseLabel[language], quick_replies: quickReplies}];
   }

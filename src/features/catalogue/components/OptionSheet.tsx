@@ -44,7 +44,10 @@ export function OptionSheet({option, onSave, onRemove, onClose}: Props) {
       form={form}
       title={option.name || t('options.add')}
       submitLabel={commonText('done')}
-      onClose={onClose}>
+      onClose={onClose}
+      below={
+        onRemove && <Button variant="caution" label={t('options.remove')} onPress={onRemove} />
+      }>
       <TextField
         form={form}
         name="name"
@@ -59,9 +62,6 @@ export function OptionSheet({option, onSave, onRemove, onClose}: Props) {
         hint={t('options.valuesHint')}
         placeholder="S, M, L"
       />
-      {onRemove && (
-        <Button variant="outline" icon="trash-2" label={t('options.remove')} onPress={onRemove} />
-      )}
     </FormSheet>
   );
 }

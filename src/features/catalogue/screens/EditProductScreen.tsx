@@ -4,12 +4,17 @@ import {useLiveList} from '@core/live/useLiveList';
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {mostVariants} from '@domain/catalogue/commands';
 import {productKinds, type Product, type Variant} from '@domain/catalogue/records';
-import {Card, ChoiceField, FormScreen, NumberField, TextField} from '@shared/components';
+import {
+  Card,
+  ChoiceField,
+  FormScreen,
+  NumberField,
+  ScreenOfRecord,
+  TextField,
+} from '@shared/components';
 import {commonText} from '@shared/locales';
-import {FormNotReady} from '../components/FormNotReady';
 import {PhotosField} from '../components/PhotosField';
 import {VariantsEditor} from '../components/VariantsEditor';
-import {useOnceFresh} from '../hooks/useOnceFresh';
 import {useProductForm} from '../hooks/useProductForm';
 import {useCatalogueText} from '../locales';
 
@@ -62,9 +67,16 @@ export function EditProductScreen({route}: ScreenProps<'EditProduct'>) {
       ? {where: {productId, isRetired: false}, orderBy: 'position', pageSize: mostVariants}
       : null,
   );
-  const canStart = useOnceFresh([live, variants]);
-  if (!productId || (live.record && canStart)) {
-    return <ProductEditor product={live.record} variants={variants.rows} />;
-  }
-  return <FormNotReady title={t('edit')} reads={[live, variants]} isMissing={canStart} />;
+  const both = {
+    ...(live.status === 'ready' ? variants : live),
+    record: live.record,
+    isCached: live.isCached || variants.isCached,
+  };
+  return productId ? (
+    <ScreenOfRecord title={t('edit')} live={both} forEditing>
+      {product => <ProductEditor product={product} variants={variants.rows} />}
+    </ScreenOfRecord>
+  ) : (
+    <ProductEditor product={null} variants={[]} />
+  );
 }

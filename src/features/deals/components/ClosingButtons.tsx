@@ -4,7 +4,7 @@ import type {Deal} from '@domain/deals/records';
 import {needsOf} from '@domain/inventory/holds';
 import {WarehouseField} from '@features/inventory/components/WarehouseField';
 import {useWarehouses} from '@features/inventory/hooks/useWarehouses';
-import {Button, Chip, FormSheet, Inline, Text, TextField} from '@shared/components';
+import {Button, Chip, ChipGroup, FormSheet, Inline, Text, TextField} from '@shared/components';
 import {useCommandAction, useCommandForm, useDisclosure, useFormat} from '@shared/hooks';
 import {useDealsText} from '../locales';
 
@@ -47,7 +47,7 @@ function LoseSheet({deal, onClose}: Props) {
   const typed = useWatch({control: form.control, name: 'reason'});
   return (
     <FormSheet form={form} title={t('lose.title')} submitLabel={t('lose.submit')} onClose={onClose}>
-      <Inline wrap gap="xs" role="radiogroup" aria-label={t('lose.title')}>
+      <ChipGroup label={t('lose.title')}>
         {usualReasons
           .map(key => t(`lose.${key}`))
           .map(reason => (
@@ -58,7 +58,7 @@ function LoseSheet({deal, onClose}: Props) {
               onPress={() => form.setValue('reason', reason, {shouldValidate: true})}
             />
           ))}
-      </Inline>
+      </ChipGroup>
       <TextField form={form} name="reason" label={t('lose.reason')} isLast />
     </FormSheet>
   );

@@ -6,14 +6,12 @@ import {useTeam} from '@core/session/useTeam';
 import {saveDeal} from '@domain/deals/commands';
 import type {Deal, Stage} from '@domain/deals/records';
 import {taxingOf} from '@domain/quotes/records';
-import {FormNotReady} from '@features/catalogue/components/FormNotReady';
-import {useOnceFresh} from '@features/catalogue/hooks/useOnceFresh';
 import {ContactField} from '@features/contacts/components/ContactField';
 import {PartnerField} from '@features/partners/components/PartnerField';
 import {LinesEditor} from '@features/quotes/components/LinesEditor';
 import {LiveTotals} from '@features/quotes/components/Totals';
 import {useTaxSettings} from '@features/quotes/hooks/useTaxSettings';
-import {Card, FormScreen, Notice, SelectField, TextField} from '@shared/components';
+import {Card, FormScreen, Notice, ScreenOfRecord, SelectField, TextField} from '@shared/components';
 import {useCommandForm, type CustomerContext} from '@shared/hooks';
 import {commonText} from '@shared/locales';
 import {useStages} from '../hooks/useStages';
@@ -115,11 +113,13 @@ export function EditDealScreen({
   const t = useDealsText();
   const live = useLiveRecord('deals', dealId);
   const stages = useStages();
-  const canStart = useOnceFresh([dealId ? live : stages]);
-  if (canStart && (!dealId || live.record)) {
-    return <DealEditor deal={live.record} stages={stages.rows} customer={customer} />;
-  }
-  return (
-    <FormNotReady title={t(dealId ? 'edit' : 'new')} reads={[live, stages]} isMissing={canStart} />
+  return dealId ? (
+    <ScreenOfRecord title={t('edit')} live={live} forEditing>
+      {deal => <DealEditor deal={deal} stages={stages.rows} customer={{}} />}
+    </ScreenOfRecord>
+  ) : (
+    <ScreenOfRecord title={t('new')} live={{...stages, record: stages.rows[0] ?? null}}>
+      {() => <DealEditor deal={null} stages={stages.rows} customer={customer} />}
+    </ScreenOfRecord>
   );
 }

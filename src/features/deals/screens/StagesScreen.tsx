@@ -31,17 +31,21 @@ function StageSheet({stage: {id, name = ''}, onClose}: {stage: Partial<Stage>; o
     onDone: onClose,
   });
   return (
-    <FormSheet form={form} title={name || t('stages.add')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={name || t('stages.add')}
+      onClose={onClose}
+      below={
+        id ? (
+          <Button
+            variant="caution"
+            label={t('stages.delete')}
+            isBusy={remove.isBusy}
+            onPress={() => remove.run({stageId: id})}
+          />
+        ) : null
+      }>
       <TextField form={form} name="name" label={commonText('fields.name')} isLast />
-      {id ? (
-        <Button
-          variant="outline"
-          icon="trash-2"
-          label={t('stages.delete')}
-          isBusy={remove.isBusy}
-          onPress={() => remove.run({stageId: id})}
-        />
-      ) : null}
     </FormSheet>
   );
 }

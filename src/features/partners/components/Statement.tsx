@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import {useState} from 'react';
 import {useCommand} from '@core/commands/useCommand';
 import {useAppNavigation} from '@core/features/screens';
@@ -9,14 +8,12 @@ import {useMembership} from '@core/session/Membership';
 import {commissionsWithin, exportStatement, readStatement} from '@domain/deals/partners';
 import type {Commission} from '@domain/deals/records';
 import type {InputOf} from '@domain/kernel/defineCommand';
-import {addDays} from '@domain/time/zonedTime';
+import {namedRanges} from '@domain/time/dateRanges';
 import {
   Button,
   Card,
-  Chip,
   ChipBar,
-  DatePicker,
-  Inline,
+  DateRangeChip,
   Notice,
   PagedList,
   RecordRow,
@@ -86,54 +83,20 @@ export function Statement({partnerId}: {partnerId: string}) {
   const t = usePartnersText();
   const {workspace} = useMembership();
   const today = useFormat().dayOf(Date.now());
-  const monthStart = `${today.slice(0, 7)}-01`;
-  const lastMonthEnd = addDays(monthStart, -1);
-  const presets = {
-    thisMonth: {from: monthStart, to: today},
-    lastMonth: {from: `${lastMonthEnd.slice(0, 7)}-01`, to: lastMonthEnd},
-    lastYear: {from: addDays(today, -364), to: today},
-  };
-  const [{from, to}, setDays] = useState(presets.thisMonth);
-  const period = {partnerId, from, to};
+  const [range, setRange] = useState(() => namedRanges.thisMonth(today));
+  const period = {partnerId, ...range};
   const commissions = useLiveList('commissions', commissionsWithin(period, workspace.timeZone));
   const [newest] = commissions.rows;
 
   return (
     <>
       <ChipBar>
-        {(['thisMonth', 'lastMonth', 'lastYear'] as const).map(name => (
-          <Chip
-            key={name}
-            label={t(`statement.${name}`)}
-            isSelected={isEqual(presets[name], {from, to})}
-            onPress={() => setDays(presets[name])}
-          />
-        ))}
+        <DateRangeChip value={range} onChange={setRange} />
       </ChipBar>
       <PagedList
         list={commissions}
         renderRow={renderRow}
-        header={
-          <Stack>
-            <Inline gap="md">
-              <Stack grow>
-                <DatePicker
-                  label={t('statement.from')}
-                  value={from}
-                  onChange={day => setDays({from: day, to: day > to ? day : to})}
-                />
-              </Stack>
-              <Stack grow>
-                <DatePicker
-                  label={t('statement.to')}
-                  value={to}
-                  onChange={day => setDays({from: day < from ? day : from, to: day})}
-                />
-              </Stack>
-            </Inline>
-            {newest && <StatementTotal key={newest.id} period={period} />}
-          </Stack>
-        }
+        header={newest && <StatementTotal key={newest.id} period={period} />}
         empty={{icon: 'percent', title: t('statement.none'), hint: t('statement.noneHint')}}
       />
     </>

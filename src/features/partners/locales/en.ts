@@ -13,11 +13,6 @@ export const en = {
     elsewhere: 'An admin adds them in Partners, under More.',
   },
   statement: {
-    thisMonth: 'This month',
-    lastMonth: 'Last month',
-    lastYear: '12 months',
-    from: 'From',
-    to: 'To',
     untitled: 'Deal',
     export: 'Export statement',
     share: '{{rate}}% of {{amount}}',

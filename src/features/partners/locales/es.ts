@@ -15,11 +15,6 @@ export const es: typeof en = {
     elsewhere: 'Un administrador los agrega en Socios, dentro de Más.',
   },
   statement: {
-    thisMonth: 'Este mes',
-    lastMonth: 'Mes pasado',
-    lastYear: '12 meses',
-    from: 'Desde',
-    to: 'Hasta',
     untitled: 'Oportunidad',
     export: 'Exportar liquidación',
     share: '{{rate}}% de {{amount}}',

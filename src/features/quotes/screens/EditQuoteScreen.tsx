@@ -1,7 +1,6 @@
 import type {ScreenProps} from '@core/features/screens';
 import {useLiveRecord} from '@core/live/useLiveRecord';
-import {FormNotReady} from '@features/catalogue/components/FormNotReady';
-import {useOnceFresh} from '@features/catalogue/hooks/useOnceFresh';
+import {ScreenOfRecord} from '@shared/components';
 import {QuoteEditor} from '../components/QuoteEditor';
 import {useTaxSettings} from '../hooks/useTaxSettings';
 import {useQuotesText} from '../locales';
@@ -17,16 +16,22 @@ export function EditQuoteScreen({
   const deal = live.record;
   const quote = useLiveRecord('quotes', deal?.quoteId);
   const reads = [tax, live, quote];
-  const canStart = useOnceFresh(reads);
-  return canStart && deal ? (
-    <QuoteEditor
-      subject={{dealId}}
-      customerName={deal.contactName}
-      lines={deal.items}
-      settings={tax.settings}
-      current={quote.record}
-    />
-  ) : (
-    <FormNotReady title={t('records.quotes')} reads={reads} isMissing={canStart} />
+  const all = {
+    ...(reads.find(({status}) => status !== 'ready') ?? live),
+    record: deal,
+    isCached: reads.some(({isCached}) => isCached),
+  };
+  return (
+    <ScreenOfRecord title={t('records.quotes')} live={all} forEditing>
+      {({contactName, items}) => (
+        <QuoteEditor
+          subject={{dealId}}
+          customerName={contactName}
+          lines={items}
+          settings={tax.settings}
+          current={quote.record}
+        />
+      )}
+    </ScreenOfRecord>
   );
 }

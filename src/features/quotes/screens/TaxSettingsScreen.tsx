@@ -1,11 +1,10 @@
 import {saveTaxSettings} from '@domain/quotes/commands';
 import type {TaxSettings} from '@domain/quotes/records';
-import {FormNotReady} from '@features/catalogue/components/FormNotReady';
-import {useOnceFresh} from '@features/catalogue/hooks/useOnceFresh';
 import {
   Card,
   FormScreen,
   NumberField,
+  ScreenOfRecord,
   SectionTitle,
   Stack,
   SwitchField,
@@ -63,9 +62,12 @@ function TaxSettingsForm({settings: {id, ...defaults}}: {settings: TaxSettings})
 export function TaxSettingsScreen() {
   const t = useQuotesText();
   const tax = useTaxSettings();
-  return useOnceFresh([tax]) ? (
-    <TaxSettingsForm settings={tax.settings} />
-  ) : (
-    <FormNotReady title={t('records.taxSettings')} reads={[tax]} isMissing={false} />
+  return (
+    <ScreenOfRecord
+      title={t('records.taxSettings')}
+      live={{...tax, record: tax.settings}}
+      forEditing>
+      {settings => <TaxSettingsForm settings={settings} />}
+    </ScreenOfRecord>
   );
 }
