@@ -4,6 +4,7 @@ import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import {createInstance} from 'i18next';
 import {isSupportedCountry} from 'libphonenumber-js';
+import {previewProducts} from '@domain/catalogue/productImport';
 import {contactFormat} from '@domain/contacts/csv/contactFormat';
 import type {ContactContext} from '@domain/contacts/csv/readDetails';
 import {fieldIdFor, fieldTypes, type CustomField} from '@domain/contacts/customFields';
@@ -22,6 +23,7 @@ const previews = new Map<string, (bytes: Buffer, context: ContactContext) => Pro
     async (bytes, context) =>
       previewFile(bytes, prospectFormat({...context, gazetteer: await loadGazetteer()})),
   ],
+['products', async bytes => previewProducts(bytes)],
 ]);
 
 const usage = `Usage: npm run -s csv:preview -- ${[...previews.keys()].join('|')} FILE [--country PE] [--field NAME:text|number|date]…`;

@@ -9,12 +9,12 @@ Rosa Quispe;987000101;rosa.quispe@example.com;;Calle Berlín 410, Miraflores, Li
 Hugo Salas;987000102;hugo.salas@example.com;;San Borja, Lima;newsletter;L;;yes
 Elena Prado;987000103;elena@estudioprado.example;Estudio Prado;Av. Grau 320, Barranco, Lima;vip, newsletter;S;1979-09-02;yes
 Pablo Arce;987000105;pablo.arce@example.com;;Surquillo, Lima;newsletter;L;;no
-Inés Carrasco;987000108;compras@hotelqenqo.example;Hotel Qenqo;Calle Suecia 88, Cusco;trade, vip;;;yes
+Inés Carrasco;987000108;compras@hotelqenqo.example;Hotel Qenqo;Calle Suecia 88, Cusco;hotel, vip;;;yes
 Adriana Flores;987000301;adriana.flores@example.com;;San Isidro, Lima;vip, newsletter;S;1992-12-19;yes
-Bruno Medina;987000302;bruno@tiendasuyu.example;Tienda Suyu;Calle Mercaderes 140, Arequipa;trade;;;yes
+Bruno Medina;987000302;bruno@tiendasuyu.example;Tienda Suyu;Calle Mercaderes 140, Arequipa;stockists;;;yes
 Camila Huamán;987000303;camila.huaman@example.com;;Magdalena, Lima;newsletter;M;1995-03-27;yes
 Daniel Okafor;+447400123456;daniel.okafor@example.com;;London, United Kingdom;newsletter;XL;;yes
-Fabiola Rentería;987000305;fabiola@casailla.example;Casa Illa Decor;Av. Primavera 654, Surco, Lima;trade, newsletter;;;yes
+Fabiola Rentería;987000305;fabiola@casailla.example;Casa Illa Decor;Av. Primavera 654, Surco, Lima;stockists, newsletter;;;yes
 Gonzalo Ibáñez;987000306;;;La Molina, Lima;vip;L;1970-07-30;
 Noemí Valdivia;;noemi.valdivia@example.com;;Trujillo;newsletter;M;;yes`;
 
@@ -36,7 +36,7 @@ export async function seedContacts({backend, business, agent}: Sample) {
     choices: ['S', 'M', 'L', 'XL'],
   });
   await business.run(saveCustomField, {name: 'Birthday', type: 'date'});
-  for (const name of ['VIP', 'Trade', 'Newsletter']) {
+  for (const name of ['VIP', 'Stockists', 'Newsletter']) {
     await business.run(saveSegment, {
       name,
       rules: [{field: 'tags', op: 'eq', value: name.toLowerCase()}],

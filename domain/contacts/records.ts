@@ -22,6 +22,8 @@ export interface Contact extends Identifiers {
   source: (typeof contactSources)[number];
   /** Where this person has asked for no marketing. */
   optOuts: MarketingChannel[];
+  /** Addresses that a mail server has said do not exist, which campaigns pass over. */
+  bouncedEmails?: string[];
   segmentIds: string[];
   /** Contacts that look like duplicates of this one, and are known not to be. */
   distinctFrom?: string[];
@@ -86,6 +88,7 @@ export const contactCollections = {
         'segmentIds',
         'distinctFrom',
         'isApproximate',
+        'bouncedEmails',
         'createdAt',
       ],
     },

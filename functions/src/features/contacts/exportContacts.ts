@@ -2,11 +2,10 @@ import * as commands from '@domain/contacts/commands';
 import {exportTable} from '@domain/contacts/csv/exportTable';
 import {csvWriter} from '@domain/csv/writeCsv';
 import {wordsOf} from '@domain/search/searchKeys';
-import {meetsRules} from '@domain/segments/rules';
 import {toLocalDate} from '@domain/time/zonedTime';
 import {handleInSteps} from '@server/core/commands/handle';
 import {linkToFile} from '@server/core/files/fileLinks';
-import {pagesOf} from '@server/core/store/reading';
+import {membersOf} from '../segments/membersOf';
 
 const pageSize = 1000;
 const everyone = {en: 'contacts', es: 'contactos'};
@@ -24,19 +23,8 @@ export const exportContacts = handleInSteps(commands.exportContacts, async (scop
     const csv = csvWriter(workspace);
     const {headers, rowOf} = exportTable(fields, workspace.language);
     yield csv.header(headers);
-    // Until a segment has settled, its contacts do not all say that they are in it.
-    const where = segment?.isSettled ? {segmentIds: {contains: segment.id}} : {};
-    for await (const contacts of pagesOf(
-      scope,
-      'contacts',
-      {where, orderBy: 'sortName'},
-      pageSize,
-    )) {
-      yield csv.lines(
-        contacts
-          .filter(contact => meetsRules(contact, segment?.rules ?? [], workspace.timeZone))
-          .map(rowOf),
-      );
+    for await (const contacts of membersOf(scope, segment, pageSize)) {
+      yield csv.lines(contacts.map(rowOf));
     }
   }
 

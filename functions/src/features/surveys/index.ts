@@ -1,26 +1,44 @@
+import type {Conversation} from '@domain/inbox/conversation';
+import type {MessageContent} from '@domain/inbox/message';
 import {readSurveyAnswer, surveyMessage} from '@domain/surveys/survey';
 import {days} from '@domain/time/durations';
+import {formatsOf} from '@domain/workspace/formats';
 import type {CustomerMessage, Feature} from '@server/core/Feature';
 import {obstacleTo} from '@server/core/messaging/deliver';
 import {queueMessage} from '@server/core/messaging/queueMessage';
 import {react, type Unit} from '@server/core/store/Unit';
+import {standardTemplateContent} from '../templates/standardTemplates';
 
 /** After this, a bare number is more likely the start of something new. */
 const typedAnswerPeriod = days(7);
+
+/** In plain words while the reply window is open, else as its template. Null when neither can go. */
+async function surveyFor(unit: Unit, conversation: Conversation): Promise<MessageContent | null> {
+  const {store, workspace} = unit;
+  const plain = surveyMessage(workspace.name, workspace.language);
+  const obstacle = await obstacleTo(unit, conversation, {purpose: 'survey'});
+  // Someone who never wrote has had no conversation to rate.
+  if (obstacle !== 'window-shut' || conversation.firstCustomerMessageAt === null) {
+    return obstacle ? null : plain;
+  }
+  const templated = await standardTemplateContent(unit, {
+    use: 'survey',
+    channel: {id: conversation.channelId},
+    contact: await store.contacts.get(conversation.contactId),
+    values: {date: formatsOf(workspace).date(conversation.lastMessageAt)},
+  });
+  return templated && {...templated, choices: plain.choices};
+}
 
 const askOnFirstClosing = react('conversations', async ({before, after}, unit) => {
   if (before?.status !== 'open' || after?.status !== 'closed' || after.survey !== null) {
     return;
   }
-  const {store, workspace} = unit;
-  const canAsk = !(await obstacleTo(unit, after, {purpose: 'survey'}));
-  if (canAsk) {
-    await queueMessage(unit, after, {
-      purpose: 'survey',
-      content: surveyMessage(workspace.name, workspace.language),
-    });
+  const content = await surveyFor(unit, after);
+  if (content) {
+    await queueMessage(unit, after, {purpose: 'survey', content});
   }
-  store.conversations.update(after, {survey: canAsk ? 'sent' : 'skipped'});
+  unit.store.conversations.update(after, {survey: content ? 'sent' : 'skipped'});
 });
 
 /** A survey that the channel turned down counts as skipped, until a retry gets it through. */

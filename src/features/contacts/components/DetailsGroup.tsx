@@ -34,7 +34,10 @@ export function DetailsGroup({details, leading = [], ...captions}: Props) {
   ];
   return (
     <Group {...captions}>
-      {facts.map((fact, index) => fact.value !== '' && <GroupRow key={index} {...fact} />)}
+      {facts.map(
+        ({label, value}, index) =>
+          value !== '' && <GroupRow key={index} label={value} hint={label} />,
+      )}
       {channels.length > 0 && (
         <GroupRow
           label={t('fields.handles')}

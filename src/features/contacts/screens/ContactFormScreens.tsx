@@ -14,7 +14,7 @@ export function EditContactScreen({route}: ScreenProps<'EditContact'>) {
   const t = useContactsText();
   const live = useLiveRecord('contacts', route.params.contactId);
   return (
-    <ScreenOfRecord title={t('edit')} live={live}>
+    <ScreenOfRecord forEditing title={t('edit')} live={live}>
       {contact => <ContactForm contact={contact} />}
     </ScreenOfRecord>
   );

@@ -18,7 +18,7 @@ export function EditSegmentScreen({route}: ScreenProps<'EditSegment'>) {
   const t = useContactsText();
   const live = useLiveRecord('segments', route.params.segmentId);
   return (
-    <ScreenOfRecord title={t('segment.edit')} live={live}>
+    <ScreenOfRecord forEditing title={t('segment.edit')} live={live}>
       {segment => <SegmentForm segment={segment} />}
     </ScreenOfRecord>
   );

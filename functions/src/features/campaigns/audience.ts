@@ -1,0 +1,62 @@
+import {audienceSieve} from '@domain/campaigns/audience';
+import type {Campaign} from '@domain/campaigns/records';
+import {contactLabel} from '@domain/contacts/records';
+import {stableId} from '@server/core/store/stableId';
+import type {Scope} from '@server/core/store/Unit';
+import {membersOf} from '../segments/membersOf';
+
+type Audience = Pick<Campaign, 'channel' | 'segmentId'>;
+
+async function* sieved(scope: Scope, {channel, segmentId}: Audience) {
+  const sieve = audienceSieve(channel);
+  const segment = await scope.batch(({store}) => store.segments.require(segmentId, 'segmentId'));
+  for await (const contacts of membersOf(scope, segment)) {
+    yield contacts.map(contact => ({contact, exclusion: sieve(contact)}));
+  }
+}
+
+export async function countAudience(scope: Scope, audience: Audience) {
+  const counts = {recipients: 0, 'no-address': 0, 'opted-out': 0, duplicate: 0};
+  for await (const page of sieved(scope, audience)) {
+    page.forEach(({exclusion}) => (counts[exclusion ?? 'recipients'] += 1));
+  }
+  const {recipients, ...leftOut} = counts;
+  return {recipients, leftOut};
+}
+
+export async function reachesAnyone(scope: Scope, audience: Audience): Promise<boolean> {
+  for await (const page of sieved(scope, audience)) {
+    if (page.some(({exclusion}) => !exclusion)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Writes down everyone in the segment, those left out too. A second run adds only what is missing. */
+export async function listRecipients(scope: Scope, campaign: Campaign): Promise<void> {
+  for await (const page of sieved(scope, campaign)) {
+    await scope.batch(({store: {campaignRecipients}}) =>
+      Promise.all(
+        page.map(async ({contact, exclusion}) => {
+          const id = stableId(campaign.id, contact.id);
+          if (!(await campaignRecipients.get(id))) {
+            campaignRecipients.create({
+              id,
+              campaignId: campaign.id,
+              contactId: contact.id,
+              contactName: contactLabel(contact),
+              status: exclusion ? 'skipped' : 'waiting',
+              reason: exclusion,
+              isDelivered: false,
+              isOpened: false,
+              hasReplied: false,
+              attempts: 0,
+              dueAt: 0,
+            });
+          }
+        }),
+      ),
+    );
+  }
+}

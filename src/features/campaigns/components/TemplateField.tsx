@@ -1,0 +1,23 @@
+import {useLiveRecord} from '@core/live/useLiveRecord';
+import type {saveCampaign} from '@domain/campaigns/commands';
+import type {InputOf} from '@domain/kernel/defineCommand';
+import {TemplatePicker} from '@features/templates/components/TemplatePicker';
+import {PickerButton} from '@shared/components';
+import {useDisclosure, useField, type Form} from '@shared/hooks';
+import {useCampaignsText} from '../locales';
+
+type Values = InputOf<typeof saveCampaign>;
+
+export function TemplateField({form}: {form: Form<Values>}) {
+  const t = useCampaignsText();
+  const picker = useDisclosure();
+  const field = useField<string, Values>(form, 'templateId');
+  const {record} = useLiveRecord('templates', field.value);
+  const label = t('fields.templateId');
+  return (
+    <>
+      <PickerButton label={label} text={record?.name} error={field.error} hint={record?.approved === false ? t('awaitsApproval') : undefined} onPress={picker.open} />
+      {picker.isOpen && <TemplatePicker title={label} where={{channel: form.watch('channel')}} onPick={({id}) => field.onChange(id)} onClose={picker.close} />}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import {useAppNavigation, type ScreenProps} from '@core/features/screens';
+import {useLiveRecord} from '@core/live/useLiveRecord';
+import {useMembership} from '@core/session/Membership';
+import {countAudience} from '@domain/campaigns/commands';
+import {emailDomainId} from '@domain/campaigns/emailDomain';
+import {activeStatuses, type Campaign} from '@domain/campaigns/records';
+import {TemplatePreview} from '@features/templates/components/TemplatePreview';
+import {Button, Notice, Screen, ScreenOfRecord, ScrollBody} from '@shared/components';
+import {useCommandResult} from '@shared/hooks';
+import {Audience} from '../components/Audience';
+import {CampaignMenu, DraftButtons, RunningButton} from '../components/CampaignControls';
+import {CampaignRow} from '../components/CampaignRow';
+import {Results} from '../components/Results';
+import {useCampaignsText} from '../locales';
+
+export function CampaignScreen({route}: ScreenProps<'Campaign'>) {
+  const t = useCampaignsText();
+  const live = useLiveRecord('campaigns', route.params.campaignId);
+  return <ScreenOfRecord title={t('records.campaigns')} live={live}>{campaign => <CampaignDetail campaign={campaign} />}</ScreenOfRecord>;
+}
+
+function CampaignDetail({campaign}: {campaign: Campaign}) {
+  const t = useCampaignsText();
+  const {status, channel, channelId, segmentId, templateId, startedAt, pauseReason} = campaign;
+  const canSend = useMembership().can('campaigns.send');
+  const isAhead = status === 'draft' || status === 'scheduled';
+  const audience = useCommandResult(countAudience, isAhead ? {channel, channelId, segmentId} : null);
+  const template = useLiveRecord('templates', templateId).record;
+  const segment = useLiveRecord('segments', segmentId).record;
+  const footer = status === 'draft' ? <DraftButtons campaign={campaign} recipients={audience.record?.recipients} /> : activeStatuses.includes(status) && <RunningButton campaign={campaign} />;
+
+  return (
+    <Screen title={t('records.campaigns')} actions={canSend && <CampaignMenu campaign={campaign} />} footer={canSend && footer}>
+      <ScrollBody>
+        <CampaignRow campaign={campaign} />
+        {status === 'paused' && pauseReason && <Notice tone="error" text={t(`paused.${pauseReason}`)} />}
+        {isAhead && template?.approved === false && <Notice tone="warning" text={t('awaitsApproval')} />}
+        {isAhead && <Audience count={audience} segmentName={segment?.name} />}
+        {startedAt !== null && <Results campaign={campaign} segmentName={segment?.name} />}
+        {template && <TemplatePreview template={template} />}
+        {isAhead && channel === 'email' && <SenderNotice />}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function SenderNotice() {
+  const t = useCampaignsText();
+  const navigation = useAppNavigation();
+  const {can} = useMembership();
+  const {record, status} = useLiveRecord('emailDomains', emailDomainId);
+  if (record?.status === 'verified') {
+    return <Notice tone="success" text={t('sender.own', {email: record.email})} />;
+  }
+  return (
+    status === 'ready' && (
+      <Notice text={t('sender.shared')}>
+        {can('admin.emailDomain') && <Button variant="outline" label={t('sender.setUp')} onPress={() => navigation.navigate('EmailDomain')} />}
+      </Notice>
+    )
+  );
+}
