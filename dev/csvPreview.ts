@@ -23,7 +23,7 @@ const previews = new Map<string, (bytes: Buffer, context: ContactContext) => Pro
     async (bytes, context) =>
       previewFile(bytes, prospectFormat({...context, gazetteer: await loadGazetteer()})),
   ],
-['products', async bytes => previewProducts(bytes)],
+  ['products', async bytes => previewProducts(bytes)],
 ]);
 
 const usage = `Usage: npm run -s csv:preview -- ${[...previews.keys()].join('|')} FILE [--country PE] [--field NAME:text|number|date]…`;

@@ -14,11 +14,47 @@ declare module '@core/features/screens' {
 
 export const campaignsFeature: AppFeature = {
   screens: {
-    Campaigns: {component: deferred(async () => (await import('./screens/CampaignsScreen')).CampaignsScreen), path: 'campaigns', permission: 'campaigns.view'},
-    NewCampaign: {component: deferred(async () => (await import('./screens/CampaignFormScreens')).NewCampaignScreen), path: 'campaigns/new', permission: 'campaigns.send'},
-    Campaign: {component: deferred(async () => (await import('./screens/CampaignScreen')).CampaignScreen), path: 'campaigns/:campaignId', permission: 'campaigns.view'},
-    EditCampaign: {component: deferred(async () => (await import('./screens/CampaignFormScreens')).EditCampaignScreen), path: 'campaigns/:campaignId/edit', permission: 'campaigns.send'},
-    CampaignRecipients: {component: deferred(async () => (await import('./screens/RecipientsScreen')).RecipientsScreen), path: 'campaigns/:campaignId/recipients', permission: 'campaigns.view'},
+    Campaigns: {
+      component: deferred(async () => (await import('./screens/CampaignsScreen')).CampaignsScreen),
+      path: 'campaigns',
+      permission: 'campaigns.view',
+    },
+    NewCampaign: {
+      component: deferred(
+        async () => (await import('./screens/CampaignFormScreens')).NewCampaignScreen,
+      ),
+      path: 'campaigns/new',
+      permission: 'campaigns.send',
+    },
+    Campaign: {
+      component: deferred(async () => (await import('./screens/CampaignScreen')).CampaignScreen),
+      path: 'campaigns/:campaignId',
+      permission: 'campaigns.view',
+    },
+    EditCampaign: {
+      component: deferred(
+        async () => (await import('./screens/CampaignFormScreens')).EditCampaignScreen,
+      ),
+      path: 'campaigns/:campaignId/edit',
+      permission: 'campaigns.send',
+    },
+    CampaignRecipients: {
+      component: deferred(
+        async () => (await import('./screens/RecipientsScreen')).RecipientsScreen,
+      ),
+      path: 'campaigns/:campaignId/recipients',
+      permission: 'campaigns.view',
+    },
   },
-  slots: {menu: [{section: 'sell', screen: 'Campaigns', icon: 'send', label: () => campaignsText('title'), permission: 'campaigns.view'}]},
+  slots: {
+    menu: [
+      {
+        section: 'sell',
+        screen: 'Campaigns',
+        icon: 'send',
+        label: () => campaignsText('title'),
+        permission: 'campaigns.view',
+      },
+    ],
+  },
 };

@@ -11,6 +11,24 @@ declare module '@core/features/screens' {
 const permission = 'admin.emailDomain';
 
 export const emailDomainFeature: AppFeature = {
-  screens: {EmailDomain: {component: deferred(async () => (await import('./screens/EmailDomainScreen')).EmailDomainScreen), path: 'admin/email-domain', permission}},
-  slots: {menu: [{section: 'admin', screen: 'EmailDomain', icon: 'at-sign', label: () => emailDomainText('title'), permission}]},
+  screens: {
+    EmailDomain: {
+      component: deferred(
+        async () => (await import('./screens/EmailDomainScreen')).EmailDomainScreen,
+      ),
+      path: 'admin/email-domain',
+      permission,
+    },
+  },
+  slots: {
+    menu: [
+      {
+        section: 'admin',
+        screen: 'EmailDomain',
+        icon: 'at-sign',
+        label: () => emailDomainText('title'),
+        permission,
+      },
+    ],
+  },
 };

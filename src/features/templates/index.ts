@@ -15,13 +15,41 @@ const permission = 'templates.edit';
 
 export const templatesFeature: AppFeature = {
   screens: {
-    Templates: {component: deferred(async () => (await import('./screens/TemplatesScreen')).TemplatesScreen), path: 'templates', permission},
-    NewTemplate: {component: deferred(async () => (await import('./screens/TemplateFormScreens')).NewTemplateScreen), path: 'templates/new', permission},
-    Template: {component: deferred(async () => (await import('./screens/TemplateScreen')).TemplateScreen), path: 'templates/:templateId', permission},
-    EditTemplate: {component: deferred(async () => (await import('./screens/TemplateFormScreens')).EditTemplateScreen), path: 'templates/:templateId/edit', permission},
+    Templates: {
+      component: deferred(async () => (await import('./screens/TemplatesScreen')).TemplatesScreen),
+      path: 'templates',
+      permission,
+    },
+    NewTemplate: {
+      component: deferred(
+        async () => (await import('./screens/TemplateFormScreens')).NewTemplateScreen,
+      ),
+      path: 'templates/new',
+      permission,
+    },
+    Template: {
+      component: deferred(async () => (await import('./screens/TemplateScreen')).TemplateScreen),
+      path: 'templates/:templateId',
+      permission,
+    },
+    EditTemplate: {
+      component: deferred(
+        async () => (await import('./screens/TemplateFormScreens')).EditTemplateScreen,
+      ),
+      path: 'templates/:templateId/edit',
+      permission,
+    },
   },
   slots: {
-    menu: [{section: 'sell', screen: 'Templates', icon: 'layout', label: () => templatesText('title'), permission}],
+    menu: [
+      {
+        section: 'sell',
+        screen: 'Templates',
+        icon: 'layout',
+        label: () => templatesText('title'),
+        permission,
+      },
+    ],
     composerTools: [
       {
         icon: 'layout',
@@ -29,7 +57,9 @@ export const templatesFeature: AppFeature = {
         permission: 'inbox.reply',
         worksWhenShut: true,
         isOffered: ({channelType}) => channelType === 'whatsapp',
-        Sheet: deferred(async () => (await import('./components/SendTemplateSheet')).SendTemplateSheet),
+        Sheet: deferred(
+          async () => (await import('./components/SendTemplateSheet')).SendTemplateSheet,
+        ),
       },
     ],
   },

@@ -25,10 +25,7 @@ const templatesPerCommit = 200;
 /** Meta's webhook may be missed, or come before the submission's own answer. */
 const askAgainAfter = minutes(10);
 
-async function applyReview(
-  unit: Unit,
-  template: Template,
-  review: Review) {
+async function applyReview(unit: Unit, template: Template, review: Review) {
   const {category = template.category, reason} = review;
   const status = review.status ?? template.status;
   const isChanged = status !== template.status;

@@ -20,14 +20,32 @@ export function Audience({count: {record, refusal}, segmentName}: Props) {
     return <Notice tone="warning" title={t('audience.uncounted')} text={refusalText(refusal)} />;
   }
   const pace = record?.recipients
-    ? t(record.recipients > record.perDay ? 'audience.takesDays' : 'audience.takes', {time: format.duration(Math.max(minutes(1), record.duration)), perDay: record.perDay})
+    ? t(record.recipients > record.perDay ? 'audience.takesDays' : 'audience.takes', {
+        time: format.duration(Math.max(minutes(1), record.duration)),
+        perDay: record.perDay,
+      })
     : undefined;
   return (
     <Group title={t('audience.title')} footnote={pace}>
-      <GroupRow icon="users" label={record ? t('audience.recipients', {count: record.recipients}) : t('audience.counting')} value={segmentName} />
-      {exclusions.map(reason => record && record.leftOut[reason] > 0 && (
-        <GroupRow key={reason} icon="user-x" label={t('audience.leftOut', {count: record.leftOut[reason]})} hint={t(`reason.${reason}`)} />
-      ))}
+      <GroupRow
+        icon="users"
+        label={
+          record ? t('audience.recipients', {count: record.recipients}) : t('audience.counting')
+        }
+        value={segmentName}
+      />
+      {exclusions.map(
+        reason =>
+          record &&
+          record.leftOut[reason] > 0 && (
+            <GroupRow
+              key={reason}
+              icon="user-x"
+              label={t('audience.leftOut', {count: record.leftOut[reason]})}
+              hint={t(`reason.${reason}`)}
+            />
+          ),
+      )}
     </Group>
   );
 }

@@ -1,6 +1,13 @@
 import {useAppNavigation} from '@core/features/screens';
 import {useMembership} from '@core/session/Membership';
-import {cancelCampaign, deleteCampaign, launchCampaign, pauseCampaign, resumeCampaign, sendTest} from '@domain/campaigns/commands';
+import {
+  cancelCampaign,
+  deleteCampaign,
+  launchCampaign,
+  pauseCampaign,
+  resumeCampaign,
+  sendTest,
+} from '@domain/campaigns/commands';
 import {activeStatuses, type Campaign} from '@domain/campaigns/records';
 import {ContactPicker} from '@features/contacts/components/ContactField';
 import {ActionMenu, Button, IconButton, Inline} from '@shared/components';
@@ -13,38 +20,94 @@ export function CampaignMenu({campaign: {id: campaignId, name, status}}: {campai
   const common = useCommonText();
   const navigation = useAppNavigation();
   const deletion = useCommandAction(deleteCampaign, {
-    confirm: {title: t('delete.title'), message: t('delete.hint'), confirmLabel: common('delete'), isDestructive: true},
+    confirm: {
+      title: t('delete.title'),
+      message: t('delete.hint'),
+      confirmLabel: common('delete'),
+      isDestructive: true,
+    },
     onDone: () => navigation.goBack(),
   });
   const cancelling = useCommandAction(cancelCampaign, {
-    confirm: {title: t('cancel.title'), message: t('cancel.hint'), confirmLabel: t('cancel.confirm'), cancelLabel: t('cancel.keep'), isDestructive: true},
+    confirm: {
+      title: t('cancel.title'),
+      message: t('cancel.hint'),
+      confirmLabel: t('cancel.confirm'),
+      cancelLabel: t('cancel.keep'),
+      isDestructive: true,
+    },
   });
   return (
     <>
-      {status === 'draft' && <IconButton icon="edit-2" label={common('edit')} onPress={() => navigation.navigate('EditCampaign', {campaignId})} />}
+      {status === 'draft' && (
+        <IconButton
+          icon="edit-2"
+          label={common('edit')}
+          onPress={() => navigation.navigate('EditCampaign', {campaignId})}
+        />
+      )}
       <ActionMenu
         title={name}
         actions={[
-          status === 'draft' && {icon: 'trash-2', label: common('delete'), isDestructive: true, onPress: () => deletion.run({campaignId})},
-          activeStatuses.includes(status) && {icon: 'x-circle', label: t('cancel.action'), isDestructive: true, onPress: () => cancelling.run({campaignId})},
+          status === 'draft' && {
+            icon: 'trash-2',
+            label: common('delete'),
+            isDestructive: true,
+            onPress: () => deletion.run({campaignId}),
+          },
+          activeStatuses.includes(status) && {
+            icon: 'x-circle',
+            label: t('cancel.action'),
+            isDestructive: true,
+            onPress: () => cancelling.run({campaignId}),
+          },
         ]}
       />
     </>
   );
 }
 
-export function DraftButtons({campaign: {id: campaignId, channel, scheduledAt}, recipients}: {campaign: Campaign; recipients?: number}) {
+export function DraftButtons({
+  campaign: {id: campaignId, channel, scheduledAt},
+  recipients,
+}: {
+  campaign: Campaign;
+  recipients?: number;
+}) {
   const t = useCampaignsText();
   const {email} = useMembership().member;
   const picker = useDisclosure();
   const testing = useCommandAction(sendTest, {toast: t(`test.sent.${channel}`, {email})});
-  const question = {title: recipients ? t('launch.toCount', {count: recipients}) : t('launch.title'), message: t('launch.hint'), confirmLabel: t('launch.confirm')};
-  const launching = useCommandAction(launchCampaign, {confirm: scheduledAt || recipients === 0 ? undefined : question});
+  const question = {
+    title: recipients ? t('launch.toCount', {count: recipients}) : t('launch.title'),
+    message: t('launch.hint'),
+    confirmLabel: t('launch.confirm'),
+  };
+  const launching = useCommandAction(launchCampaign, {
+    confirm: scheduledAt || recipients === 0 ? undefined : question,
+  });
   return (
     <Inline>
-      <Button grow variant="outline" label={t('test.action')} isBusy={testing.isBusy} onPress={picker.open} />
-      <Button grow label={t(scheduledAt ? 'launch.schedule' : 'launch.now')} isBusy={launching.isBusy} onPress={() => launching.run({campaignId})} />
-      {picker.isOpen && <ContactPicker title={t(`test.pick.${channel}`)} onPick={({id}) => testing.run({campaignId, contactId: id})} onClose={picker.close} />}
+      <Button
+        grow
+        variant="outline"
+        label={t('test.action')}
+        isBusy={testing.isBusy}
+        onPress={picker.open}
+      />
+      <Button
+        grow
+        label={t(scheduledAt ? 'launch.schedule' : 'launch.now')}
+        isBusy={launching.isBusy}
+        onPress={() => launching.run({campaignId})}
+      />
+      {picker.isOpen && (
+        <ContactPicker
+          title={t(`test.pick.${channel}`)}
+          onPick={({id}) => testing.run({campaignId, contactId: id})}
+          onClose={picker.close}
+        />
+      )}
     </Inline>
   );
 }
@@ -53,6 +116,12 @@ export function RunningButton({campaign: {id: campaignId, status}}: {campaign: C
   const t = useCampaignsText();
   const isPaused = status === 'paused';
   const {run, isBusy} = useCommandAction(isPaused ? resumeCampaign : pauseCampaign);
-  const look = isPaused ? ({icon: 'play', label: t('resume')} as const) : ({icon: 'pause', variant: 'outline', label: t(status === 'scheduled' ? 'unschedule' : 'pause')} as const);
+  const look = isPaused
+    ? ({icon: 'play', label: t('resume')} as const)
+    : ({
+        icon: 'pause',
+        variant: 'outline',
+        label: t(status === 'scheduled' ? 'unschedule' : 'pause'),
+      } as const);
   return <Button {...look} isBusy={isBusy} onPress={() => run({campaignId})} />;
 }

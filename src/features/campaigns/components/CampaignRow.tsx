@@ -4,9 +4,23 @@ import {Badge, RecordRow} from '@shared/components';
 import {useFormat} from '@shared/hooks';
 import {useCampaignsText} from '../locales';
 
-export const statusTones = {draft: 'secondary', scheduled: 'primary', sending: 'primary', paused: 'warning', sent: 'success', failed: 'error', cancelled: 'secondary'} as const;
+export const statusTones = {
+  draft: 'secondary',
+  scheduled: 'primary',
+  sending: 'primary',
+  paused: 'warning',
+  sent: 'success',
+  failed: 'error',
+  cancelled: 'secondary',
+} as const;
 
-export function CampaignRow({campaign: {name, channel, status, startedAt, scheduledAt}, onPress}: {campaign: Campaign; onPress?(): void}) {
+export function CampaignRow({
+  campaign: {name, channel, status, startedAt, scheduledAt},
+  onPress,
+}: {
+  campaign: Campaign;
+  onPress?(): void;
+}) {
   const t = useCampaignsText();
   const format = useFormat();
   const at = startedAt ?? scheduledAt;

@@ -16,8 +16,21 @@ export function TemplateField({form}: {form: Form<Values>}) {
   const label = t('fields.templateId');
   return (
     <>
-      <PickerButton label={label} text={record?.name} error={field.error} hint={record?.approved === false ? t('awaitsApproval') : undefined} onPress={picker.open} />
-      {picker.isOpen && <TemplatePicker title={label} where={{channel: form.watch('channel')}} onPick={({id}) => field.onChange(id)} onClose={picker.close} />}
+      <PickerButton
+        label={label}
+        text={record?.name}
+        error={field.error}
+        hint={record?.approved === false ? t('awaitsApproval') : undefined}
+        onPress={picker.open}
+      />
+      {picker.isOpen && (
+        <TemplatePicker
+          title={label}
+          where={{channel: form.watch('channel')}}
+          onPick={({id}) => field.onChange(id)}
+          onClose={picker.close}
+        />
+      )}
     </>
   );
 }

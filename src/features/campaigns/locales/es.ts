@@ -9,8 +9,20 @@ export const es: typeof en = {
   pause: 'Pausar',
   resume: 'Reanudar',
   unschedule: 'Volver a borrador',
-  empty: {title: 'Aún no hay campañas', filtered: 'No hay campañas con este estado', hint: 'Envía una plantilla a un segmento de tus contactos, por WhatsApp o por correo.'},
-  form: {name: 'Nombre de la campaña', channel: 'Canal', number: 'Desde el número', newSegment: 'Crea tu primer segmento', later: 'Enviar más tarde', date: 'Fecha', review: 'Guardar y revisar'},
+  empty: {
+    title: 'Aún no hay campañas',
+    filtered: 'No hay campañas con este estado',
+    hint: 'Envía una plantilla a un segmento de tus contactos, por WhatsApp o por correo.',
+  },
+  form: {
+    name: 'Nombre de la campaña',
+    channel: 'Canal',
+    number: 'Desde el número',
+    newSegment: 'Crea tu primer segmento',
+    later: 'Enviar más tarde',
+    date: 'Fecha',
+    review: 'Guardar y revisar',
+  },
   audience: {
     title: 'Audiencia',
     counting: 'Contando…',
@@ -20,7 +32,8 @@ export const es: typeof en = {
     leftOut_one: '{{count}} excluido',
     leftOut_other: '{{count, number}} excluidos',
     takes: 'El envío tarda cerca de {{time}}.',
-    takesDays: 'Las campañas pueden enviar {{perDay, number}} mensajes al día, así que tardará cerca de {{time}}.',
+    takesDays:
+      'Las campañas pueden enviar {{perDay, number}} mensajes al día, así que tardará cerca de {{time}}.',
   },
   reason: {
     'no-address': 'Sin teléfono o dirección para este canal',
@@ -29,8 +42,17 @@ export const es: typeof en = {
     cancelled: 'La campaña se canceló',
     'outcome-unknown': 'No pudimos saber si llegó, así que no se envió de nuevo',
   },
-  sender: {own: 'Saldrá desde {{email}}.', shared: 'Saldrá desde la dirección de Hilanda con el nombre de tu negocio, y las respuestas irán a quien la envíe.', setUp: 'Usar tu propio dominio'},
-  test: {action: 'Probar', pick: {whatsapp: 'Enviar la prueba a', email: 'Llenar la prueba como'}, sent: {whatsapp: 'Prueba enviada', email: 'Prueba enviada a {{email}}'}},
+  sender: {
+    own: 'Saldrá desde {{email}}.',
+    shared:
+      'Saldrá desde la dirección de Hilanda con el nombre de tu negocio, y las respuestas irán a quien la envíe.',
+    setUp: 'Usar tu propio dominio',
+  },
+  test: {
+    action: 'Probar',
+    pick: {whatsapp: 'Enviar la prueba a', email: 'Llenar la prueba como'},
+    sent: {whatsapp: 'Prueba enviada', email: 'Prueba enviada a {{email}}'},
+  },
   launch: {
     now: 'Enviar ahora',
     schedule: 'Programar',
@@ -40,12 +62,20 @@ export const es: typeof en = {
     hint: 'Puedes pausarla, pero lo enviado no se puede retirar.',
     confirm: 'Enviar',
   },
-  cancel: {action: 'Cancelar campaña', title: '¿Cancelar esta campaña?', hint: 'Nadie más la recibirá y no se podrá reanudar.', confirm: 'Cancelarla', keep: 'Mantener'},
+  cancel: {
+    action: 'Cancelar campaña',
+    title: '¿Cancelar esta campaña?',
+    hint: 'Nadie más la recibirá y no se podrá reanudar.',
+    confirm: 'Cancelarla',
+    keep: 'Mantener',
+  },
   delete: {title: '¿Eliminar este borrador?', hint: 'Su plantilla y su segmento se conservan.'},
   paused: {
-    'account-restricted': 'Meta restringió esta cuenta de WhatsApp o falló su pago. Resuélvelo en el Administrador de WhatsApp y luego reanuda.',
+    'account-restricted':
+      'Meta restringió esta cuenta de WhatsApp o falló su pago. Resuélvelo en el Administrador de WhatsApp y luego reanuda.',
     'channel-unavailable': 'Hay que reconectar su número de WhatsApp. Reanuda después.',
-    'template-unavailable': 'Su plantilla ya no se puede enviar. Reanuda cuando vuelva a estar aprobada.',
+    'template-unavailable':
+      'Su plantilla ya no se puede enviar. Reanuda cuando vuelva a estar aprobada.',
     'mail-unavailable': 'El servidor de correo no acepta mensajes. Intenta reanudar más tarde.',
     interrupted: 'El envío se interrumpió varias veces. Reanuda para seguir donde quedó.',
   },
@@ -58,19 +88,58 @@ export const es: typeof en = {
     held: 'Se alcanzó el límite de envíos de hoy. Continuará sola cuando haya cupo.',
     share: '{{count, number}} · {{percent}} %',
     notMeasured: 'No se mide',
-    about: {whatsapp: 'Según las confirmaciones de WhatsApp. Quien desactiva las de lectura no cuenta como abierto.', email: 'Hilanda no agrega rastreo al correo. Enviado significa que el servidor de correo lo aceptó.'},
+    about: {
+      whatsapp:
+        'Según las confirmaciones de WhatsApp. Quien desactiva las de lectura no cuenta como abierto.',
+      email:
+        'Hilanda no agrega rastreo al correo. Enviado significa que el servidor de correo lo aceptó.',
+    },
   },
-  figure: {sent: 'Enviados', delivered: 'Entregados', opened: 'Abiertos', replied: 'Respondidos', failed: 'Fallidos', skipped: 'Excluidos', waiting: 'En espera'},
-  result: {sent: 'Enviado', delivered: 'Entregado', opened: 'Abierto', replied: 'Respondió', failed: 'Falló', skipped: 'Excluido', waiting: 'En espera', sending: 'Enviando'},
-  recipients: {title: 'Destinatarios', none: 'No hay nadie aquí', noneHint: 'Ningún destinatario tiene este resultado.'},
+  figure: {
+    sent: 'Enviados',
+    delivered: 'Entregados',
+    opened: 'Abiertos',
+    replied: 'Respondidos',
+    failed: 'Fallidos',
+    skipped: 'Excluidos',
+    waiting: 'En espera',
+  },
+  result: {
+    sent: 'Enviado',
+    delivered: 'Entregado',
+    opened: 'Abierto',
+    replied: 'Respondió',
+    failed: 'Falló',
+    skipped: 'Excluido',
+    waiting: 'En espera',
+    sending: 'Enviando',
+  },
+  recipients: {
+    title: 'Destinatarios',
+    none: 'No hay nadie aquí',
+    noneHint: 'Ningún destinatario tiene este resultado.',
+  },
   notifications: {campaignPaused: 'La campaña “{{name}}” se pausó y necesita tu atención.'},
   records: {campaigns: 'Campaña'},
   fields: {templateId: 'Plantilla', segmentId: 'Segmento', scheduledAt: 'Programada para'},
-  values: {campaigns: {draft: 'Borrador', scheduled: 'Programada', sending: 'Enviando', paused: 'Pausada', sent: 'Enviada', failed: 'Fallida', cancelled: 'Cancelada', whatsapp: 'WhatsApp', email: 'Correo'}},
+  values: {
+    campaigns: {
+      draft: 'Borrador',
+      scheduled: 'Programada',
+      sending: 'Enviando',
+      paused: 'Pausada',
+      sent: 'Enviada',
+      failed: 'Fallida',
+      cancelled: 'Cancelada',
+      whatsapp: 'WhatsApp',
+      email: 'Correo',
+    },
+  },
   refusals: {
     'audience-empty': 'No se puede llegar a nadie de este segmento por este canal.',
     'campaign-time-passed': 'Esa hora ya pasó. Elige una posterior.',
     'campaign-moved-on': 'El estado de esta campaña cambió, así que eso ya no se puede hacer.',
-    'used-by-campaign': 'La campaña “{{name}}” necesita esto. Deja que termine o cancélala primero.',
+    'used-by-campaign':
+      'La campaña “{{name}}” necesita esto. Deja que termine o cancélala primero.',
   },
 };

@@ -16,7 +16,11 @@ import {useCampaignsText} from '../locales';
 export function CampaignScreen({route}: ScreenProps<'Campaign'>) {
   const t = useCampaignsText();
   const live = useLiveRecord('campaigns', route.params.campaignId);
-  return <ScreenOfRecord title={t('records.campaigns')} live={live}>{campaign => <CampaignDetail campaign={campaign} />}</ScreenOfRecord>;
+  return (
+    <ScreenOfRecord title={t('records.campaigns')} live={live}>
+      {campaign => <CampaignDetail campaign={campaign} />}
+    </ScreenOfRecord>
+  );
 }
 
 function CampaignDetail({campaign}: {campaign: Campaign}) {
@@ -24,17 +28,32 @@ function CampaignDetail({campaign}: {campaign: Campaign}) {
   const {status, channel, channelId, segmentId, templateId, startedAt, pauseReason} = campaign;
   const canSend = useMembership().can('campaigns.send');
   const isAhead = status === 'draft' || status === 'scheduled';
-  const audience = useCommandResult(countAudience, isAhead ? {channel, channelId, segmentId} : null);
+  const audience = useCommandResult(
+    countAudience,
+    isAhead ? {channel, channelId, segmentId} : null,
+  );
   const template = useLiveRecord('templates', templateId).record;
   const segment = useLiveRecord('segments', segmentId).record;
-  const footer = status === 'draft' ? <DraftButtons campaign={campaign} recipients={audience.record?.recipients} /> : activeStatuses.includes(status) && <RunningButton campaign={campaign} />;
+  const footer =
+    status === 'draft' ? (
+      <DraftButtons campaign={campaign} recipients={audience.record?.recipients} />
+    ) : (
+      activeStatuses.includes(status) && <RunningButton campaign={campaign} />
+    );
 
   return (
-    <Screen title={t('records.campaigns')} actions={canSend && <CampaignMenu campaign={campaign} />} footer={canSend && footer}>
+    <Screen
+      title={t('records.campaigns')}
+      actions={canSend && <CampaignMenu campaign={campaign} />}
+      footer={canSend && footer}>
       <ScrollBody>
         <CampaignRow campaign={campaign} />
-        {status === 'paused' && pauseReason && <Notice tone="error" text={t(`paused.${pauseReason}`)} />}
-        {isAhead && template?.approved === false && <Notice tone="warning" text={t('awaitsApproval')} />}
+        {status === 'paused' && pauseReason && (
+          <Notice tone="error" text={t(`paused.${pauseReason}`)} />
+        )}
+        {isAhead && template?.approved === false && (
+          <Notice tone="warning" text={t('awaitsApproval')} />
+        )}
         {isAhead && <Audience count={audience} segmentName={segment?.name} />}
         {startedAt !== null && <Results campaign={campaign} segmentName={segment?.name} />}
         {template && <TemplatePreview template={template} />}
@@ -55,7 +74,13 @@ function SenderNotice() {
   return (
     status === 'ready' && (
       <Notice text={t('sender.shared')}>
-        {can('admin.emailDomain') && <Button variant="outline" label={t('sender.setUp')} onPress={() => navigation.navigate('EmailDomain')} />}
+        {can('admin.emailDomain') && (
+          <Button
+            variant="outline"
+            label={t('sender.setUp')}
+            onPress={() => navigation.navigate('EmailDomain')}
+          />
+        )}
       </Notice>
     )
   );

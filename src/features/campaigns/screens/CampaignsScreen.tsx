@@ -13,16 +13,39 @@ export function CampaignsScreen({navigation}: ScreenProps<'Campaigns'>) {
   const common = useCommonText();
   const [status, setStatus] = useState<CampaignStatus>();
   const campaigns = useLiveList('campaigns', {where: {status}, orderBy: '-createdAt'});
-  const renderRow = useCallback((campaign: Campaign) => <CampaignRow campaign={campaign} onPress={() => navigation.navigate('Campaign', {campaignId: campaign.id})} />, [navigation]);
+  const renderRow = useCallback(
+    (campaign: Campaign) => (
+      <CampaignRow
+        campaign={campaign}
+        onPress={() => navigation.navigate('Campaign', {campaignId: campaign.id})}
+      />
+    ),
+    [navigation],
+  );
   return (
     <Screen title={t('title')}>
       <ChipBar>
         {[undefined, ...campaignStatuses].map(each => (
-          <Chip key={each ?? ''} label={each ? t(`values.campaigns.${each}`) : common('all')} isSelected={each === status} onPress={() => setStatus(each)} />
+          <Chip
+            key={each ?? ''}
+            label={each ? t(`values.campaigns.${each}`) : common('all')}
+            isSelected={each === status}
+            onPress={() => setStatus(each)}
+          />
         ))}
       </ChipBar>
-      <PagedList list={campaigns} renderRow={renderRow} empty={{icon: 'send', title: t(status ? 'empty.filtered' : 'empty.title'), hint: t('empty.hint')}} />
-      {useMembership().can('campaigns.send') && <FloatingButton label={t('new')} onPress={() => navigation.navigate('NewCampaign')} />}
+      <PagedList
+        list={campaigns}
+        renderRow={renderRow}
+        empty={{
+          icon: 'send',
+          title: t(status ? 'empty.filtered' : 'empty.title'),
+          hint: t('empty.hint'),
+        }}
+      />
+      {useMembership().can('campaigns.send') && (
+        <FloatingButton label={t('new')} onPress={() => navigation.navigate('NewCampaign')} />
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,14 @@ export function AddressSheet({email = '', onClose}: {email?: string; onClose(): 
   const form = useCommandForm(setEmailDomain, {defaults: {email}, onDone: onClose});
   return (
     <FormSheet title={t('title')} form={form} onClose={onClose}>
-      <TextField form={form} name="email" label={t('address')} hint={t('addressHint')} kind="email" isLast />
+      <TextField
+        form={form}
+        name="email"
+        label={t('address')}
+        hint={t('addressHint')}
+        kind="email"
+        isLast
+      />
     </FormSheet>
   );
 }

@@ -2,4 +2,7 @@ import {defineTexts} from '@core/i18n/defineTexts';
 import {en} from './en';
 import {es} from './es';
 
-export const {useText: useEmailDomainText, text: emailDomainText} = defineTexts('emailDomain', {en, es});
+export const {useText: useEmailDomainText, text: emailDomainText} = defineTexts('emailDomain', {
+  en,
+  es,
+});

@@ -1,7 +1,18 @@
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {checkEmailDomain, removeEmailDomain} from '@domain/campaigns/commands';
 import {emailDomainId, type EmailDomain} from '@domain/campaigns/emailDomain';
-import {ActionMenu, Badge, Blank, Button, Notice, RecordRow, Screen, ScrollBody, Tile, WithRecord} from '@shared/components';
+import {
+  ActionMenu,
+  Badge,
+  Blank,
+  Button,
+  Notice,
+  RecordRow,
+  Screen,
+  ScrollBody,
+  Tile,
+  WithRecord,
+} from '@shared/components';
 import {useCommandAction, useDisclosure, useFormat} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {AddressSheet} from '../components/AddressSheet';
@@ -17,17 +28,46 @@ export function EmailDomainScreen() {
   const live = useLiveRecord('emailDomains', emailDomainId);
   const {record, status} = live;
   const checking = useCommandAction(checkEmailDomain, {toast: t('checked')});
-  const removal = useCommandAction(removeEmailDomain, {confirm: {title: t('remove.title'), message: t('remove.hint'), confirmLabel: common('remove'), isDestructive: true}});
+  const removal = useCommandAction(removeEmailDomain, {
+    confirm: {
+      title: t('remove.title'),
+      message: t('remove.hint'),
+      confirmLabel: common('remove'),
+      isDestructive: true,
+    },
+  });
 
   return (
     <Screen
       title={t('title')}
-      actions={record && (
-        <ActionMenu title={record.domain} actions={[{icon: 'edit-2', label: t('change'), onPress: sheet.open}, {icon: 'trash-2', label: common('remove'), isDestructive: true, onPress: () => removal.run({})}]} />
-      )}
-      footer={record && <Button label={t('check')} isBusy={checking.isBusy} onPress={() => checking.run({})} />}>
+      actions={
+        record && (
+          <ActionMenu
+            title={record.domain}
+            actions={[
+              {icon: 'edit-2', label: t('change'), onPress: sheet.open},
+              {
+                icon: 'trash-2',
+                label: common('remove'),
+                isDestructive: true,
+                onPress: () => removal.run({}),
+              },
+            ]}
+          />
+        )
+      }
+      footer={
+        record && (
+          <Button label={t('check')} isBusy={checking.isBusy} onPress={() => checking.run({})} />
+        )
+      }>
       {status === 'ready' && !record ? (
-        <Blank icon="at-sign" title={t('empty.title')} hint={t('empty.hint')} action={{label: t('empty.action'), onPress: sheet.open}} />
+        <Blank
+          icon="at-sign"
+          title={t('empty.title')}
+          hint={t('empty.hint')}
+          action={{label: t('empty.action'), onPress: sheet.open}}
+        />
       ) : (
         <WithRecord live={live}>{domain => <DomainDetail domain={domain} />}</WithRecord>
       )}
@@ -36,7 +76,11 @@ export function EmailDomainScreen() {
   );
 }
 
-function DomainDetail({domain: {domain, email, status, checkedAt, records}}: {domain: EmailDomain}) {
+function DomainDetail({
+  domain: {domain, email, status, checkedAt, records},
+}: {
+  domain: EmailDomain;
+}) {
   const t = useEmailDomainText();
   const format = useFormat();
   return (
@@ -44,15 +88,22 @@ function DomainDetail({domain: {domain, email, status, checkedAt, records}}: {do
       <RecordRow
         leading={<Tile icon="at-sign" />}
         title={email}
-        subtitle={checkedAt ? t('checkedAt', {time: format.recent(checkedAt)}) : t('state.unchecked')}
+        subtitle={
+          checkedAt ? t('checkedAt', {time: format.recent(checkedAt)}) : t('state.unchecked')
+        }
         trailing={<Badge tone={tones[status]} label={t(`values.emailDomains.${status}`)} />}
       />
       {status === 'verified' ? (
         <Notice tone="success" text={t('verified')} />
       ) : (
-        <Notice title={t('guide.title')} steps={[t('guide.open', {domain}), t('guide.add'), t('guide.check')]} />
+        <Notice
+          title={t('guide.title')}
+          steps={[t('guide.open', {domain}), t('guide.add'), t('guide.check')]}
+        />
       )}
-      {records.map(record => <DnsRecordGroup key={record.kind} record={record} />)}
+      {records.map(record => (
+        <DnsRecordGroup key={record.kind} record={record} />
+      ))}
     </ScrollBody>
   );
 }

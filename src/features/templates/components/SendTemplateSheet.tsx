@@ -22,9 +22,25 @@ export function SendTemplateSheet({conversation, onClose}: ComposerToolProps) {
   useEffect(() => (picked === 'nothing' ? onClose() : undefined), [picked, onClose]);
 
   if (!picked) {
-    return <TemplatePicker title={t('send.title')} where={{channel: 'whatsapp', approved: true}} onPick={setPicked} onClose={() => setPicked('nothing')} />;
+    return (
+      <TemplatePicker
+        title={t('send.title')}
+        where={{channel: 'whatsapp', approved: true}}
+        onPick={setPicked}
+        onClose={() => setPicked('nothing')}
+      />
+    );
   }
-  return picked !== 'nothing' && <ValuesSheet template={picked} conversationId={conversation.id} filling={{workspace, contact}} onClose={onClose} />;
+  return (
+    picked !== 'nothing' && (
+      <ValuesSheet
+        template={picked}
+        conversationId={conversation.id}
+        filling={{workspace, contact}}
+        onClose={onClose}
+      />
+    )
+  );
 }
 
 interface ValuesProps {
@@ -37,13 +53,27 @@ interface ValuesProps {
 function ValuesSheet({template, conversationId, filling, onClose}: ValuesProps) {
   const t = useTemplatesText();
   const labelOf = useVariableLabel();
-  const form = useCommandForm(sendTemplate, {defaults: {templateId: template.id, conversationId, values: [...valuesFor(template, filling).values()]}, onDone: onClose});
+  const form = useCommandForm(sendTemplate, {
+    defaults: {
+      templateId: template.id,
+      conversationId,
+      values: [...valuesFor(template, filling).values()],
+    },
+    onDone: onClose,
+  });
   const typed = form.watch('values') ?? [];
   const values = new Map(template.variables.map(({name}, index) => [name, typed[index] || '…']));
   return (
     <FormSheet title={template.name} form={form} submitLabel={t('send.action')} onClose={onClose}>
       <FilledMessage template={template} values={values} />
-      {template.variables.map(({name, source}, index) => <TextField key={name} form={form} name={`values.${index}`} label={labelOf(source || name)} />)}
+      {template.variables.map(({name, source}, index) => (
+        <TextField
+          key={name}
+          form={form}
+          name={`values.${index}`}
+          label={labelOf(source || name)}
+        />
+      ))}
     </FormSheet>
   );
 }

@@ -18,8 +18,15 @@ export function TemplatePicker({where, ...sheet}: Props) {
       {...sheet}
       collection="templates"
       query={{where: {...where, use: null}, orderBy: 'sortName'}}
-      describe={({name, body, approved, status}) => ({label: approved ? name : `${name} · ${t(`values.templates.${status}`)}`, hint: body})}
-      empty={{icon: 'layout', title: t(where.approved ? 'empty.noneApproved' : 'empty.title'), hint: t('empty.whereToAdd')}}
+      describe={({name, body, approved, status}) => ({
+        label: approved ? name : `${name} · ${t(`values.templates.${status}`)}`,
+        hint: body,
+      })}
+      empty={{
+        icon: 'layout',
+        title: t(where.approved ? 'empty.noneApproved' : 'empty.title'),
+        hint: t('empty.whereToAdd'),
+      }}
     />
   );
 }

@@ -17,38 +17,77 @@ type Wording = Pick<Template, 'subject' | 'body' | 'buttons'>;
 
 const longestChipLabel = 22;
 
-export function FilledMessage({template: {subject, body, buttons}, values}: {template: Wording; values: ReadonlyMap<string, string>}) {
+export function FilledMessage({
+  template: {subject, body, buttons},
+  values,
+}: {
+  template: Wording;
+  values: ReadonlyMap<string, string>;
+}) {
   const styles = useStyles();
   return (
     <Stack gap="sm" style={styles.message}>
       {subject ? <Text variant="strong">{fillText(subject, values)}</Text> : null}
       <Text>{fillText(body, values)}</Text>
-      {buttons.length > 0 && <Inline wrap gap="xs">{buttons.map(label => <Badge key={label} icon="corner-up-left" label={label} />)}</Inline>}
+      {buttons.length > 0 && (
+        <Inline wrap gap="xs">
+          {buttons.map(label => (
+            <Badge key={label} icon="corner-up-left" label={label} />
+          ))}
+        </Inline>
+      )}
     </Stack>
   );
 }
 
 /** The message as a real contact would get it. */
-export function TemplatePreview({template}: {template: Wording & Pick<Template, 'variables' | 'channel' | 'use'>}) {
+export function TemplatePreview({
+  template,
+}: {
+  template: Wording & Pick<Template, 'variables' | 'channel' | 'use'>;
+}) {
   const t = useTemplatesText();
   const {workspace, can} = useMembership();
   const picker = useDisclosure();
   const [contactId, setContactId] = useState<string>();
-  const [newest = null] = useLiveList('contacts', can('contacts.view') ? {orderBy: '-createdAt', pageSize: 1} : null).rows;
+  const [newest = null] = useLiveList(
+    'contacts',
+    can('contacts.view') ? {orderBy: '-createdAt', pageSize: 1} : null,
+  ).rows;
   const contact = useLiveRecord('contacts', contactId).record ?? newest;
-  const values = valuesFor(template, {workspace, contact, values: template.use ? exampleValues[workspace.language] : {}});
+  const values = valuesFor(template, {
+    workspace,
+    contact,
+    values: template.use ? exampleValues[workspace.language] : {},
+  });
   // WhatsApp would not send an empty value, so its variable stays in view.
   const shown = new Map([...values].filter(([, value]) => value || template.channel === 'email'));
   return (
     <Card>
       <Inline spread>
         <SectionTitle>{t(contact ? 'previewFor' : 'preview')}</SectionTitle>
-        {contact && <Chip kind="picker" icon="user" label={shownName(contact).slice(0, longestChipLabel)} onPress={picker.open} />}
+        {contact && (
+          <Chip
+            kind="picker"
+            icon="user"
+            label={shownName(contact).slice(0, longestChipLabel)}
+            onPress={picker.open}
+          />
+        )}
       </Inline>
       <FilledMessage template={template} values={shown} />
-      {picker.isOpen && <ContactPicker isExistingOnly title={t('previewFor')} onPick={({id}) => setContactId(id)} onClose={picker.close} />}
+      {picker.isOpen && (
+        <ContactPicker
+          isExistingOnly
+          title={t('previewFor')}
+          onPick={({id}) => setContactId(id)}
+          onClose={picker.close}
+        />
+      )}
     </Card>
   );
 }
 
-const useStyles = themedStyles(palette => ({message: {padding: space.lg, borderRadius: radius.group, backgroundColor: palette.primaryTint}}));
+const useStyles = themedStyles(palette => ({
+  message: {padding: space.lg, borderRadius: radius.group, backgroundColor: palette.primaryTint},
+}));

@@ -8,21 +8,54 @@ import {variablesOf} from '@domain/templates/wording';
 import {useCustomFields} from '@features/contacts/hooks/useCustomFields';
 import {useCommandForm} from '@shared/hooks';
 
-export function useTemplateForm(template: Template | undefined, onSaved: (templateId: string) => void) {
+export function useTemplateForm(
+  template: Template | undefined,
+  onSaved: (templateId: string) => void,
+) {
   const {workspace} = useMembership();
-  const {name = '', channel = 'whatsapp', subject = '', body = '', category = 'marketing', language = workspace.language, variables = [], buttons = [], use = null} = template ?? {};
+  const {
+    name = '',
+    channel = 'whatsapp',
+    subject = '',
+    body = '',
+    category = 'marketing',
+    language = workspace.language,
+    variables = [],
+    buttons = [],
+    use = null,
+  } = template ?? {};
   const form = useCommandForm(saveTemplate, {
-    defaults: {templateId: template?.id, name, channel, subject, body, category, language, variables},
+    defaults: {
+      templateId: template?.id,
+      name,
+      channel,
+      subject,
+      body,
+      category,
+      language,
+      variables,
+    },
     onDone: ({templateId}) => onSaved(templateId),
   });
   const known = knownVariables(use, useCustomFields().rows);
   const typed = form.watch();
   const entries = (typed.variables ?? []).map(entry => ({source: '', fallback: '', ...entry}));
-  const wording = {subject: typed.channel === 'email' ? (typed.subject ?? '') : '', body: typed.body};
-  const draft = {...wording, use, buttons, channel: typed.channel, variables: variablesOf({...wording, variables: entries}, known)};
+  const wording = {
+    subject: typed.channel === 'email' ? (typed.subject ?? '') : '',
+    body: typed.body,
+  };
+  const draft = {
+    ...wording,
+    use,
+    buttons,
+    channel: typed.channel,
+    variables: variablesOf({...wording, variables: entries}, known),
+  };
 
   // Entries are only ever added, so that a fallback outlives a slip in typing its variable.
-  const unlisted = draft.variables.filter(each => known.includes(each.name) && !entries.some(entry => entry.name === each.name));
+  const unlisted = draft.variables.filter(
+    each => known.includes(each.name) && !entries.some(entry => entry.name === each.name),
+  );
   useEffect(() => {
     if (unlisted.length > 0) {
       form.setValue('variables', [...entries, ...unlisted]);

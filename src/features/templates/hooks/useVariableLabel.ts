@@ -1,7 +1,16 @@
 import {useCustomFields} from '@features/contacts/hooks/useCustomFields';
 import {useTemplatesText} from '../locales';
 
-const builtIn = ['first_name', 'name', 'company', 'business', 'service', 'date', 'time', 'product'] as const;
+const builtIn = [
+  'first_name',
+  'name',
+  'company',
+  'business',
+  'service',
+  'date',
+  'time',
+  'product',
+] as const;
 
 /** A function that gives a variable's name in the user's words. */
 export function useVariableLabel() {

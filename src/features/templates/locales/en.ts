@@ -7,8 +7,14 @@ export const en = {
   preview: 'Preview',
   previewFor: 'Preview for',
   automatic: 'Automatic',
-  standardHint: 'Once it is approved, Hilanda sends this by itself to customers who have not written in the last 24 hours.',
-  empty: {title: 'No templates yet', noneApproved: 'No approved templates', hint: 'Write a message once, with gaps for each contact’s details.', whereToAdd: 'They are written under More › Templates.'},
+  standardHint:
+    'Once it is approved, Hilanda sends this by itself to customers who have not written in the last 24 hours.',
+  empty: {
+    title: 'No templates yet',
+    noneApproved: 'No approved templates',
+    hint: 'Write a message once, with gaps for each contact’s details.',
+    whereToAdd: 'They are written under More › Templates.',
+  },
   send: {title: 'Send a template', action: 'Send'},
   pull: {
     action: 'Pull templates from WhatsApp',
@@ -17,7 +23,11 @@ export const en = {
     unsupported_one: '{{count}} needs media or a code, and was left out.',
     unsupported_other: '{{count}} need media or a code, and were left out.',
   },
-  delete: {title: 'Delete this template?', hint: 'Messages that were already sent stay as they are.', staysAtMeta: 'It stays in your WhatsApp account, from where you can pull it in again.'},
+  delete: {
+    title: 'Delete this template?',
+    hint: 'Messages that were already sent stay as they are.',
+    staysAtMeta: 'It stays in your WhatsApp account, from where you can pull it in again.',
+  },
   form: {
     name: 'Template name',
     subject: 'Subject',
@@ -32,12 +42,22 @@ export const en = {
     language: 'Language',
     needsNewReview: 'If you change the message, it cannot be sent until Meta approves it again.',
   },
-  variable: {first_name: 'First name', name: 'Full name', company: 'Company', business: 'Your business', service: 'Service', date: 'Date', time: 'Time', product: 'Product'},
+  variable: {
+    first_name: 'First name',
+    name: 'Full name',
+    company: 'Company',
+    business: 'Your business',
+    service: 'Service',
+    date: 'Date',
+    time: 'Time',
+    product: 'Product',
+  },
   review: {
     draft: 'Meta must approve this template before it can be sent.',
     pending: 'Meta is reviewing it, which can take up to 24 hours. You will be notified.',
     rejected: 'Meta rejected it. Change the message and submit it again.',
-    paused: 'Meta paused it after poor feedback. It returns in a few hours, or you can change it and submit it again.',
+    paused:
+      'Meta paused it after poor feedback. It returns in a few hours, or you can change it and submit it again.',
     disabled: 'Meta has disabled it. Write a new template in its place.',
   },
   reason: {
@@ -47,17 +67,38 @@ export const en = {
     ABUSIVE_CONTENT: 'It goes against WhatsApp’s policies',
     SCAM: 'It was taken for a scam',
   },
-  notifications: {templateApproved: 'Meta approved the template “{{name}}”.', templateStopped: 'Meta rejected or paused the template “{{name}}”.'},
+  notifications: {
+    templateApproved: 'Meta approved the template “{{name}}”.',
+    templateStopped: 'Meta rejected or paused the template “{{name}}”.',
+  },
   records: {templates: 'Template'},
-  fields: {channel: 'Channel', subject: 'Subject', body: 'Text', variables: 'Variables', reviewNote: 'Meta’s reason'},
+  fields: {
+    channel: 'Channel',
+    subject: 'Subject',
+    body: 'Text',
+    variables: 'Variables',
+    reviewNote: 'Meta’s reason',
+  },
   values: {
-    templates: {draft: 'Draft', pending: 'In review', approved: 'Approved', rejected: 'Rejected', paused: 'Paused', disabled: 'Disabled', whatsapp: 'WhatsApp', email: 'Email', marketing: 'Marketing', utility: 'Utility'},
+    templates: {
+      draft: 'Draft',
+      pending: 'In review',
+      approved: 'Approved',
+      rejected: 'Rejected',
+      paused: 'Paused',
+      disabled: 'Disabled',
+      whatsapp: 'WhatsApp',
+      email: 'Email',
+      marketing: 'Marketing',
+      utility: 'Utility',
+    },
   },
   refusals: {
     'unknown-variable': 'There is no variable “{{name}}”. Choose one from the list.',
     'unclosed-variable': 'A variable needs two braces on each side.',
     'variable-misplaced': 'WhatsApp needs words before, after and between variables.',
-    'fallback-needed': 'WhatsApp sends no empty value, so the template needs a text to use instead of “{{name}}”.',
+    'fallback-needed':
+      'WhatsApp sends no empty value, so the template needs a text to use instead of “{{name}}”.',
     'value-missing': 'The template has no value for “{{name}}”.',
     'template-in-review': 'The message cannot change while Meta reviews it.',
     'template-not-approved': 'This template is not approved for this number, or no longer exists.',

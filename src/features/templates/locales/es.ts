@@ -9,8 +9,14 @@ export const es: typeof en = {
   preview: 'Vista previa',
   previewFor: 'Vista para',
   automatic: 'Automática',
-  standardHint: 'Una vez aprobada, Hilanda la envía sola a los clientes que no han escrito en las últimas 24 horas.',
-  empty: {title: 'Aún no hay plantillas', noneApproved: 'No hay plantillas aprobadas', hint: 'Escribe un mensaje una vez, con espacios para los datos de cada contacto.', whereToAdd: 'Se escriben en Más › Plantillas.'},
+  standardHint:
+    'Una vez aprobada, Hilanda la envía sola a los clientes que no han escrito en las últimas 24 horas.',
+  empty: {
+    title: 'Aún no hay plantillas',
+    noneApproved: 'No hay plantillas aprobadas',
+    hint: 'Escribe un mensaje una vez, con espacios para los datos de cada contacto.',
+    whereToAdd: 'Se escriben en Más › Plantillas.',
+  },
   send: {title: 'Enviar una plantilla', action: 'Enviar'},
   pull: {
     action: 'Traer plantillas de WhatsApp',
@@ -19,7 +25,11 @@ export const es: typeof en = {
     unsupported_one: '{{count}} necesita archivos o un código y se omitió.',
     unsupported_other: '{{count}} necesitan archivos o un código y se omitieron.',
   },
-  delete: {title: '¿Eliminar esta plantilla?', hint: 'Los mensajes ya enviados quedan como están.', staysAtMeta: 'Seguirá en tu cuenta de WhatsApp, desde donde puedes traerla de nuevo.'},
+  delete: {
+    title: '¿Eliminar esta plantilla?',
+    hint: 'Los mensajes ya enviados quedan como están.',
+    staysAtMeta: 'Seguirá en tu cuenta de WhatsApp, desde donde puedes traerla de nuevo.',
+  },
   form: {
     name: 'Nombre de la plantilla',
     subject: 'Asunto',
@@ -34,12 +44,22 @@ export const es: typeof en = {
     language: 'Idioma',
     needsNewReview: 'Si cambias el mensaje, no se podrá enviar hasta que Meta lo apruebe de nuevo.',
   },
-  variable: {first_name: 'Nombre', name: 'Nombre completo', company: 'Empresa', business: 'Tu negocio', service: 'Servicio', date: 'Fecha', time: 'Hora', product: 'Producto'},
+  variable: {
+    first_name: 'Nombre',
+    name: 'Nombre completo',
+    company: 'Empresa',
+    business: 'Tu negocio',
+    service: 'Servicio',
+    date: 'Fecha',
+    time: 'Hora',
+    product: 'Producto',
+  },
   review: {
     draft: 'Meta debe aprobar esta plantilla antes de que puedas enviarla.',
     pending: 'Meta la está revisando; puede tardar hasta 24 horas. Te avisaremos.',
     rejected: 'Meta la rechazó. Cambia el mensaje y envíala de nuevo.',
-    paused: 'Meta la pausó por malas valoraciones. Vuelve en unas horas, o puedes cambiarla y enviarla de nuevo.',
+    paused:
+      'Meta la pausó por malas valoraciones. Vuelve en unas horas, o puedes cambiarla y enviarla de nuevo.',
     disabled: 'Meta la desactivó. Escribe una plantilla nueva en su lugar.',
   },
   reason: {
@@ -49,17 +69,38 @@ export const es: typeof en = {
     ABUSIVE_CONTENT: 'Va contra las políticas de WhatsApp',
     SCAM: 'Se tomó por una estafa',
   },
-  notifications: {templateApproved: 'Meta aprobó la plantilla “{{name}}”.', templateStopped: 'Meta rechazó o pausó la plantilla “{{name}}”.'},
+  notifications: {
+    templateApproved: 'Meta aprobó la plantilla “{{name}}”.',
+    templateStopped: 'Meta rechazó o pausó la plantilla “{{name}}”.',
+  },
   records: {templates: 'Plantilla'},
-  fields: {channel: 'Canal', subject: 'Asunto', body: 'Texto', variables: 'Variables', reviewNote: 'Motivo de Meta'},
+  fields: {
+    channel: 'Canal',
+    subject: 'Asunto',
+    body: 'Texto',
+    variables: 'Variables',
+    reviewNote: 'Motivo de Meta',
+  },
   values: {
-    templates: {draft: 'Borrador', pending: 'En revisión', approved: 'Aprobada', rejected: 'Rechazada', paused: 'Pausada', disabled: 'Desactivada', whatsapp: 'WhatsApp', email: 'Correo', marketing: 'Marketing', utility: 'Utilidad'},
+    templates: {
+      draft: 'Borrador',
+      pending: 'En revisión',
+      approved: 'Aprobada',
+      rejected: 'Rechazada',
+      paused: 'Pausada',
+      disabled: 'Desactivada',
+      whatsapp: 'WhatsApp',
+      email: 'Correo',
+      marketing: 'Marketing',
+      utility: 'Utilidad',
+    },
   },
   refusals: {
     'unknown-variable': 'No existe la variable “{{name}}”. Elige una de la lista.',
     'unclosed-variable': 'Una variable lleva dos llaves a cada lado.',
     'variable-misplaced': 'WhatsApp pide palabras antes, después y entre las variables.',
-    'fallback-needed': 'WhatsApp no envía valores vacíos: la plantilla necesita un texto para usar en lugar de “{{name}}”.',
+    'fallback-needed':
+      'WhatsApp no envía valores vacíos: la plantilla necesita un texto para usar en lugar de “{{name}}”.',
     'value-missing': 'La plantilla no tiene un valor para “{{name}}”.',
     'template-in-review': 'El mensaje no puede cambiar mientras Meta lo revisa.',
     'template-not-approved': 'Esta plantilla no está aprobada para este número o ya no existe.',

@@ -2,7 +2,17 @@ import {useAppNavigation, type ScreenProps} from '@core/features/screens';
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {templateChannels, type Template} from '@domain/templates/records';
 import {templateCategories} from '@domain/templates/WhatsappBusiness';
-import {Captioned, Card, Chip, ChipGroup, ChoiceField, FormScreen, Notice, ScreenOfRecord, TextField} from '@shared/components';
+import {
+  Captioned,
+  Card,
+  Chip,
+  ChipGroup,
+  ChoiceField,
+  FormScreen,
+  Notice,
+  ScreenOfRecord,
+  TextField,
+} from '@shared/components';
 import {languageOptions} from '@shared/locales';
 import {FallbackFields} from '../components/FallbackFields';
 import {TemplatePreview} from '../components/TemplatePreview';
@@ -15,7 +25,11 @@ export const NewTemplateScreen = () => <TemplateForm />;
 export function EditTemplateScreen({route}: ScreenProps<'EditTemplate'>) {
   const t = useTemplatesText();
   const live = useLiveRecord('templates', route.params.templateId);
-  return <ScreenOfRecord forEditing title={t('edit')} live={live}>{template => <TemplateForm template={template} />}</ScreenOfRecord>;
+  return (
+    <ScreenOfRecord forEditing title={t('edit')} live={live}>
+      {template => <TemplateForm template={template} />}
+    </ScreenOfRecord>
+  );
 }
 
 const languages = [...languageOptions, {value: 'pt_BR', label: 'Português'}];
@@ -24,21 +38,49 @@ function TemplateForm({template}: {template?: Template}) {
   const t = useTemplatesText();
   const navigation = useAppNavigation();
   const labelOf = useVariableLabel();
-  const editor = useTemplateForm(template, templateId => (template ? navigation.goBack() : navigation.replace('Template', {templateId})));
+  const editor = useTemplateForm(template, templateId =>
+    template ? navigation.goBack() : navigation.replace('Template', {templateId}),
+  );
   const {form, draft} = editor;
   const isWhatsapp = draft.channel === 'whatsapp';
 
   return (
     <FormScreen title={t(template ? 'edit' : 'new')} form={form}>
-      {isWhatsapp && template?.approved && <Notice tone="warning" text={t('form.needsNewReview')} />}
+      {isWhatsapp && template?.approved && (
+        <Notice tone="warning" text={t('form.needsNewReview')} />
+      )}
       <Card>
         <TextField form={form} name="name" label={t('form.name')} />
-        {!template && <ChoiceField form={form} name="channel" label={t('fields.channel')} options={templateChannels.map(value => ({value, label: t(`values.templates.${value}`)}))} />}
+        {!template && (
+          <ChoiceField
+            form={form}
+            name="channel"
+            label={t('fields.channel')}
+            options={templateChannels.map(value => ({
+              value,
+              label: t(`values.templates.${value}`),
+            }))}
+          />
+        )}
         {!isWhatsapp && <TextField form={form} name="subject" label={t('form.subject')} />}
-        <TextField form={form} name="body" label={t('form.body')} lines={isWhatsapp ? 5 : 8} onSelectionChange={editor.noteCursor} />
+        <TextField
+          form={form}
+          name="body"
+          label={t('form.body')}
+          lines={isWhatsapp ? 5 : 8}
+          onSelectionChange={editor.noteCursor}
+        />
         <Captioned label={t('form.insert')}>
-          <ChipGroup role="group" label={t('form.insert')}>
-            {editor.known.map(name => <Chip key={name} kind="button" icon="plus" label={labelOf(name)} onPress={() => editor.insert(name)} />)}
+          <ChipGroup isMultiple label={t('form.insert')}>
+            {editor.known.map(name => (
+              <Chip
+                key={name}
+                kind="button"
+                icon="plus"
+                label={labelOf(name)}
+                onPress={() => editor.insert(name)}
+              />
+            ))}
           </ChipGroup>
         </Captioned>
       </Card>
@@ -46,7 +88,16 @@ function TemplateForm({template}: {template?: Template}) {
       {draft.body !== '' && <TemplatePreview template={draft} />}
       {isWhatsapp && !template?.providerId && (
         <Card>
-          <ChoiceField form={form} name="category" label={t('form.category')} hint={t('form.categoryHint')} options={templateCategories.map(value => ({value, label: t(`values.templates.${value}`)}))} />
+          <ChoiceField
+            form={form}
+            name="category"
+            label={t('form.category')}
+            hint={t('form.categoryHint')}
+            options={templateCategories.map(value => ({
+              value,
+              label: t(`values.templates.${value}`),
+            }))}
+          />
           <ChoiceField form={form} name="language" label={t('form.language')} options={languages} />
         </Card>
       )}

@@ -2,7 +2,17 @@ import type {ScreenProps} from '@core/features/screens';
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {deleteTemplate, submitTemplate} from '@domain/templates/commands';
 import type {Template} from '@domain/templates/records';
-import {ActionMenu, Button, IconButton, Notice, PickerSheet, RecordRow, Screen, ScrollBody, WithRecord} from '@shared/components';
+import {
+  ActionMenu,
+  Button,
+  IconButton,
+  Notice,
+  PickerSheet,
+  RecordRow,
+  Screen,
+  ScrollBody,
+  WithRecord,
+} from '@shared/components';
 import {useCommandAction, useDisclosure} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {MediumTile, ReviewBadge} from '../components/TemplateParts';
@@ -10,31 +20,63 @@ import {TemplatePreview} from '../components/TemplatePreview';
 import {useWhatsappNumbers} from '../hooks/useWhatsappNumbers';
 import {useTemplatesText} from '../locales';
 
-export function TemplateScreen({route: {params: {templateId}}, navigation}: ScreenProps<'Template'>) {
+export function TemplateScreen({
+  route: {
+    params: {templateId},
+  },
+  navigation,
+}: ScreenProps<'Template'>) {
   const t = useTemplatesText();
   const common = useCommonText();
   const live = useLiveRecord('templates', templateId);
   const {record} = live;
   const deletion = useCommandAction(deleteTemplate, {
-    confirm: {title: t('delete.title'), message: t(record?.providerId ? 'delete.staysAtMeta' : 'delete.hint'), confirmLabel: common('delete'), isDestructive: true},
+    confirm: {
+      title: t('delete.title'),
+      message: t(record?.providerId ? 'delete.staysAtMeta' : 'delete.hint'),
+      confirmLabel: common('delete'),
+      isDestructive: true,
+    },
     onDone: () => navigation.goBack(),
   });
   const actions = record && (
     <>
-      <IconButton icon="edit-2" label={common('edit')} onPress={() => navigation.navigate('EditTemplate', {templateId})} />
-      <ActionMenu title={record.name} actions={[!record.use && {icon: 'trash-2', label: common('delete'), isDestructive: true, onPress: () => deletion.run({templateId})}]} />
+      <IconButton
+        icon="edit-2"
+        label={common('edit')}
+        onPress={() => navigation.navigate('EditTemplate', {templateId})}
+      />
+      <ActionMenu
+        title={record.name}
+        actions={[
+          !record.use && {
+            icon: 'trash-2',
+            label: common('delete'),
+            isDestructive: true,
+            onPress: () => deletion.run({templateId}),
+          },
+        ]}
+      />
     </>
   );
 
   return (
-    <Screen title={t('records.templates')} actions={actions} footer={record?.status === 'draft' && <SubmitButton templateId={templateId} />}>
+    <Screen
+      title={t('records.templates')}
+      actions={actions}
+      footer={record?.status === 'draft' && <SubmitButton templateId={templateId} />}>
       <WithRecord live={live}>
         {template => {
           const {channel, name, category, status, use} = template;
           const isWhatsapp = channel === 'whatsapp';
           return (
             <ScrollBody>
-              <RecordRow leading={<MediumTile channel={channel} />} title={name} subtitle={t(`values.templates.${isWhatsapp ? category : channel}`)} trailing={isWhatsapp && <ReviewBadge status={status} />} />
+              <RecordRow
+                leading={<MediumTile channel={channel} />}
+                title={name}
+                subtitle={t(`values.templates.${isWhatsapp ? category : channel}`)}
+                trailing={isWhatsapp && <ReviewBadge status={status} />}
+              />
               <ReviewNotice template={template} />
               <TemplatePreview template={template} />
               {use && <Notice tone="secondary" text={t('standardHint')} />}
@@ -46,13 +88,33 @@ export function TemplateScreen({route: {params: {templateId}}, navigation}: Scre
   );
 }
 
-const noticeTones = {draft: 'primary', pending: 'primary', rejected: 'error', paused: 'warning', disabled: 'error'} as const;
-const wordedReasons = ['INCORRECT_CATEGORY', 'TAG_CONTENT_MISMATCH', 'INVALID_FORMAT', 'ABUSIVE_CONTENT', 'SCAM'] as const;
+const noticeTones = {
+  draft: 'primary',
+  pending: 'primary',
+  rejected: 'error',
+  paused: 'warning',
+  disabled: 'error',
+} as const;
+const wordedReasons = [
+  'INCORRECT_CATEGORY',
+  'TAG_CONTENT_MISMATCH',
+  'INVALID_FORMAT',
+  'ABUSIVE_CONTENT',
+  'SCAM',
+] as const;
 
 function ReviewNotice({template: {status, reviewNote}}: {template: Template}) {
   const t = useTemplatesText();
   const code = wordedReasons.find(each => each === reviewNote);
-  return status !== 'approved' && <Notice tone={noticeTones[status]} title={code ? t(`reason.${code}`) : (reviewNote ?? undefined)} text={t(`review.${status}`)} />;
+  return (
+    status !== 'approved' && (
+      <Notice
+        tone={noticeTones[status]}
+        title={code ? t(`reason.${code}`) : (reviewNote ?? undefined)}
+        text={t(`review.${status}`)}
+      />
+    )
+  );
 }
 
 function SubmitButton({templateId}: {templateId: string}) {
@@ -67,8 +129,14 @@ function SubmitButton({templateId}: {templateId: string}) {
   }
   return (
     <>
-      <Button label={t('submit')} isBusy={isBusy} onPress={second ? picker.open : () => submit(first.value)} />
-      {picker.isOpen && <PickerSheet title={t('number')} options={numbers} onPick={submit} onClose={picker.close} />}
+      <Button
+        label={t('submit')}
+        isBusy={isBusy}
+        onPress={second ? picker.open : () => submit(first.value)}
+      />
+      {picker.isOpen && (
+        <PickerSheet title={t('number')} options={numbers} onPick={submit} onClose={picker.close} />
+      )}
     </>
   );
 }

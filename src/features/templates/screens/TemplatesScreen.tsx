@@ -3,7 +3,17 @@ import type {ScreenProps} from '@core/features/screens';
 import {useLiveList} from '@core/live/useLiveList';
 import {pullTemplates} from '@domain/templates/commands';
 import {templateChannels, type Template, type TemplateChannel} from '@domain/templates/records';
-import {ActionMenu, Badge, Chip, ChipBar, FloatingButton, PagedList, RecordRow, Screen, useToast} from '@shared/components';
+import {
+  ActionMenu,
+  Badge,
+  Chip,
+  ChipBar,
+  FloatingButton,
+  PagedList,
+  RecordRow,
+  Screen,
+  useToast,
+} from '@shared/components';
 import {useCommandAction} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {MediumTile, ReviewBadge} from '../components/TemplateParts';
@@ -16,7 +26,13 @@ export function TemplatesScreen({navigation}: ScreenProps<'Templates'>) {
   const [filter, setFilter] = useState<TemplateChannel>();
   const templates = useLiveList('templates', {where: {channel: filter}, orderBy: 'sortName'});
   const pulling = useCommandAction(pullTemplates, {
-    onDone: ({added, unsupported}) => toast([t('pull.added', {count: added}), ...(unsupported > 0 ? [t('pull.unsupported', {count: unsupported})] : [])].join(' ')),
+    onDone: ({added, unsupported}) =>
+      toast(
+        [
+          t('pull.added', {count: added}),
+          ...(unsupported > 0 ? [t('pull.unsupported', {count: unsupported})] : []),
+        ].join(' '),
+      ),
   });
   const renderRow = useCallback(
     ({id: templateId, channel, name, subject, body, status, use}: Template) => (
@@ -24,12 +40,14 @@ export function TemplatesScreen({navigation}: ScreenProps<'Templates'>) {
         leading={<MediumTile channel={channel} />}
         title={name}
         subtitle={subject || body}
-        badges={channel === 'whatsapp' && (
-          <>
-            <ReviewBadge status={status} />
-            {use && <Badge icon="zap" label={t('automatic')} />}
-          </>
-        )}
+        badges={
+          channel === 'whatsapp' && (
+            <>
+              <ReviewBadge status={status} />
+              {use && <Badge icon="zap" label={t('automatic')} />}
+            </>
+          )
+        }
         onPress={() => navigation.navigate('Template', {templateId})}
       />
     ),
@@ -37,13 +55,31 @@ export function TemplatesScreen({navigation}: ScreenProps<'Templates'>) {
   );
 
   return (
-    <Screen title={t('title')} actions={<ActionMenu title={t('title')} actions={[{icon: 'download-cloud', label: t('pull.action'), onPress: () => pulling.run({})}]} />}>
+    <Screen
+      title={t('title')}
+      actions={
+        <ActionMenu
+          title={t('title')}
+          actions={[
+            {icon: 'download-cloud', label: t('pull.action'), onPress: () => pulling.run({})},
+          ]}
+        />
+      }>
       <ChipBar>
         {[undefined, ...templateChannels].map(channel => (
-          <Chip key={channel ?? ''} label={channel ? t(`values.templates.${channel}`) : common('all')} isSelected={channel === filter} onPress={() => setFilter(channel)} />
+          <Chip
+            key={channel ?? ''}
+            label={channel ? t(`values.templates.${channel}`) : common('all')}
+            isSelected={channel === filter}
+            onPress={() => setFilter(channel)}
+          />
         ))}
       </ChipBar>
-      <PagedList list={templates} renderRow={renderRow} empty={{icon: 'layout', title: t('empty.title'), hint: t('empty.hint')}} />
+      <PagedList
+        list={templates}
+        renderRow={renderRow}
+        empty={{icon: 'layout', title: t('empty.title'), hint: t('empty.hint')}}
+      />
       <FloatingButton label={t('new')} onPress={() => navigation.navigate('NewTemplate')} />
     </Screen>
   );
