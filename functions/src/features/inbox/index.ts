@@ -7,6 +7,7 @@ import {
   reopenConversation,
 } from './conversationCommands';
 import {copyMediaJob, dropUnusedMedia} from './media/copyMedia';
+import {catchUpJob} from './receiving/applyEvent';
 import {lookUpPostJob, lookUpSenderJob} from './receiving/lookUps';
 import {webhookRoutes} from './receiving/webhookRoutes';
 import {retryMessage, sendPhoto, sendReply} from './replyCommands';
@@ -27,7 +28,14 @@ export const inboxFeature: Feature = {
     saveSavedReply,
     deleteSavedReply,
   ],
-  jobs: [deliverMessageJob, copyMediaJob, lookUpSenderJob, lookUpPostJob, wakeConversationJob],
+  jobs: [
+    deliverMessageJob,
+    catchUpJob,
+    copyMediaJob,
+    lookUpSenderJob,
+    lookUpPostJob,
+    wakeConversationJob,
+  ],
   reactions: [dropUnusedMedia],
   routes: webhookRoutes,
 };

@@ -63,7 +63,7 @@ export class Visit {
       });
       return {
         lines: messages
-          .filter(({status}) => status === 'sent' || status === 'delivered')
+          .filter(({status}) => status !== 'failed')
           .reverse()
           .map(message => this.lineOf(message)),
         cursor: now - overlap,

@@ -5,7 +5,7 @@ import {canReplyPrivately, carrierOf} from '@domain/inbox/comments';
 import type {Conversation} from '@domain/inbox/conversation';
 import {textTooLong} from '@domain/inbox/sendingRules';
 import type {Instant} from '@domain/kernel/fields';
-import {Chip, IconButton, Inline, Input, Stack, Text} from '@shared/components';
+import {Chip, ChipGroup, IconButton, Inline, Input, Stack, Text} from '@shared/components';
 import {touchTarget} from '@shared/constants';
 import {useIsWide} from '@shared/theme/theme';
 import {useDraft} from '../hooks/useDraft';
@@ -52,7 +52,7 @@ export function ReplyInput({conversation, now}: {conversation: Conversation; now
   return (
     <>
       {conversation.lastComment && (
-        <Inline wrap role="radiogroup" aria-label={t('composer.audience')}>
+        <ChipGroup label={t('composer.audience')}>
           <Chip
             icon="globe"
             label={t('publicReply')}
@@ -65,7 +65,7 @@ export function ReplyInput({conversation, now}: {conversation: Conversation; now
             isSelected={isPrivate}
             onPress={() => setIsPrivate(true)}
           />
-        </Inline>
+        </ChipGroup>
       )}
       {refusal && (
         <Text variant="meta" color={draft.text ? 'error' : 'secondary'} role="alert">

@@ -11,7 +11,7 @@ import {
   toLocalDate,
   toLocalDateTime,
 } from '@domain/time/zonedTime';
-import {Chip, DateTimeField, FormSheet, Inline} from '@shared/components';
+import {Chip, ChipGroup, DateTimeField, FormSheet} from '@shared/components';
 import {useForm, useNow} from '@shared/hooks';
 import {useInboxText} from '../locales';
 
@@ -39,7 +39,7 @@ export function SnoozeSheet({conversationId, onClose}: {conversationId: string; 
       form={{...form, isDirty: false}}
       submitLabel={t('snooze.title')}
       onClose={onClose}>
-      <Inline wrap role="radiogroup" aria-label={t('fields.snoozedUntil')}>
+      <ChipGroup label={t('fields.snoozedUntil')}>
         {presets.map(([name, until]) => (
           <Chip
             key={name}
@@ -48,7 +48,7 @@ export function SnoozeSheet({conversationId, onClose}: {conversationId: string; 
             onPress={() => form.setValue('until', until, {shouldValidate: true})}
           />
         ))}
-      </Inline>
+      </ChipGroup>
       <DateTimeField form={form} name="until" label={t('snooze.until')} hint={t('snooze.hint')} />
     </FormSheet>
   );

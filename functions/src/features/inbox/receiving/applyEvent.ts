@@ -1,8 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import type {Channel} from '@domain/channels/records';
+import type {EarlyEvents} from '@domain/inbox/records';
+import {minutes} from '@domain/time/durations';
 import type {ChannelEvent} from '@server/core/channels/ChannelEvent';
 import type {Feature} from '@server/core/Feature';
-import type {Unit} from '@server/core/store/Unit';
+import {defineJob, schedule, type JobDefinition} from '@server/core/jobs/defineJob';
+import {automatic, type Unit} from '@server/core/store/Unit';
 import {receiveBlock, receiveIdentity, receiveWatermark} from './customerChanges';
 import {receiveEcho, receiveOwnComment} from './receiveEcho';
 import {receiveMessage} from './receiveMessage';
@@ -11,33 +14,53 @@ import {findMessage, messageIdOf, reviseMessage} from './storedMessages';
 
 const mostEarlyEvents = 20;
 
+/** Keeps an event until the message that it is about arrives, if it ever does. */
+async function holdBack(unit: Unit, event: ChannelEvent, providerId: string) {
+  const {earlyEvents} = unit.store;
+  const {channelId} = event;
+  const id = messageIdOf(channelId, providerId);
+  const waiting = (await earlyEvents.get(id)) ?? earlyEvents.create({id, events: []});
+  const others = waiting.events.filter(each => !isEqual(each, event));
+  earlyEvents.update(waiting, {events: [...others, event].slice(-mostEarlyEvents)});
+  schedule(unit, catchUpJob, {channelId, providerId}, {at: unit.now + minutes(1), key: id});
+}
+
+async function catchUp(unit: Unit, channel: Channel, waiting: EarlyEvents | null) {
+  if (waiting) {
+    unit.store.earlyEvents.remove(waiting);
+    for (const event of waiting.events as ChannelEvent[]) {
+      await applyEvent(unit, [], channel, event);
+    }
+  }
+}
+
+/** For a message and its unsend that two instances stored at once, each without seeing the other. */
+export const catchUpJob: JobDefinition<{channelId: string; providerId: string}> = defineJob({
+  kind: 'inbox.catchUp',
+  run: (scope, {channelId, providerId}) =>
+    scope.as(automatic('customer')).batch(async unit => {
+      const [channel, waiting] = await Promise.all([
+        unit.store.channels.get(channelId),
+        unit.store.earlyEvents.get(messageIdOf(channelId, providerId)),
+      ]);
+      if (channel && waiting && (await findMessage(unit, channelId, providerId))) {
+        await catchUp(unit, channel, waiting);
+      }
+    }),
+});
+
 export async function applyEvent(
   unit: Unit,
   features: readonly Feature[],
   channel: Channel,
   event: ChannelEvent,
 ): Promise<void> {
-  const {earlyEvents} = unit.store;
-
-  /** Keeps the event until the message that it is about arrives, if it ever does. */
-  async function waitFor(providerId: string) {
-    const id = messageIdOf(channel.id, providerId);
-    const waiting = (await earlyEvents.get(id)) ?? earlyEvents.create({id, events: []});
-    const others = waiting.events.filter(each => !isEqual(each, event));
-    earlyEvents.update(waiting, {events: [...others, event].slice(-mostEarlyEvents)});
-  }
-
   async function catchUpAfter(storing: Promise<void>, providerId: string) {
     const [waiting] = await Promise.all([
-      earlyEvents.get(messageIdOf(channel.id, providerId)),
+      unit.store.earlyEvents.get(messageIdOf(channel.id, providerId)),
       storing,
     ]);
-    if (waiting) {
-      earlyEvents.remove(waiting);
-      for (const early of waiting.events as ChannelEvent[]) {
-        await applyEvent(unit, features, channel, early);
-      }
-    }
+    await catchUp(unit, channel, waiting);
   }
 
   switch (event.kind) {
@@ -50,11 +73,13 @@ export async function applyEvent(
       const parent = await findMessage(unit, channel.id, event.comment.threadId);
       return parent
         ? catchUpAfter(receiveOwnComment(unit, parent, event), event.providerId)
-        : waitFor(event.comment.threadId);
+        : holdBack(unit, event, event.comment.threadId);
     }
     case 'revision': {
       const message = await findMessage(unit, channel.id, event.providerId);
-      return message ? reviseMessage(unit, message, event.revision) : waitFor(event.providerId);
+      return message
+        ? reviseMessage(unit, message, event.revision)
+        : holdBack(unit, event, event.providerId);
     }
     case 'status':
       return receiveStatus(unit, event);

@@ -1,0 +1,36 @@
+export const en = {
+  title: 'Knowledge base',
+  new: 'New article',
+  edit: 'Edit article',
+  ask: 'Ask a question',
+  helpArticle: 'Help article',
+  helpCentre: 'Your help centre',
+  publicLink: 'Public link',
+  updated: 'Updated {{date}}',
+  view: 'View',
+  write: 'Write',
+  preview: 'Preview',
+  nothingToPreview: 'Nothing is written yet.',
+  category: 'Category (optional)',
+  categories: 'Categories in use',
+  markdownHint: '## Heading, **bold**, - list, [link](https://…)',
+  audience: {
+    internal: 'Only your team can read it.',
+    public: 'Anyone can read it in your help centre, and the AI assistant can answer from it.',
+  },
+  empty: {
+    title: 'No articles yet',
+    hint: 'Write down the answers that your team and your customers look for.',
+  },
+  nonePublic: 'No public articles',
+  nonePublicHint: 'Only a public article has a link that a customer can open.',
+  deleteQuestion: 'Delete this article?',
+  deleteHint: 'Links to it will stop working.',
+  records: {articles: 'Article'},
+  fields: {title: 'Title', body: 'Text', visibility: 'Visibility'},
+  values: {articles: {internal: 'Internal', public: 'Public'}},
+  refusals: {
+    'knowledge-base-full':
+      'The knowledge base holds up to {{articles, number}} articles and {{characters, number}} characters.',
+  },
+};

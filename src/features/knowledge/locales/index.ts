@@ -1,0 +1,5 @@
+import {defineTexts} from '@core/i18n/defineTexts';
+import {en} from './en';
+import {es} from './es';
+
+export const {useText: useKnowledgeText, text: knowledgeText} = defineTexts('knowledge', {en, es});
