@@ -50,8 +50,14 @@ service cloud.firestore {
       match /appointments/{id} {
         allow read: if hasAny(['agenda.view']);
       }
+      match /articles/{id} {
+        allow read: if hasAny(['knowledge.view', 'knowledge.edit']);
+      }
       match /auditEntries/{id} {
         allow read: if hasAny(['admin.audit']);
+      }
+      match /boardTotals/{id} {
+        allow read: if hasAny(['deals.view', 'deals.stages']);
       }
       match /calendarBlocks/{id} {
         allow read: if hasAny(['agenda.view']);
@@ -59,8 +65,20 @@ service cloud.firestore {
       match /calendarLinks/{id} {
         allow read: if hasAny(['agenda.view']);
       }
+      match /campaignRecipients/{id} {
+        allow read: if hasAny(['campaigns.view']);
+      }
+      match /campaignTallies/{id} {
+        allow read: if hasAny(['campaigns.view', 'reports.view']);
+      }
+      match /campaigns/{id} {
+        allow read: if hasAny(['campaigns.view', 'reports.view']);
+      }
       match /channels/{id} {
         allow read: if isMember();
+      }
+      match /commissions/{id} {
+        allow read: if hasAny(['admin.partners']);
       }
       match /contactFields/{id} {
         allow read: if isMember();
@@ -74,14 +92,32 @@ service cloud.firestore {
       match /csatResponses/{id} {
         allow read: if hasAny(['inbox.view', 'reports.view']);
       }
+      match /deals/{id} {
+        allow read: if hasAny(['deals.view']);
+      }
+      match /emailDomains/{id} {
+        allow read: if hasAny(['admin.emailDomain', 'campaigns.view']);
+      }
       match /failedJobs/{id} {
         allow read: if hasAny(['admin.workspace']);
+      }
+      match /holds/{id} {
+        allow read: if hasAny(['inventory.view']);
       }
       match /imports/{id} {
         allow read: if hasAny(['contacts.import', 'catalogue.edit']);
       }
+      match /incidentUpdates/{id} {
+        allow read: if hasAny(['tickets.view']);
+      }
+      match /incidents/{id} {
+        allow read: if hasAny(['tickets.view']);
+      }
       match /invites/{id} {
         allow read: if hasAny(['admin.members']);
+      }
+      match /knowledgeBases/{id} {
+        allow read: if hasAny(['knowledge.view', 'knowledge.edit']);
       }
       match /members/{id} {
         allow read: if isMember();
@@ -89,15 +125,63 @@ service cloud.firestore {
       match /messages/{id} {
         allow read: if hasAny(['inbox.view']);
       }
+      match /notes/{id} {
+        allow read: if hasAny(['inbox.view']);
+      }
+      match /notificationSettings/{id} {
+        allow read: if isMember() && resource.data.uid == request.auth.uid;
+        allow get: if isOwn(id);
+        function isValid(data) {
+          return data.keys().hasOnly(['uid', 'mutedTopics', 'emailsWhenWaiting'])
+            && data.uid == request.auth.uid
+            && data.mutedTopics.hasOnly(["assignments","messages","handoffs","appointments","tickets","sales","stock","admin"])
+            && data.mutedTopics.size() <= 8
+            && data.emailsWhenWaiting is bool;
+        }
+        allow create, update: if isOwn(id) && isValid(request.resource.data);
+        allow delete: if isOwn(id);
+      }
       match /notifications/{id} {
         allow read: if isMember() && resource.data.uid == request.auth.uid;
         allow get: if isOwn(id);
       }
+      match /partners/{id} {
+        allow read: if hasAny(['deals.view', 'admin.partners']);
+      }
+      match /presence/{id} {
+        allow read: if hasAny(['inbox.view']);
+        function isValid(data) {
+          return data.keys().hasOnly(['uid', 'conversationId', 'until'])
+            && data.uid == request.auth.uid
+            && data.conversationId is string
+            && data.conversationId.size() <= 160
+            && data.until is int;
+        }
+        allow create, update: if isOwn(id) && isValid(request.resource.data);
+        allow delete: if isOwn(id);
+      }
       match /products/{id} {
         allow read: if hasAny(['catalogue.view']);
       }
+      match /quotes/{id} {
+        allow read: if hasAny(['deals.view']);
+      }
+      match /readMarks/{id} {
+        allow read: if isMember() && resource.data.uid == request.auth.uid;
+        allow get: if isOwn(id);
+        function isValid(data) {
+          return data.keys().hasOnly(['uid', 'notificationsUpTo'])
+            && data.uid == request.auth.uid
+            && data.notificationsUpTo is int;
+        }
+        allow create, update: if isOwn(id) && isValid(request.resource.data);
+        allow delete: if isOwn(id);
+      }
       match /roles/{id} {
         allow read: if isMember();
+      }
+      match /savedReplies/{id} {
+        allow read: if hasAny(['inbox.reply', 'inbox.savedReplies']);
       }
       match /segments/{id} {
         allow read: if hasAny(['contacts.view', 'campaigns.view']);
@@ -105,11 +189,26 @@ service cloud.firestore {
       match /services/{id} {
         allow read: if hasAny(['agenda.view']);
       }
+      match /stages/{id} {
+        allow read: if hasAny(['deals.view', 'deals.stages', 'reports.view']);
+      }
       match /stockLevels/{id} {
         allow read: if hasAny(['catalogue.view', 'inventory.view']);
       }
       match /stockMovements/{id} {
         allow read: if hasAny(['inventory.view']);
+      }
+      match /taxSettings/{id} {
+        allow read: if isMember();
+      }
+      match /templates/{id} {
+        allow read: if hasAny(['templates.edit', 'campaigns.view', 'inbox.reply']);
+      }
+      match /ticketEvents/{id} {
+        allow read: if hasAny(['tickets.view']);
+      }
+      match /tickets/{id} {
+        allow read: if hasAny(['tickets.view']);
       }
       match /timeOff/{id} {
         allow read: if hasAny(['agenda.view']);

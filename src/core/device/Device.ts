@@ -43,6 +43,11 @@ export interface Device extends Media {
   locate(): Promise<{lat: number; lng: number}>;
   /** Where a denied permission can be granted after all. A browser has no such place to open. */
   openSettings?(): Promise<void>;
+  /**
+   * Keeps a moving finger from scrolling while `isDragging`, until the returned function is called.
+   * Only a browser needs it: there, the start of a scroll cancels the drag.
+   */
+  guardDrags?(isDragging: () => boolean): () => void;
   Skeleton: ComponentType<SkeletonProps>;
   /** Fills its parent, and shrinks to stay above the keyboard. */
   KeyboardFrame: ComponentType<PropsWithChildren>;

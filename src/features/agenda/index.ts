@@ -1,5 +1,7 @@
-import type {AppFeature} from '@core/features/AppFeature';
+import type {ComponentType} from 'react';
+import type {AppFeature, Guarded} from '@core/features/AppFeature';
 import {deferred} from '@core/features/deferred';
+import type {Appointment} from '@domain/agenda/appointment';
 import type {LocalDateTime} from '@domain/time/zonedTime';
 import {timelineSource} from '@features/timeline/timelineSource';
 import {AppointmentEntry} from './components/AppointmentEntry';
@@ -16,6 +18,16 @@ declare module '@core/features/screens' {
     Services: undefined;
     WorkingHours: undefined;
     CalendarLink: undefined;
+  }
+}
+
+declare module '@core/features/AppFeature' {
+  interface Slots {
+    /** A part of an appointment's screen. */
+    appointmentSections: Guarded & {
+      name: string;
+      Section: ComponentType<{appointment: Appointment}>;
+    };
   }
 }
 

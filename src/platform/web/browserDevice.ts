@@ -19,6 +19,11 @@ export const browserDevice = (askForGrant: Device['askForGrant']): Device => ({
     return () => networkEvents.forEach(event => window.removeEventListener(event, listener));
   },
   askForGrant,
+  guardDrags(isDragging) {
+    const hold = (event: TouchEvent) => isDragging() && event.preventDefault();
+    document.addEventListener('touchmove', hold, {passive: false});
+    return () => document.removeEventListener('touchmove', hold);
+  },
   copyText: text => navigator.clipboard.writeText(text),
   Skeleton,
   KeyboardFrame,

@@ -1,3 +1,4 @@
+import {useSlot} from '@core/features/AppFeature';
 import {useAppNavigation, type ScreenProps} from '@core/features/screens';
 import {refusalText} from '@core/i18n/pooledText';
 import {useLiveRecord} from '@core/live/useLiveRecord';
@@ -54,6 +55,7 @@ function AppointmentDetail({appointment}: {appointment: Appointment}) {
     note,
     notices,
   } = appointment;
+  const sections = useSlot('appointmentSections');
   const hasStarted = useNow() >= start;
   const canChange = can('agenda.book') && isPlanned(appointment);
   const mark = useCommandAction(setAppointmentStatus);
@@ -141,6 +143,9 @@ function AppointmentDetail({appointment}: {appointment: Appointment}) {
             value={nameOf(agentUid) ?? common('formerMember')}
           />
         </Group>
+        {sections.map(({name, Section}) => (
+          <Section key={name} appointment={appointment} />
+        ))}
         <Group title={t('notices.title')}>
           {notices.map(notice => (
             <NoticeRow key={`${notice.kind}${notice.revision}${notice.channel}`} notice={notice} />

@@ -69,6 +69,9 @@ export function Sheet({title, onClose, isTall = false, hasUnsavedInput, children
           backgroundComponent={Background}
           enablePanDownToClose={!hasUnsavedInput}
           enableContentPanningGesture={false}
+          // Room for over-dragging would show in a browser, which scrolls to the focused control.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enableDynamicSizing={!isTall}
           snapPoints={isTall ? tallSnapPoints : undefined}
           maxDynamicContentSize={height * 0.9}
