@@ -45,5 +45,15 @@ export function analyserFor(language: Language) {
     return stem;
   }
 
-  return {stemOf, keywordsOf: (text: string) => wordsOf(text).filter(word => !fillers.has(word))};
+  /** Each two words in a row, fillers included. */
+  function phrasesOf(text: string): Set<string> {
+    const words = wordsOf(text).map(stemOf);
+    return new Set(words.slice(1).map((word, place) => `${words[place]} ${word}`));
+  }
+
+  return {
+    stemOf,
+    phrasesOf,
+    keywordsOf: (text: string) => wordsOf(text).filter(word => !fillers.has(word)),
+  };
 }

@@ -16,17 +16,17 @@ interface Indexed {
 
 const weights = {
   words: 0.15,
-  stems: 0.05,
-  fragments: 0.08,
-  sentence: 0.4,
-  sentencePair: 0.12,
-  phrase: 0.08,
+  stems: 0.02,
+  fragments: 0.068,
+  sentence: 0.38,
+  sentencePair: 0.16,
+  phrase: 0.26,
 };
 const ranking = {bm25: {k: 1.1, b: 0.7, d: 0}};
 const mostReranked = 12;
 const mostQuestionWords = 60;
 /** Fragments take several times the memory of words, so only an article's opening has them. */
-const mostFragmentedWords = 250;
+const mostFragmentedWords = 160;
 
 function indexBy(termsOf: (text: string) => string[]) {
   return new MiniSearch<Indexed>({
@@ -97,7 +97,7 @@ export class ArticleIndex {
       );
     const related = keywords.length > 0 ? [...byStem, ...byFragment.filter(hasHalfAWord)] : byWord;
     const bestFirst = (a: {score: number}, b: {score: number}) => b.score - a.score;
-    const closenessIn = this.closenessTo(keywords, byStem, byFragment);
+    const closenessIn = this.closenessTo(question, byStem, byFragment);
     return unique(related.map(({id}): string => id))
       .filter(isAllowed)
       .map(id => ({id, score: scores.get(id) ?? 0}))
@@ -109,9 +109,10 @@ export class ArticleIndex {
       .sort(bestFirst);
   }
 
-  /** Scores an article by the rare keywords that its best sentence, and its best two, hold together. */
-  private closenessTo(keywords: string[], byStem: SearchResult[], byFragment: SearchResult[]) {
-    const {keywordsOf, stemOf} = this.analyser;
+  /** Scores an article by the rare keywords in its best sentence and its best two, and by shared phrases. */
+  private closenessTo(question: string, byStem: SearchResult[], byFragment: SearchResult[]) {
+    const {keywordsOf, stemOf, phrasesOf} = this.analyser;
+    const keywords = keywordsOf(question);
     const openingOf = (word: string) => word.slice(0, fragmentLength);
     const rarityIn = (results: SearchResult[], term: string) => {
       const count = results.filter(({queryTerms}) => queryTerms.includes(term)).length;
@@ -126,9 +127,7 @@ export class ArticleIndex {
           : rarityIn(byFragment, openingOf(word)),
       ]),
     );
-    const phrases = keywords
-      .map(stemOf)
-      .flatMap((stem, place, stems) => (place > 0 ? [[stems[place - 1] ?? '', stem]] : []));
+    const phrases = phrasesOf(question);
     const weightOf = (rarity: Map<string, number>, terms: string[]) =>
       sum(unique(terms).map(term => rarity.get(term) ?? 0));
     const greatest = (values: number[]) => values.reduce((most, value) => Math.max(most, value), 0);
@@ -140,7 +139,6 @@ export class ArticleIndex {
         .split(/[.!?]\s|\n/)
         .map(sentence => [...topic, ...keywordsOf(sentence)]);
       const stemmed = sentences.map(words => words.map(stemOf));
-      const running = ` ${stemmed.flat().join(' ')} `;
       return (
         weights.sentence *
           greatest(sentences.map(words => weightOf(openingRarity, words.map(openingOf)))) +
@@ -150,11 +148,7 @@ export class ArticleIndex {
               weightOf(stemRarity, [...stems, ...(stemmed[place + 1] ?? [])]),
             ),
           ) +
-        weights.phrase *
-          weightOf(
-            stemRarity,
-            phrases.filter(phrase => running.includes(` ${phrase.join(' ')} `)).flat(),
-          )
+        weights.phrase * [...phrasesOf(body)].filter(phrase => phrases.has(phrase)).length
       );
     };
   }

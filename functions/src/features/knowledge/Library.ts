@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {LRUCache} from 'lru-cache';
 import type {Language} from '@domain/kernel/fields';
 import type {ArticleIndex} from '@domain/knowledge/articleIndex';
@@ -31,16 +32,34 @@ export class Library {
   }
 
   async search(question: string, {includesInternal = false, most = 20} = {}): Promise<Article[]> {
-    const {indexArticles} = await import('@domain/knowledge/articleIndex');
-    this.index ??= indexArticles([...this.articles.values()].map(searchable), this.language);
-    return this.index
+    const index = await this.inTurn(async () => (this.index ??= await this.buildIndex()));
+    return index
       .search(question, id => includesInternal || isPublic(this.articles.get(id)))
       .slice(0, most)
       .flatMap(({id}) => this.articles.get(id) ?? []);
   }
 
+  catchUp(scope: Scope, base: KnowledgeBase): Promise<void> {
+    return this.inTurn(() => this.readChanges(scope, base));
+  }
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    return inTurn(this.centreUrl, work);
+  }
+
+  /** A large library takes seconds, so other requests get their turn between articles. */
+  private async buildIndex(): Promise<ArticleIndex> {
+    const {indexArticles} = await import('@domain/knowledge/articleIndex');
+    const index = indexArticles([], this.language);
+    for (const article of this.articles.values()) {
+      index.put(searchable(article));
+      await setImmediate();
+    }
+    return index;
+  }
+
   /** Reads only the articles that changed, unless it has fallen further behind than the record goes. */
-  async catchUp({batch}: Scope, {version, changedIds}: KnowledgeBase): Promise<void> {
+  private async readChanges({batch}: Scope, {version, changedIds}: KnowledgeBase): Promise<void> {
     const missed = version - this.version;
     if (missed <= 0) {
       return;
@@ -82,13 +101,13 @@ export async function libraryOf(scope: Scope): Promise<Library | null> {
   if (!base) {
     return null;
   }
-  const key = `library/${id}/${language}`;
+  const key = `${id}/${language}`;
   const library =
     libraries.get(key) ?? new Library(helpCentreUrl(services.publicUrl, base), language);
   // Setting the same value again would keep its old size.
   libraries.delete(key);
   libraries.set(key, library, {size: base.characters + 1});
-  await inTurn(key, () => library.catchUp(scope, base));
+  await library.catchUp(scope, base);
   return library;
 }
 
