@@ -58,7 +58,7 @@ async function newKey() {
   return {
     privateKey,
     publicKey: publicKey.toString('base64'),
-    selector: `hilanda-${newId().slice(0, 6).toLowerCase()}`,
+    selector: `hilanda${newId().slice(0, 6).toLowerCase()}`,
   };
 }
 

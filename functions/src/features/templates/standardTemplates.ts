@@ -3,7 +3,7 @@ import type {Contact} from '@domain/contacts/records';
 import type {MessageContent} from '@domain/inbox/message';
 import {canSendOn, type StandardUse} from '@domain/templates/records';
 import {standardDrafts} from '@domain/templates/standardDrafts';
-import {whatsappContent} from '@domain/templates/wording';
+import {lackingFallback, whatsappContent} from '@domain/templates/wording';
 import {react, type Unit} from '@server/core/store/Unit';
 
 interface Occasion {
@@ -19,7 +19,7 @@ export async function standardTemplateContent(
   {channel, contact, use, values}: Occasion,
 ): Promise<MessageContent | null> {
   const template = await store.templates.get(use);
-  return template && canSendOn(template, channel.id)
+  return template && canSendOn(template, channel.id) && !lackingFallback(template)
     ? whatsappContent(template, {workspace, contact, values})
     : null;
 }
