@@ -47,6 +47,11 @@ type Rows = [MappedRow, ...MappedRow[]];
 const noValue = '—';
 const stockCount = wholeNumber(0, mostUnits);
 
+const nameIn = (row: MappedRow) => row.text('name').replace(/\s+/g, ' ');
+
+const isTotalRow = (row: MappedRow) =>
+  !row.text('sku') && /^(sub)?total(es|s)?:?$/i.test(nameIn(row));
+
 /** Shopify names a product's options on its first row only, and gives a plain product a dummy one. */
 function optionsOf(row: MappedRow, first: MappedRow): Map<string, string> {
   const numbered = optionNumbers.map(number => ({
@@ -64,7 +69,7 @@ function optionsOf(row: MappedRow, first: MappedRow): Map<string, string> {
 function groupIntoProducts(rows: readonly MappedRow[]): Rows[] {
   let nameAbove = '';
   const groups = groupBy(rows, row => {
-    nameAbove = row.text('name') || nameAbove;
+    nameAbove = nameIn(row) || nameAbove;
     if (row.text('handle')) {
       return `handle ${fold(row.text('handle'))}`;
     }
@@ -135,7 +140,7 @@ function readVariants(
       return [];
     }
     const sku =
-      given || claimSku(skuFrom(first.text('handle') || first.text('name'), values), takenKeys);
+      given || claimSku(skuFrom(first.text('handle') || nameIn(first), values), takenKeys);
     seenKeys.add(skuKeyOf(sku));
     combinations.add(combinationKey(values));
     return {
@@ -149,8 +154,8 @@ function readVariants(
 }
 
 function readProduct(group: Rows, facts: FileFacts): ImportedProduct[] {
-  const first = group.find(row => row.text('name')) ?? group[0];
-  const name = first.text('name');
+  const first = group.find(row => nameIn(row)) ?? group[0];
+  const name = nameIn(first);
   // The rest of Shopify's rows only add an image.
   const rows = group.filter(
     row => row === first || row.text('sku') || row.text('price') || optionsOf(row, first).size > 0,
@@ -191,7 +196,9 @@ export const productFormat: ImportFormat<ImportedProduct> = {
       takenKeys: new Set(rows.map(row => skuKeyOf(row.text('sku')))),
       seenKeys: new Set<string>(),
     };
-    return groupIntoProducts(rows).flatMap(group => readProduct(group, facts));
+    return groupIntoProducts(rows.filter(row => !isTotalRow(row))).flatMap(group =>
+      readProduct(group, facts),
+    );
   },
   describe: ({name, variants}) => ({
     title: name || (variants[0]?.sku ?? ''),

@@ -56,6 +56,9 @@ export interface Variant {
   /** Over all warehouses. Held units are among those on hand. */
   onHand: number;
   held: number;
+  /** Set while customers may be waiting for it, with the new units that none of them has heard of. */
+  isAwaited?: boolean;
+  unitsToAnnounce?: number;
   /** Null for a variant that the inventory does not list. */
   stockState: StockState | null;
   skuKey: string;
@@ -96,6 +99,8 @@ export const catalogueCollections = {
         'lowStockAt',
         'onHand',
         'held',
+        'isAwaited',
+        'unitsToAnnounce',
         'stockState',
         'skuKey',
         'sortName',

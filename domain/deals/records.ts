@@ -112,8 +112,8 @@ export const dealCollections = {
     indexes: [
       ['stageId', 'status', '-movedAt'],
       ['status', '-movedAt'],
-      ['contactId', '-createdAt'],
       ['contactId', '-movedAt'],
+      ['ownerUid', 'status'],
     ],
     unindexed: ['items', 'soldLots', 'stageHistory', 'lostReason'],
   }),

@@ -18,7 +18,8 @@ export interface Hold {
   dealId: string | null;
   lots: (Lot & {name: string})[];
   until: Instant;
-  status: 'active' | 'released' | 'expired' | 'sold';
+  /** `quoted` when the hold of an accepted quote took it over. */
+  status: 'active' | 'released' | 'expired' | 'quoted' | 'sold';
   placedByUid: string;
   createdAt: Instant;
   variantIds: string[];

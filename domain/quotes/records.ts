@@ -37,6 +37,8 @@ export interface Quote {
   parties: QuoteParties | null;
   answerUrl: string;
   pdfUrl: string;
+  /** The variant that there was too little of when it was accepted, so that nothing was held. */
+  shortOf?: string;
   createdByUid: string;
   createdAt: Instant;
   sentAt: Instant | null;
@@ -86,6 +88,7 @@ export const quoteCollections = {
         'parties',
         'answerUrl',
         'pdfUrl',
+        'shortOf',
         'createdByUid',
         'createdAt',
         'sentAt',

@@ -61,6 +61,29 @@ test.describe('the pipeline and quotes', {tag: '@sales'}, () => {
     await expect.poll(() => stageOf(business, dealId)).toBe('Negotiating');
   });
 
+  test('a board of 2,000 deals loads one page for each stage', async ({app, page, business}) => {
+    const {id, ...deal} = await business.get(
+      'deals',
+      (await addDeal(business, {value: '10'})).dealId,
+    );
+    const stages = await business.list('stages', {orderBy: 'order'});
+    await Promise.all(
+      stages.map(({id: stageId}) =>
+        business.write(({store}) =>
+          Array.from({length: stageId === deal.stageId ? 499 : 500}, () =>
+            store.deals.create({...deal, stageId}),
+          ),
+        ),
+      ),
+    );
+    await app.signIn(business, '/pipeline');
+    await expect(app.text(/^500 deals · PEN.5,000\.00$/)).toHaveCount(4);
+    await expect(app.button('Show more')).toHaveCount(4);
+    await expect(page.getByText('Ana Ruiz')).toHaveCount(44);
+    await app.button('Show more').first().scrollIntoViewIfNeeded();
+    await expect(cardIn(app, 'New')).toHaveCount(22);
+  });
+
   test('a move made offline says so, and the card returns', async ({app, context, business}) => {
     await addDeal(business);
     await app.signIn(business, '/pipeline');

@@ -36,7 +36,11 @@ export async function winDeal(
     // The commission will need it.
     deal.partnerId && unit.store.partners.get(deal.partnerId),
   ]);
-  const {taken: soldLots, missing} = await takeFromHolds(unit, holds, dealId, goods);
+  const {taken: soldLots, missing} = await takeFromHolds(unit, holds, {
+    dealId,
+    needs: goods,
+    endAs: 'sold',
+  });
   for (const need of missing) {
     if (!warehouseId) {
       throw new Refusal('required', {field: 'warehouseId'});

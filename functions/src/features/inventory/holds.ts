@@ -119,8 +119,7 @@ export async function holdStock(
 export async function takeFromHolds(
   unit: Unit,
   holds: readonly Hold[],
-  dealId: string,
-  needs: readonly Need[],
+  {dealId, needs, endAs}: {dealId: string; needs: readonly Need[]; endAs: 'sold' | 'quoted'},
 ) {
   const taken: Lot[] = [];
   let missing = needs;
@@ -130,7 +129,7 @@ export async function takeFromHolds(
   ]) {
     const {drawn, spare, unmet} = drawFrom(hold.lots, missing);
     if (hold.dealId || spare.length === 0) {
-      await endHold(unit, hold, drawn.length > 0 ? 'sold' : 'released');
+      await endHold(unit, hold, drawn.length > 0 ? endAs : 'released');
     } else {
       await unhold(unit, drawn);
       unit.store.holds.update(hold, {lots: spare});

@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import type {NativeScrollEvent, NativeSyntheticEvent, ScrollView, View} from 'react-native';
 import {useAnimatedStyle, useSharedValue, type SharedValue} from 'react-native-reanimated';
+import {useDevice} from '@core/runtime/Runtime';
 import type {Deal} from '@domain/deals/records';
 import {space} from '@shared/constants';
 
@@ -35,10 +36,13 @@ export function useBoardDrag(columnCount: number, onDrop: (deal: Deal, column: n
   const anchor = useSharedValue({x: 0, y: 0});
   const [lifted, setLifted] = useState<Deal | null>(null);
   const [target, setTarget] = useState(-1);
-  const latest = useRef({onDrop, columnCount});
+  const latest = useRef({onDrop, columnCount, lifted});
   useEffect(() => {
-    latest.current = {onDrop, columnCount};
+    latest.current = {onDrop, columnCount, lifted};
   });
+
+  const {guardDrags} = useDevice();
+  useEffect(() => guardDrags?.(() => latest.current.lifted !== null), [guardDrags]);
 
   const columnUnderPointer = useCallback(() => {
     const along =

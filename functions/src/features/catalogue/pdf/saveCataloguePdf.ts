@@ -12,7 +12,7 @@ import {drawCatalogue} from './drawCatalogue';
 
 /** What all the photos together may take of the 16 MB that a file can be. */
 const photoBudget = megabytes(12);
-const photosAtOnce = 16;
+const photosAtOnce = 8;
 /** Sides in pixels, tried in turn until a photo fits its share. */
 const smallerSides = [340, 260, 180, 100];
 

@@ -1,0 +1,42 @@
+import type {PropsWithChildren} from 'react';
+import {useAppNavigation} from '@core/features/screens';
+import {useMembership} from '@core/session/Membership';
+import {ActionMenu, Avatar, Card, Inline, Stack, Text, type SheetAction} from '@shared/components';
+import {commonText} from '@shared/locales';
+import {useSellingText} from '../locales';
+
+interface Props extends PropsWithChildren {
+  customer: {contactId: string; contactName: string};
+  actions: (SheetAction | false)[];
+}
+
+/** A customer and what is kept or awaited for them. */
+export function CustomerCard({customer: {contactId, contactName}, actions, children}: Props) {
+  const t = useSellingText();
+  const navigation = useAppNavigation();
+  const {can} = useMembership();
+  const name = contactName || commonText('unnamedCustomer');
+  return (
+    <Card>
+      <Inline align="top" gap="md">
+        <Avatar name={contactName} />
+        <Stack grow gap="xs">
+          <Text variant="rowTitle">{name}</Text>
+          {children}
+        </Stack>
+        <ActionMenu
+          title={name}
+          label={t('actionsFor', {name})}
+          actions={[
+            can('contacts.view') && {
+              icon: 'user',
+              label: t('openContact'),
+              onPress: () => navigation.navigate('Contact', {contactId}),
+            },
+            ...actions,
+          ]}
+        />
+      </Inline>
+    </Card>
+  );
+}

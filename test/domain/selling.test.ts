@@ -1,0 +1,53 @@
+import {rankByWords} from '@domain/selling/matching';
+import {mayBeOrder, quantityIn} from '@domain/selling/orderText';
+
+test.each([
+  ['2 polos', 2],
+  ['x3', 3],
+  ['a dozen', 12],
+  ['two dozen', 24],
+  ['half a dozen', 6],
+  ['media docena de gorros', 6],
+  ['una chalina', 1],
+  ['1,200 units', 1200],
+  ['polos', null],
+  ['2 in size 38', null],
+])('the quantity in %j is %s', (text, qty) => {
+  expect(quantityIn(text)).toBe(qty);
+});
+
+describe('matching words to variants', () => {
+  const variants = [
+    'Polo · Black / M',
+    'Polo · Black / L',
+    'Polo · White / M',
+    'Chompa · Negro / S',
+    'Wool scarf',
+    'Andean beanie',
+    'Pantalón · Azul',
+  ].map((name, index) => ({name, sku: `AB-12${index}`}));
+
+  test.each([
+    ['black polos in M', 'Polo · Black / M', true],
+    ['large black polo', 'Polo · Black / L', true],
+    ['chompas negras talla S', 'Chompa · Negro / S', true],
+    ['scarves', 'Wool scarf', true],
+    ['beanies', 'Andean beanie', true],
+    ['pantalones azules', 'Pantalón · Azul', true],
+    ['ab122', 'Polo · White / M', true],
+    ['black polo', 'Polo · Black / M', false],
+    ['red scarf', 'Wool scarf', false],
+    ['umbrella', undefined, false],
+  ])('%j means %j, certain: %s', (text, name, certain) => {
+    const {ranked, isCertain} = rankByWords(text, variants);
+    expect([ranked[0]?.name, isCertain]).toEqual([name, certain]);
+  });
+});
+
+test('only what could be an order is offered for quoting', () => {
+  expect(
+    ['2 black polos', 'Quiero la chalina gris', 'Good morning!', '5', 'RUC 20601234567'].filter(
+      text => mayBeOrder({text}),
+    ),
+  ).toEqual(['2 black polos', 'Quiero la chalina gris']);
+});

@@ -1,0 +1,28 @@
+import {type Business} from '@dev/backend/Business';
+import {type Line, type Customer} from '@dev/customers/Line';
+import {saveAppointment} from '@domain/agenda/commands';
+import {addDays, startOfWeek, toLocalDate} from '@domain/time/zonedTime';
+
+/** A customer who has just written. */
+export async function chatWith(line: Line, customer: Customer, text = 'Hello') {
+  await line.write(customer, text);
+  const {id: conversationId, contactId} = await line.conversationWith(customer);
+  return {conversationId, contactId};
+}
+
+export const lastTo = async (line: Line, customer: Customer) =>
+  (await line.received(customer)).at(-1);
+
+/** A time on a Tuesday that is more than a week ahead. */
+export const onTuesday = (time: string) =>
+  `${addDays(startOfWeek(toLocalDate(Date.now(), 'America/Lima')), 15)}T${time}`;
+
+export const bookOnTuesday = (business: Business, {contactId}, time: string, details = {}) =>
+  business.run(saveAppointment, {
+    contactId,
+    agentUid: business.uid,
+    start: onTuesday(time),
+    durationMin: 30,
+    reminders: [],
+    ...details,
+  });
