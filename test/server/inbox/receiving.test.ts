@@ -12,6 +12,15 @@ test('fifty simultaneous first messages give one contact and one conversation', 
   expect(await business.list('messages')).toHaveLength(50);
 });
 
+test("a known sender's webhook stays within its budget of documents", async () => {
+  const {backend, whatsapp} = await testShop();
+  const {meter} = backend.services;
+  await whatsapp.write(rosa, 'Hello');
+  const before = meter.read + meter.written;
+  await whatsapp.write(rosa, 'Hello again');
+  expect(meter.read + meter.written - before).toBeLessThanOrEqual(14);
+});
+
 test('the handshake echoes the challenge only for the right token', async () => {
   const {url, verifyToken} = (await testShop()).whatsapp.webhook;
   const ask = token =>

@@ -50,7 +50,7 @@ export function ToolsMenu({
   );
 }
 
-/** Buttons for the tools that still work while a plain reply cannot be sent. */
+/** The tools that still work while a plain reply cannot be sent. */
 export function ToolsDespite({
   obstacle,
   conversation,
@@ -58,16 +58,25 @@ export function ToolsDespite({
   obstacle: FailureReason;
   conversation: Conversation;
 }) {
-  const {actions, sheet} = useTools(
+  const t = useInboxText();
+  const forCustomer = useTools(
     conversation,
-    tool => tool.isForTeam || (tool.worksWhenShut && obstacle === 'window-shut'),
+    tool => tool.worksWhenShut && obstacle === 'window-shut',
   );
+  const forTeam = useTools(conversation, tool => tool.isForTeam);
   return (
     <>
-      {actions.map(action => (
+      {forCustomer.actions.map(action => (
         <Button key={action.label} variant="outline" {...action} />
       ))}
-      {sheet}
+      <ActionMenu
+        icon="edit-3"
+        label={t('composer.teamTools')}
+        title={t('composer.teamTools')}
+        actions={forTeam.actions}
+      />
+      {forCustomer.sheet}
+      {forTeam.sheet}
     </>
   );
 }

@@ -11,6 +11,7 @@ import {
   Icon,
   Inline,
   ScrollBody,
+  Stack,
   Text,
   WithRecord,
   type Glyph,
@@ -58,9 +59,9 @@ function Summary({contact}: {contact: Contact}) {
         values.filter(Boolean).map(value => (
           <Inline key={icon + value}>
             <Icon name={icon} size={16} />
-            <Text selectable grow>
-              {value}
-            </Text>
+            <Stack grow>
+              <Text selectable>{value}</Text>
+            </Stack>
           </Inline>
         )),
       )}

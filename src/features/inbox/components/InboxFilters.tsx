@@ -1,7 +1,11 @@
+import type {PropsWithChildren} from 'react';
+import {StyleSheet} from 'react-native';
 import {useMembership} from '@core/session/Membership';
 import type {Conversation} from '@domain/inbox/conversation';
 import {useChannels} from '@features/channels/hooks/useChannels';
-import {ChannelTile, Chip, ChipBar, FilterChip} from '@shared/components';
+import {ChannelTile, Chip, ChipBar, FilterChip, Inline} from '@shared/components';
+import {space} from '@shared/constants';
+import {useIsWide} from '@shared/theme/theme';
 import {useInboxText} from '../locales';
 
 export type InboxFilter = Pick<Conversation, 'tray'> &
@@ -18,6 +22,7 @@ export function InboxFilters({
 }) {
   const t = useInboxText();
   const {member} = useMembership();
+  const Bar = useIsWide() ? WrappingBar : ChipBar;
   const channels = useChannels().rows.map(({id, name, address, type}) => ({
     value: id,
     label: name,
@@ -46,7 +51,7 @@ export function InboxFilters({
   );
 
   return (
-    <ChipBar>
+    <Bar>
       {assigneeChip(t('filter.mine'), member.uid)}
       {assigneeChip(t('unassigned'), null)}
       {trayChip('closed')}
@@ -58,6 +63,19 @@ export function InboxFilters({
         onChange={channelId => onChange({...filter, channelId})}
       />
       {trayChip('snoozed')}
-    </ChipBar>
+    </Bar>
   );
 }
+
+/** A mouse cannot swipe to the chips that do not fit. */
+function WrappingBar({children}: PropsWithChildren) {
+  return (
+    <Inline wrap style={styles.wrapping}>
+      {children}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapping: {rowGap: 0, paddingHorizontal: space.lg, paddingTop: space.sm},
+});

@@ -9,7 +9,7 @@ import {ConversationBody} from './ConversationBody';
 import {CustomerPane} from './CustomerPane';
 
 /** In points: below this, a third pane would leave the conversation narrower than a phone. */
-const threePaneWidth = 1200;
+const threePaneWidth = 1240;
 
 export function InboxPanes({list, openId}: {list: ReactNode; openId: string | undefined}) {
   const t = useInboxText();
@@ -52,5 +52,5 @@ const useStyles = themedStyles(palette => ({
   panes: {flex: 1, flexDirection: 'row'},
   list: {width: 340, borderRightWidth: 1, borderColor: palette.divider},
   conversation: {flex: 1},
-  customer: {width: 264, borderLeftWidth: 1, borderColor: palette.divider},
+  customer: {width: 284, borderLeftWidth: 1, borderColor: palette.divider},
 }));

@@ -85,6 +85,7 @@ export const en = {
     replying_one: '{{names}} is replying…',
     replying_other: '{{names}} are replying…',
     tools: 'Add to reply',
+    teamTools: 'Add a note',
     label: 'Write a reply',
     send: 'Send',
     windowShutsIn: 'The 24-hour reply window closes in {{time}}.',

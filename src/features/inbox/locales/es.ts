@@ -87,6 +87,7 @@ export const es: typeof en = {
     replying_one: '{{names}} está respondiendo…',
     replying_other: '{{names}} están respondiendo…',
     tools: 'Añadir a la respuesta',
+    teamTools: 'Añadir una nota',
     label: 'Escribe una respuesta',
     send: 'Enviar',
     windowShutsIn: 'La ventana de 24 horas se cierra en {{time}}.',
