@@ -19,15 +19,15 @@ Gonzalo Ibáñez;987000306;;;La Molina, Lima;vip;L;1970-07-30;
 Noemí Valdivia;;noemi.valdivia@example.com;;Trujillo;newsletter;M;;yes`;
 
 const prospects = `Company;Category;Address;Phone;Email;Website;Latitude;Longitude
-Hotel Malecón Azul;Hotel;Malecón Cisneros 1240, Miraflores;987000401;reservas@maleconazul.example;maleconazul.example;-12.1232;-77.0401
-Boutique Killa;Boutique;Av. La Mar 770, Miraflores;987000402;hola@killa.example;killa.example;-12.1128;-77.0452
-Posada del Puente;Hotel;Jr. Ayacucho 215, Barranco;987000403;;posadadelpuente.example;-12.1490;-77.0226
-Galería Tupu;Gift shop;Av. Petit Thouars 5321, Miraflores;987000404;ventas@tupu.example;;-12.1160;-77.0285
-Hotel El Olivo Viejo;Hotel;Calle Pancho Fierro 190, San Isidro;987000405;compras@olivoviejo.example;olivoviejo.example;-12.0983;-77.0358
-Regalos La Unión;Gift shop;Jr. de la Unión 860, Lima;987000406;;;-12.0504;-77.0338
-Estudio Pampa Interiores;Interior design;Av. El Polo 505, Surco;987000407;estudio@pampa.example;pampa.example;-12.1012;-76.9718
-Hostal Siete Ventanas;Hotel;Calle Siete Ventanas 207, Cusco;987000408;;;;
-Tejidos del Misti;Boutique;Calle Santa Catalina 115, Arequipa;987000409;;;;`;
+Hotel Malecón Azul;Hotel;Malecón Cisneros 1240, Miraflores;986100401;reservas@maleconazul.example;maleconazul.example;-12.1232;-77.0401
+Boutique Killa;Boutique;Av. La Mar 770, Miraflores;986100402;hola@killa.example;killa.example;-12.1128;-77.0452
+Posada del Puente;Hotel;Jr. Ayacucho 215, Barranco;986100403;;posadadelpuente.example;-12.1490;-77.0226
+Galería Tupu;Gift shop;Av. Petit Thouars 5321, Miraflores;986100404;ventas@tupu.example;;-12.1160;-77.0285
+Hotel El Olivo Viejo;Hotel;Calle Pancho Fierro 190, San Isidro;986100405;compras@olivoviejo.example;olivoviejo.example;-12.0983;-77.0358
+Regalos La Unión;Gift shop;Jr. de la Unión 860, Lima;986100406;;;-12.0504;-77.0338
+Estudio Pampa Interiores;Interior design;Av. El Polo 505, Surco;986100407;estudio@pampa.example;pampa.example;-12.1012;-76.9718
+Hostal Siete Ventanas;Hotel;Calle Siete Ventanas 207, Cusco;986100408;;;;
+Tejidos del Misti;Boutique;Calle Santa Catalina 115, Arequipa;986100409;;;;`;
 
 export async function seedContacts({backend, business, agent}: Sample) {
   await business.run(saveCustomField, {
