@@ -14,8 +14,8 @@ export interface CustomField {
   choices: string[];
 }
 
-/** Templates' own variables, and the one lower-case key that every object inherits. */
-const reservedIds = [
+/** The variables that templates have beside the custom fields. */
+export const builtInVariables = [
   'first_name',
   'name',
   'company',
@@ -24,8 +24,10 @@ const reservedIds = [
   'date',
   'time',
   'product',
-  'constructor',
-];
+] as const;
+
+/** `constructor` is the one lower-case key that every object inherits. */
+const reservedIds = [...builtInVariables, 'constructor'];
 
 /** `Talla de poncho` becomes `talla_de_poncho`, with a number if that is taken. */
 export function fieldIdFor(name: string, existing: readonly CustomField[]): string {
