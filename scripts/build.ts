@@ -1,15 +1,3 @@
-/** Builds what `firebase deploy` uploads: the functions, with the portal that they serve. */
-import {rmSync} from 'node:fs';
-import {build} from 'esbuild';
-import {prepareFunctions} from './functionsBuild';
-import {buildPortal} from './portalBuild';
+import {buildRelease} from './buildRelease';
 
-const folder = 'functions/dist';
-
-async function main() {
-  rmSync(folder, {recursive: true, force: true});
-  await build(prepareFunctions('functions/src/index.ts', folder));
-  await buildPortal('web', `${folder}/portal`);
-}
-
-void main();
+void buildRelease('functions/dist');

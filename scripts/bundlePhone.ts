@@ -1,7 +1,8 @@
 /** Makes the release bundle of each platform and compiles it to Hermes bytecode. */
 import {execFileSync} from 'node:child_process';
-import {mkdirSync, statSync} from 'node:fs';
+import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import {join} from 'node:path';
+import {requireShippable} from './requireShippable';
 
 const folder = 'build/phone';
 const compilerFolders: Partial<Record<NodeJS.Platform, string>> = {
@@ -33,6 +34,8 @@ for (const platform of ['ios', 'android']) {
   execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'bundle', ...flags], {
     stdio: 'inherit',
   });
+  const {sources}: {sources: string[]} = JSON.parse(readFileSync(`${script}.map`, 'utf8'));
+  requireShippable(`The ${platform} bundle`, sources, readFileSync(script, 'utf8'));
   execFileSync(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, script], {stdio: 'inherit'});
   console.log(
     `${platform}: ${megabytes(script)} MB of JavaScript, ${megabytes(bytecode)} MB of bytecode`,

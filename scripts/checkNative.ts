@@ -6,10 +6,13 @@ interface Autolinking {
   dependencies: Record<string, {platforms: Record<'ios' | 'android', object | null>}>;
 }
 
-const reactNative = (...args: string[]) => execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...args], {encoding: 'utf8'});
+const reactNative = (...args: string[]) =>
+  execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...args], {encoding: 'utf8'});
 
 const {project, dependencies}: Autolinking = JSON.parse(reactNative('config'));
-const unlinked = Object.entries({...dependencies, 'the app': {platforms: project}}).filter(([, {platforms}]) => !platforms.ios || !platforms.android).map(([name]) => name);
+const unlinked = Object.entries({...dependencies, 'the app': {platforms: project}})
+  .filter(([, {platforms}]) => !platforms.ios || !platforms.android)
+  .map(([name]) => name);
 if (unlinked.length > 0) {
   throw new Error(`Not linked on both platforms: ${unlinked.join(', ')}`);
 }

@@ -6,7 +6,8 @@ import sharp from 'sharp';
 const source = readFileSync('web/public/icon.svg', 'utf8');
 const ground = /<rect id="ground"[^>]*>/;
 
-const withCorners = (radius: number) => source.replace(ground, rect => rect.replace(/rx="\d+"/, `rx="${radius}"`));
+const withCorners = (radius: number) =>
+  source.replace(ground, rect => rect.replace(/rx="\d+"/, `rx="${radius}"`));
 /** Android shows the middle 72 of an adaptive icon's 108 points, over a background of its own. */
 const foreground = source.replace(ground, '').replace('0 0 96 96', '-24 -24 144 144');
 
@@ -33,7 +34,9 @@ async function main() {
     await render(svg, size).toFile(path);
   }
   // Xcode makes the other sizes. The App Store wants it square, and without an alpha channel.
-  await render(withCorners(0), 1024).removeAlpha().toFile(`${iosAssets}/AppIcon.appiconset/icon.png`);
+  await render(withCorners(0), 1024)
+    .removeAlpha()
+    .toFile(`${iosAssets}/AppIcon.appiconset/icon.png`);
 }
 
 void main();

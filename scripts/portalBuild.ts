@@ -65,9 +65,11 @@ export async function portalConfig(
   };
 }
 
-export async function buildPortal(root: string, folder: string): Promise<void> {
+/** Gives the script chunks that it wrote. */
+export async function buildPortal(root: string, folder: string) {
   const {build, mergeConfig} = await import('vite');
-  await build(
+  const built = await build(
     mergeConfig(await portalConfig(root, 'production'), {build: {outDir: resolve(folder)}}),
   );
+  return 'output' in built ? built.output.filter(file => file.type === 'chunk') : [];
 }

@@ -7,10 +7,15 @@ import {browserIdentity} from '@platform/web/identity';
 import settings from '../deployment.json';
 import {mountPortal} from './mountPortal';
 
-const deployment = readDeployment(settings);
-
-mountPortal({
-  ...connectFirebase(deployment, browserLocalPersistence),
-  publicUrl: deployment.publicUrl,
-  device: browserDevice(browserIdentity(deployment)),
-});
+try {
+  const deployment = readDeployment(settings);
+  mountPortal({
+    ...connectFirebase(deployment, browserLocalPersistence),
+    publicUrl: deployment.publicUrl,
+    device: browserDevice(browserIdentity(deployment)),
+  });
+} catch (error) {
+  // On the page, so that whoever deployed it sees which setting is missing.
+  document.body.textContent = String(error);
+  throw error;
+}

@@ -15,6 +15,7 @@ import {seedSales} from './sales';
 import type {Sample} from './Sample';
 import {seedSelling} from './selling';
 import {seedSupport} from './support';
+import {seedTeam} from './team';
 
 const seeders: ((sample: Sample) => Promise<void>)[] = [
   seedHistory,
@@ -28,6 +29,7 @@ const seeders: ((sample: Sample) => Promise<void>)[] = [
   seedCampaigns,
   seedAssistant,
   seedSelling,
+  seedTeam,
 ];
 
 async function openShop(backend: Backend): Promise<Sample> {

@@ -21,7 +21,7 @@ export interface StackOptions {
   functionsEntry?: string;
   dataFolder?: string;
   onLine?(line: string): void;
-  /** Runs first. Meanwhile webhooks and jobs go to this backend alone, so its clock rules. */
+  /** Runs in process, before the ticker starts. */
   prepare?(backend: Backend): Promise<void>;
 }
 
@@ -67,12 +67,19 @@ export async function startStack({
   aimAdminSdkAt(hosts);
   const backend = new Backend(projectId, addresses);
   standIns.app.use(customerPage(backend), providerPage(backend));
-  if (prepare) {
+
+  /** Meanwhile, webhooks and jobs go to this process's backend alone, so its clock rules. */
+  async function inProcess<Result>(work: (backend: Backend) => Promise<Result>) {
     await emulators.setTriggers(false);
     endpoint = endpointOf(backend.server);
-    await prepare(backend);
+    const result = await work(backend);
     endpoint = emulatedEndpoint;
     await emulators.setTriggers(true);
+    return result;
+  }
+
+  if (prepare) {
+    await inProcess(prepare);
   }
   const ticker = startTicker(backend);
 
@@ -81,6 +88,7 @@ export async function startStack({
     portalUrl: portal.url,
     backend,
     ticker,
+    inProcess,
     folder,
     async stop() {
       await ticker.stop();

@@ -7,6 +7,7 @@ export interface Profile {
   id: string;
   language?: Language;
   appearance?: (typeof appearances)[number];
+  hidesChecklist?: boolean;
   /** A preference only: access comes from the membership. */
   activeWorkspaceId?: string;
 }

@@ -47,9 +47,10 @@ service cloud.firestore {
 
     match /users/{uid} {
       function isValid(data) {
-        return data.keys().hasOnly(['language', 'appearance', 'activeWorkspaceId'])
+        return data.keys().hasOnly(['language', 'appearance', 'hidesChecklist', 'activeWorkspaceId'])
           && data.get('language', 'en') in ${list(languages)}
           && data.get('appearance', 'system') in ${list(appearances)}
+          && data.get('hidesChecklist', false) is bool
           && data.get('activeWorkspaceId', '') is string
           && data.get('activeWorkspaceId', '').size() <= 160;
       }

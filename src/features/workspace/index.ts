@@ -1,5 +1,6 @@
 import type {AppFeature} from '@core/features/AppFeature';
 import {deferred} from '@core/features/deferred';
+import {SetupChecklist} from './components/SetupChecklist';
 import {workspaceText} from './locales';
 
 declare module '@core/features/screens' {
@@ -27,6 +28,7 @@ export const workspaceFeature: AppFeature = {
     },
   },
   slots: {
+    inboxBanners: [{Banner: SetupChecklist}],
     menu: [
       {
         section: 'admin',

@@ -1,4 +1,5 @@
 import {projectId} from '@dev/addresses';
+import {seedOnce} from '@dev/sample';
 import {aimAdminSdkAt} from '@dev/stack/emulators';
 import {runningStack, type StackAddresses} from '@dev/stack/runningStack';
 import {startStack} from '@dev/stack/startStack';
@@ -11,7 +12,7 @@ function shareWithWorkers({addresses, portalUrl}: StackAddresses) {
 
 /** Starts a deployment on free ports. `REUSE_DEV=1` tests the running `npm run dev` instead. */
 export default async function globalSetup() {
-  const stack = process.env.REUSE_DEV ? null : await startStack();
+  const stack = process.env.REUSE_DEV ? null : await startStack({prepare: seedOnce});
   shareWithWorkers(stack ?? runningStack());
   return async () => {
     const missing = await missingIndexes(projectId);

@@ -68,6 +68,13 @@ export const handOverJob = defineJob<{uid: string; heirUid: string}>({
       {where: {assigneeUid: uid, status: 'open'}, orderBy: '-lastMessageAt'},
       {assigneeUid: heirUid},
     );
+    await reassign(scope, 'deals', {where: {ownerUid: uid, status: 'open'}}, {ownerUid: heirUid});
+    await reassign(
+      scope,
+      'tickets',
+      {where: {assigneeUid: uid, resolvedAt: null}},
+      {assigneeUid: heirUid},
+    );
     await moveAppointments(scope, uid, heirUid);
   },
 });

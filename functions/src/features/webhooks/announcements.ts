@@ -48,6 +48,22 @@ const became =
     statuses.includes(after?.status ?? '') && !statuses.includes(before?.status ?? '');
 
 export const announcements = [
+  announce('deals', ['id', 'contactId', 'stageId', 'value', 'status', 'ownerUid', 'closedAt'], {
+    'deal.created': isCreated,
+    'deal.moved': ({before, after}) => before && after && before.stageId !== after.stageId,
+    'deal.won': became('won'),
+    'deal.lost': became('lost'),
+  }),
+  announce('quotes', ['id', 'dealId', 'number', 'total', 'status'], {
+    'quote.sent': became('sent'),
+    'quote.accepted': became('accepted'),
+    'quote.rejected': became('rejected'),
+  }),
+  announce('tickets', ['id', 'contactId', 'subject', 'priority', 'status', 'dueAt', 'breached'], {
+    'ticket.created': isCreated,
+    'ticket.resolved': became('resolved', 'closed'),
+    'ticket.breached': ({before, after}) => after?.breached && !before?.breached,
+  }),
   announce(
     'contacts',
     ['id', 'names', 'phones', 'emails', 'company', 'tags', 'customFields', 'source', 'createdAt'],

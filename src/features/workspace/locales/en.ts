@@ -15,6 +15,18 @@ export const en = {
     action: 'Export all data',
     hint: 'Take a copy of every record and file, as one ZIP archive.',
   },
+  setup: {
+    title: 'Finish setting up',
+    progress: '{{done}} of {{total}}',
+    done: 'Done',
+    hide: 'Hide this checklist',
+    channel: 'Connect your channels',
+    team: 'Invite your team',
+    contacts: 'Import your contacts',
+    products: 'Add your products',
+    services: 'Add services to book',
+    tax: 'Enter your tax details',
+  },
   records: {workspaces: 'Workspace'},
   fields: {
     country: 'Country',

@@ -17,6 +17,18 @@ export const es: typeof en = {
     action: 'Exportar todos los datos',
     hint: 'Llévate una copia de cada registro y archivo, en un ZIP.',
   },
+  setup: {
+    title: 'Termina de configurar',
+    progress: '{{done}} de {{total}}',
+    done: 'Hecho',
+    hide: 'Ocultar esta lista',
+    channel: 'Conecta tus canales',
+    team: 'Invita a tu equipo',
+    contacts: 'Importa tus contactos',
+    products: 'Añade tus productos',
+    services: 'Añade servicios para reservar',
+    tax: 'Escribe tus datos fiscales',
+  },
   records: {workspaces: 'Espacio de trabajo'},
   fields: {
     country: 'País',

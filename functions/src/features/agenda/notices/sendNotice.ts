@@ -14,6 +14,7 @@ import {queueMail} from '@server/core/mail/queueMail';
 import {noticeTo} from '@server/core/notices/noticeTo';
 import type {Unit} from '@server/core/store/Unit';
 import {notify} from '@server/core/team/notify';
+import {standardTemplateContent} from '../../templates/standardTemplates';
 import {answerLinks, answers, choiceIdOf, type Asked} from './answers';
 import {calendarFile} from './calendarFile';
 import {wordingOf} from './wording';
@@ -47,7 +48,15 @@ const senders: Record<ReminderChannel, (unit: Unit, telling: Telling) => Promise
       content: {text: wording.notice[kind], choices},
       origin: originOf(appointment),
       onlyWhatsapp: true,
-      whenShut: async () => null,
+      whenShut: async channel =>
+        kind === 'cancellation'
+          ? null
+          : standardTemplateContent(unit, {
+              channel,
+              contact,
+              use: kind === 'confirmation' ? kind : 'reminder',
+              values: wording.values,
+            }),
     });
     return message
       ? carriedBy(message)
