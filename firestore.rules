@@ -126,6 +126,9 @@ service cloud.firestore {
       match /messages/{id} {
         allow read: if hasAny(['inbox.view']);
       }
+      match /missedDemand/{id} {
+        allow read: if hasAny(['inventory.view', 'reports.view']);
+      }
       match /notes/{id} {
         allow read: if hasAny(['inbox.view']);
       }
@@ -216,6 +219,9 @@ service cloud.firestore {
       }
       match /variants/{id} {
         allow read: if hasAny(['catalogue.view', 'inventory.view', 'deals.edit', 'quotes.edit']);
+      }
+      match /waits/{id} {
+        allow read: if hasAny(['inbox.view', 'inventory.hold', 'agenda.book']);
       }
       match /warehouses/{id} {
         allow read: if isMember();
