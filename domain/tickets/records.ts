@@ -94,6 +94,7 @@ export const ticketCollections = {
     }),
     indexes: [
       ['assigneeUid', 'slaOrder'],
+      ['assigneeUid', 'resolvedAt'],
       ['incidentId', 'slaOrder'],
       ['[]searchKeys', 'slaOrder'],
       ['contactId', '-createdAt'],

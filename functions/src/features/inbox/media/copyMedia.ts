@@ -118,9 +118,8 @@ export const copyMediaJob = defineJob<{messageId: string}>({
   },
 });
 
-/** A product's photo or a quote's PDF belongs to its own record, and outlives the message. */
-const belongsToMessage = ({purpose}: StoredFile) =>
-  purpose === 'received' || purpose === 'replyPhoto';
+/** A product's photo belongs to its product, and outlives the message. */
+const belongsToMessage = ({purpose}: StoredFile) => purpose !== 'productPhoto';
 
 export const dropUnusedMedia = react('messages', async ({before, after}, unit) => {
   const gone = fileIdsOf(before).filter(id => !fileIdsOf(after).includes(id));
