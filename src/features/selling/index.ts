@@ -68,14 +68,14 @@ export const sellingFeature: AppFeature = {
       {
         section: 'sell',
         screen: 'Holds',
-        icon: 'bookmark',
+        icon: 'lock',
         label: () => sellingText('holds.title'),
         permission: view,
       },
       {
         section: 'sell',
         screen: 'WaitingLists',
-        icon: 'bell',
+        icon: 'clock',
         label: () => sellingText('waits.title'),
         permission: 'inbox.view',
       },
@@ -97,13 +97,13 @@ export const sellingFeature: AppFeature = {
           navigation.navigate('DraftQuote', {conversationId}),
       },
       {
-        icon: 'bookmark',
+        icon: 'lock',
         label: () => sellingText('holds.new'),
         permission: hold,
         open: (navigation, {contactId}) => navigation.navigate('NewHold', {contactId}),
       },
       {
-        icon: 'bell',
+        icon: 'clock',
         label: () => sellingText('waits.forStock'),
         permission: hold,
         open: (navigation, {contactId}) => navigation.navigate('NewStockWait', {contactId}),

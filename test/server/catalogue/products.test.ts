@@ -101,3 +101,17 @@ test('a product card keeps its photo after the product is deleted', async () => 
     [card, catalogue].map(({attachments}) => attachments[0].fileId).sort(),
   );
 });
+
+test('the business’s logo heads the PDF', async () => {
+  const {business} = await testShop();
+  await addProduct(business);
+  const {id: logoFileId} = await uploadFile(business, {
+    purpose: 'logo',
+    name: 'logo.jpg',
+    mimeType: 'image/jpeg',
+    content: await drawProduct('beanie', 'teal'),
+  });
+  await business.write(({store, workspace}) => store.workspaces.update(workspace, {logoFileId}));
+  const {url} = await business.run(makeCataloguePdf, {});
+  expect((await (await fetch(url)).text()).match(/\/Subtype \/Image/g)).toHaveLength(1);
+});

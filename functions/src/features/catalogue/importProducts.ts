@@ -123,7 +123,7 @@ export const productImportFlow = importFlow<ImportedProduct>({
   definition: productImport,
   format: () => productFormat,
   // Small, because each product can bring a hundred variants with their stock.
-  sliceSize: 15,
+  sliceSize: 10,
   async prepare(scope) {
     const [{id: toWh}, readDescription] = await Promise.all([
       scope.batch(mainWarehouse),

@@ -3,7 +3,7 @@ import {useMembership} from '@core/session/Membership';
 import {releaseHold} from '@domain/inventory/commands';
 import type {Hold} from '@domain/inventory/holds';
 import {useWarehouses} from '@features/inventory/hooks/useWarehouses';
-import {Badge, Inline, Text} from '@shared/components';
+import {Text} from '@shared/components';
 import {useCommandAction, useFormat} from '@shared/hooks';
 import {useSellingText} from '../locales';
 import {CustomerCard} from './CustomerCard';
@@ -46,13 +46,9 @@ export function HoldCard({hold}: {hold: Hold}) {
           <Text color="secondary">({warehouses.find(({id}) => id === warehouseId)?.name})</Text>
         </Text>
       ))}
-      <Inline>
-        <Badge
-          tone="primary"
-          icon="clock"
-          label={t('holds.entry.active', {when: format.dayAndTime(until)})}
-        />
-      </Inline>
+      <Text variant="label" color="primary">
+        {t('holds.entry.active', {when: format.dayAndTime(until)})}
+      </Text>
     </CustomerCard>
   );
 }

@@ -57,13 +57,13 @@ export function StockCustomers({variant}: {variant: Variant}) {
         <Group title={t('forCustomer')}>
           {availableOf(variant) > 0 ? (
             <GroupRow
-              icon="bookmark"
+              icon="lock"
               label={t('holds.new')}
               onPress={() => navigation.navigate('NewHold', {variantId})}
             />
           ) : (
             <GroupRow
-              icon="bell"
+              icon="clock"
               label={t('waits.forStock')}
               onPress={() => navigation.navigate('NewStockWait', {variantId})}
             />

@@ -3,7 +3,7 @@ import {refusalText} from '@core/i18n/pooledText';
 import {useMembership} from '@core/session/Membership';
 import {endWait, permissionOfWait} from '@domain/selling/commands';
 import type {Wait} from '@domain/selling/records';
-import {Badge, Inline, Text} from '@shared/components';
+import {Text} from '@shared/components';
 import {useCommandAction, useFormat} from '@shared/hooks';
 import {useSellingText} from '../locales';
 import {CustomerCard} from './CustomerCard';
@@ -38,9 +38,9 @@ export function WaitCard({wait}: {wait: Wait}) {
         {t('waits.since', {when: format.dayAndTime(createdAt)})}
       </Text>
       {offers.map(start => (
-        <Inline key={start}>
-          <Badge tone="primary" label={t('waits.offered', {when: format.dayAndTime(start)})} />
-        </Inline>
+        <Text key={start} variant="label" color="primary">
+          {t('waits.offered', {when: format.dayAndTime(start)})}
+        </Text>
       ))}
       {problem && (
         <Text variant="meta" color="warning">

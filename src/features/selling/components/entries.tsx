@@ -32,7 +32,7 @@ export function HoldEntry({record: {status, until, lots, createdAt}}: {record: H
   const [first] = lots;
   return (
     <TimelineCard
-      icon="bookmark"
+      icon="lock"
       tone={holdTones[status]}
       title={t(`holds.entry.${status}`, {when: format.dayAndTime(until)})}
       text={items.join('\n')}
@@ -52,7 +52,7 @@ export function WaitEntry({record: wait}: {record: Wait}) {
   const {kind, status, problem, createdAt} = wait;
   return (
     <TimelineCard
-      icon={kind === 'stock' ? 'bell' : 'calendar'}
+      icon={kind === 'stock' ? 'clock' : 'calendar'}
       tone={waitTones[status]}
       title={t(`waits.entry.${status === 'waiting' ? kind : status}`)}
       text={wishOf(wait)}

@@ -19,7 +19,7 @@ export function HoldsScreen({navigation}: ScreenProps<'Holds'>) {
       <PagedList
         list={holds}
         renderRow={renderRow}
-        empty={{icon: 'bookmark', title: t('holds.none'), hint: t('holds.hint'), action: add}}
+        empty={{icon: 'lock', title: t('holds.none'), hint: t('holds.hint'), action: add}}
       />
       {add && holds.rows.length > 0 && <FloatingButton {...add} />}
     </Screen>

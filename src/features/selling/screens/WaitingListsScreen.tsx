@@ -36,7 +36,7 @@ export function WaitingListsScreen({navigation}: ScreenProps<'WaitingLists'>) {
         list={waits}
         renderRow={renderRow}
         empty={{
-          icon: 'bell',
+          icon: 'clock',
           title: t('waits.none'),
           hint: t(kind === 'stock' ? 'waits.stockHint' : 'waits.noSlotsHint'),
           action: add,
