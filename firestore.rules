@@ -181,6 +181,10 @@ service cloud.firestore {
         allow create, update: if isOwn(id) && isValid(request.resource.data);
         allow delete: if isOwn(id);
       }
+      match /reportQuestions/{id} {
+        allow read: if hasAny(['reports.view']) && resource.data.uid == request.auth.uid;
+        allow get: if isOwn(id);
+      }
       match /roles/{id} {
         allow read: if isMember();
       }

@@ -1,12 +1,14 @@
 /** `npm run dev`. With `--reset`, it starts again from the sample business. */
-import {rmSync, writeFileSync} from 'node:fs';
+import {existsSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {resolve} from 'node:path';
+import {parseEnv} from 'node:util';
 import {seedOnce} from './sample';
 import {sampleLogins, samplePassword} from './sample/logins';
 import {runningStackFile} from './stack/runningStack';
 import {startStack} from './stack/startStack';
 
 const dataFolder = resolve('.dev/data');
+const settingsFile = '.env.dev';
 const stopSignals = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 /** The emulators announce every call; only what our functions log is worth showing. */
@@ -24,6 +26,7 @@ async function main() {
   const starting = startStack({
     isLive: true,
     dataFolder,
+    ownSettings: existsSync(settingsFile) ? parseEnv(readFileSync(settingsFile, 'utf8')) : {},
     prepare: seedOnce,
     onLine: showFunctionOutput,
   });

@@ -31,9 +31,13 @@ export const devSettings = ({publicUrl, standInsUrl, smtpPort}: ServerAddresses)
 });
 
 /** The real server, with every outside service pointed at its stand-in. */
-export const devDependencies = (firebase: App, addresses: ServerAddresses): Dependencies => ({
+export const devDependencies = (
+  firebase: App,
+  addresses: ServerAddresses,
+  ownSettings: object = {},
+): Dependencies => ({
   firebase,
-  settings: readSettings(devSettings(addresses)),
+  settings: readSettings({...devSettings(addresses), ...ownSettings}),
   clock: Date.now,
   log: console,
   network: standInNetwork(addresses.standInsUrl),

@@ -1,4 +1,4 @@
-/** The functions entry for the emulators. The launcher leaves `addresses.json` beside the bundle. */
+/** The functions entry for the emulators. The launcher leaves `local.json` beside the bundle. */
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {initializeApp} from 'firebase-admin/app';
@@ -8,6 +8,8 @@ import type {Addresses} from '../addresses';
 import {devDependencies} from './devDependencies';
 
 export const {commands, http, newJob, dueJobs} = cloudFunctions(() => {
-  const addresses: Addresses = JSON.parse(readFileSync(join(__dirname, 'addresses.json'), 'utf8'));
-  return createServer(devDependencies(initializeApp(undefined, 'hilanda'), addresses));
+  const {addresses, ownSettings}: {addresses: Addresses; ownSettings?: object} = JSON.parse(
+    readFileSync(join(__dirname, 'local.json'), 'utf8'),
+  );
+  return createServer(devDependencies(initializeApp(undefined, 'hilanda'), addresses, ownSettings));
 });

@@ -1,12 +1,14 @@
 import {rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {context} from 'esbuild';
+import {readSettings} from '@server/settings';
 import {prepareFunctions} from '../../scripts/functionsBuild';
 import {functionUrl, hostsOf, projectId, usualPorts, type Addresses} from '../addresses';
 import {Backend} from '../backend/Backend';
 import {endpointOf} from '../backend/endpointOf';
 import {customerPage} from '../customers/customerPage';
 import {providerPage} from '../providers/providerPage';
+import {devSettings} from '../server/devDependencies';
 import {startStandIns} from '../standIns';
 import {aimAdminSdkAt, chooseEmulatorPorts, startEmulators} from './emulators';
 import {freePort, listen, loopback} from './listen';
@@ -19,6 +21,8 @@ export interface StackOptions {
   /** For a developer: the usual ports, and code that reloads as it changes. */
   isLive?: boolean;
   functionsEntry?: string;
+  /** Server settings that replace the stand-ins', in the emulated functions and the ticker. */
+  ownSettings?: object;
   dataFolder?: string;
   onLine?(line: string): void;
   /** Runs in process, before the ticker starts. */
@@ -31,6 +35,7 @@ export type Stack = Awaited<ReturnType<typeof startStack>>;
 export async function startStack({
   isLive = false,
   functionsEntry = 'dev/server/index.ts',
+  ownSettings,
   dataFolder,
   onLine,
   prepare,
@@ -56,7 +61,7 @@ export async function startStack({
   };
 
   const bundler = await context(prepareFunctions(functionsEntry, join(folder, 'functions')));
-  writeFileSync(join(folder, 'functions/addresses.json'), JSON.stringify(addresses));
+  writeFileSync(join(folder, 'functions/local.json'), JSON.stringify({addresses, ownSettings}));
   await bundler.rebuild();
   const [emulators, portal] = await Promise.all([
     startEmulators({folder, config, dataFolder, onLine}),
@@ -81,7 +86,11 @@ export async function startStack({
   if (prepare) {
     await inProcess(prepare);
   }
-  const ticker = startTicker(backend);
+  const ticker = startTicker(
+    new Backend(projectId, addresses, {
+      settings: readSettings({...devSettings(addresses), ...ownSettings}),
+    }),
+  );
 
   return {
     addresses,

@@ -3,13 +3,14 @@ import {seconds} from '@domain/time/durations';
 import type {Backend} from '../backend/Backend';
 
 /** Stands in for the one-minute schedule, which the emulator never fires. */
-export function startTicker({server}: Backend) {
+export function startTicker(backend: Backend) {
   let isRunning = true;
   const ticking = (async () => {
     while (isRunning) {
-      await server.jobs.runDueJobs(Date.now()).catch(console.error);
+      await backend.server.jobs.runDueJobs(Date.now()).catch(console.error);
       await sleep(seconds(2));
     }
+    await backend.stop();
   })();
   return {
     stop() {

@@ -12,8 +12,8 @@ export type Readers<Field = string> =
   | 'members'
   /** Members with any one of these permissions. */
   | readonly Permission[]
-  /** The member whose uid is in this field. */
-  | {ownerField: Field};
+  /** The member whose uid is in this field, while they hold any permission that is named. */
+  | {ownerField: Field; permission?: Permission};
 
 /** One field of a composite index: `name` ascending, `-name` descending, `[]name` array-contains. */
 export type IndexField<Field extends string> = Field | `-${Field}` | `[]${Field}`;

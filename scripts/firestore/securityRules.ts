@@ -9,9 +9,11 @@ function readCondition(readers: Exclude<Readers, 'nobody'>): string {
   if (readers === 'members') {
     return 'isMember()';
   }
-  return 'ownerField' in readers
-    ? `isMember() && resource.data.${readers.ownerField} == request.auth.uid`
-    : `hasAny(${list(readers)})`;
+  if (!('ownerField' in readers)) {
+    return `hasAny(${list(readers)})`;
+  }
+  const allowed = readCondition(readers.permission ? [readers.permission] : 'members');
+  return `${allowed} && resource.data.${readers.ownerField} == request.auth.uid`;
 }
 
 function blockFor(name: CollectionName): string[] {

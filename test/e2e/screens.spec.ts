@@ -12,10 +12,15 @@ const features = readdirSync('src/features').filter(name =>
   existsSync(`src/features/${name}/index.ts`),
 );
 
+/** She has asked for a product, so there is something to draft a quote from. */
+const preferred = {conversationId: {contactName: 'Rosa Quispe'}};
+
 async function addressOf(path: string, store): Promise<string> {
   const parts = path.split('/').map(async part => {
     const [, name] = /^:(\w+)/.exec(part) ?? [];
-    return name ? (await store[collectionOfParameter(name)].first({})).id : part;
+    return name
+      ? (await store[collectionOfParameter(name)].first({where: preferred[name]})).id
+      : part;
   });
   return `/${(await Promise.all(parts)).join('/')}`;
 }

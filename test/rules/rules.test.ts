@@ -1,7 +1,7 @@
 /**
  * Each file in `access/` says, apart from the collections' own declarations, who should reach what:
- * `read` is 'nobody', 'members', 'owner' or a list of permissions, and `ownerWrites` gives one
- * `valid` and some `invalid` documents for a collection that members write themselves.
+ * `read` is 'nobody', 'members', 'owner' (with `ownerNeeds`) or a list of permissions. `ownerWrites`
+ * gives one `valid` and some `invalid` documents for a collection that members write themselves.
  */
 import {readdirSync} from 'node:fs';
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
@@ -115,8 +115,8 @@ test('every collection has a row', () => {
 });
 
 describe.each(Object.keys(table))('%s', name => {
-  const {read, ownerWrites} = table[name];
-  const needed = Array.isArray(read) ? read : [];
+  const {read, ownerWrites, ownerNeeds = []} = table[name];
+  const needed = Array.isArray(read) ? read : ownerNeeds;
   const reads = read === 'nobody' ? [] : name === 'workspaces' ? ['get'] : ['get', 'list'];
   const writes = ownerWrites ? ['update', 'delete', 'create'] : [];
 
@@ -140,6 +140,13 @@ describe.each(Object.keys(table))('%s', name => {
     );
     expect(await allowedTo('other', name, 'holder')).toEqual(read === 'members' ? reads : []);
   });
+
+  if (ownerNeeds.length > 0) {
+    test('is closed to its owner without the permission', async () => {
+      await seed(member('holder', []));
+      expect(await allowedTo('holder', name)).toEqual([]);
+    });
+  }
 
   if (ownerWrites) {
     test('refuses an invalid document from its owner', async () => {

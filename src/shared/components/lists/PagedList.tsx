@@ -46,6 +46,7 @@ export function PagedList<Row extends StoredRecord>({list, renderRow, empty, hea
     // In a browser, a list on a covered screen measures no height and would mount every row.
     <Freeze freeze={!isFocused}>
       <FlashList
+        focusable
         data={list.rows}
         renderItem={renderItem}
         keyExtractor={keyOf}

@@ -1,0 +1,32 @@
+import {useLiveList} from '@core/live/useLiveList';
+import {useMembership} from '@core/session/Membership';
+import {periodOf, type DateRange} from '@domain/time/dateRanges';
+import {Group, GroupRow} from '@shared/components';
+import {useFormat} from '@shared/hooks';
+import {useCommonText} from '@shared/locales';
+import {useReportsText} from '../locales';
+
+export function RecentComments({range}: {range: DateRange}) {
+  const t = useReportsText();
+  const common = useCommonText();
+  const format = useFormat();
+  const {start, end} = periodOf(range, useMembership().workspace.timeZone);
+  const {rows, hasMore, loadMore} = useLiveList('csatResponses', {
+    where: {hasComment: true, at: {gte: start, lt: end}},
+    orderBy: '-at',
+    pageSize: 8,
+  });
+  return (
+    <Group title={t('recentComments')}>
+      {rows.map(({id, comment, contactName, score, at}) => (
+        <GroupRow
+          key={id}
+          label={comment ?? ''}
+          hint={`${contactName || common('unnamedCustomer')} · ${format.day(at)}`}
+          value={`${score} ★`}
+        />
+      ))}
+      {hasMore && <GroupRow label={common('showMore')} onPress={loadMore} />}
+    </Group>
+  );
+}

@@ -1,0 +1,4 @@
+export default {
+  totals: {read: 'nobody'},
+  reportQuestions: {read: 'owner', ownerNeeds: ['reports.view']},
+};
