@@ -19,6 +19,8 @@ export interface Contact extends Identifiers {
   leadScore: number;
   /** Why the score is what it is, in a few words each. */
   leadReasons?: string[];
+  /** What they have told the assistant. */
+  qualification?: {need?: string; budget?: string; timing?: string};
   source: (typeof contactSources)[number];
   /** Where this person has asked for no marketing. */
   optOuts: MarketingChannel[];
@@ -85,6 +87,7 @@ export const contactCollections = {
         'searchKeys',
         'otherHandleKeys',
         'leadReasons',
+        'qualification',
         'segmentIds',
         'distinctFrom',
         'isApproximate',
@@ -112,6 +115,7 @@ export const contactCollections = {
       'otherHandleKeys',
       'address',
       'leadReasons',
+      'qualification',
       'distinctFrom',
     ],
   }),

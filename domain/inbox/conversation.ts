@@ -28,6 +28,8 @@ export interface Conversation {
   assigneeUid: string | null;
   status: 'open' | 'closed';
   aiEnabled: boolean;
+  /** The messages that the assistant has yet to answer. Missing until it or an agent takes part. */
+  aiQueue?: string[];
   unread: number;
   preview: MessagePreview | null;
   lastMessageAt: Instant;

@@ -13,6 +13,8 @@ export interface Attachment {
   url?: string;
   /** Why there is no copy. */
   problem?: 'too-large' | 'download-failed';
+  /** The words of a voice message that the assistant listened to. */
+  transcript?: string;
 }
 
 /** An answer that the customer can tap. Its id comes back as `choiceId`; 64 bytes at most. */
@@ -95,6 +97,13 @@ export interface SendFailure {
 /** Why the business writes. Only marketing needs consent, and only replies may be public. */
 export type Purpose = 'reply' | 'survey' | 'notice' | 'marketing';
 
+/** A record that the assistant answered from, with its name at the time. */
+export interface Citation {
+  kind: 'article' | 'product' | 'service' | 'appointment';
+  id: string;
+  label: string;
+}
+
 export interface Message extends MessageContent {
   id: string;
   conversationId: string;
@@ -114,6 +123,7 @@ export interface Message extends MessageContent {
   purpose?: Purpose;
   /** The record that an outgoing message was sent for, such as a campaign or an appointment. */
   origin?: {kind: string; id: string};
+  citations?: Citation[];
   /** Set while a call to the provider may be under way. */
   sendingSince?: Instant | null;
   sendAttempts?: number;

@@ -30,6 +30,7 @@ export const inboxCollections = {
         'contactName',
         'channelType',
         'recipient',
+        'aiQueue',
         'unread',
         'preview',
         'lastMessageAt',
@@ -61,6 +62,7 @@ export const inboxCollections = {
       ['contactId', 'channelId', 'postId', '-createdAt'],
     ],
     unindexed: [
+      'aiQueue',
       'preview',
       'waitingSince',
       'lastComment',
@@ -86,6 +88,7 @@ export const inboxCollections = {
         'createdAt',
         'purpose',
         'origin',
+        'citations',
         'sendingSince',
         'sendAttempts',
         'claimedBy',
@@ -113,6 +116,7 @@ export const inboxCollections = {
     ],
     unindexed: [
       'text',
+      'citations',
       'attachments',
       'choices',
       'template',

@@ -1,3 +1,5 @@
+import {customerReply} from './customerReply';
+import {leadScore} from './leadScore';
 import type {Skills} from './Skill';
 
-export const assistantSkills: Skills = {};
+export const assistantSkills: Skills = {customer_reply: customerReply, lead_score: leadScore};

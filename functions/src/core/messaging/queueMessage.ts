@@ -14,6 +14,7 @@ export interface Draft {
   /** Give one that follows from the cause where a repeat must not send again. */
   id?: string;
   origin?: Message['origin'];
+  citations?: Message['citations'];
 }
 
 const authors = {
@@ -30,7 +31,7 @@ const authors = {
 export async function queueMessage(
   unit: Unit,
   conversation: Conversation,
-  {content, purpose, id, origin}: Draft,
+  {content, purpose, id, origin, citations}: Draft,
 ): Promise<Message> {
   const {store, actor, now} = unit;
   const obstacle = await obstacleTo(unit, conversation, {purpose, template: content.template});
@@ -52,6 +53,7 @@ export async function queueMessage(
     authorUid: purpose === 'reply' && author === 'agent' ? actor.uid : null,
     purpose,
     origin,
+    citations,
     status: 'pending',
     providerId: null,
     // After what it answers, even when the provider's clock is ahead of ours.

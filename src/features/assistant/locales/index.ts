@@ -1,0 +1,5 @@
+import {defineTexts} from '@core/i18n/defineTexts';
+import {en} from './en';
+import {es} from './es';
+
+export const {useText: useAssistantText, text: assistantText} = defineTexts('assistant', {en, es});
