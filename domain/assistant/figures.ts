@@ -45,7 +45,11 @@ const patterns: [Figure['kind'], RegExp, (...groups: (string | undefined)[]) => 
     new RegExp(String.raw`${number}\s?(?:\p{Sc}|(?:${currencyCodes})\b)`, 'gu'),
     amountReadings,
   ],
-  ['price', new RegExp(String.raw`\b(${numberWords}) (?:${currencyNames})\b`, 'gi'), amountReadings],
+  [
+    'price',
+    new RegExp(String.raw`\b(${numberWords}) (?:${currencyNames})\b`, 'gi'),
+    amountReadings,
+  ],
   ['price', new RegExp(String.raw`${number}\s?(?:${currencyNames})\b`, 'gi'), amountReadings],
   [
     'price',
@@ -61,12 +65,10 @@ const isLink = (word: string) => /:\/\/|[\p{L}\d]\.\p{L}{2}/u.test(word);
 
 export function figuresIn(text: string): Figure[] {
   const words = text.normalize('NFKC').split(/[\s<>()[\]"“”*]+/);
-  const figures = words
-    .filter(isLink)
-    .map((word): Figure => ({
-      kind: 'link',
-      readings: [word.replace(/^(https?:\/\/|mailto:)|[.,;:!?/]{1,4}$/g, '')],
-    }));
+  const figures = words.filter(isLink).map((word): Figure => ({
+    kind: 'link',
+    readings: [word.replace(/^(https?:\/\/|mailto:)|[.,;:!?/]{1,4}$/g, '')],
+  }));
   let rest = words.filter(word => !isLink(word)).join(' ');
   for (const [kind, pattern, read] of patterns) {
     for (const [, ...groups] of rest.matchAll(pattern)) {

@@ -22,7 +22,8 @@ const wordsByRole = {
     pasame paseme pasenme pasarme comunicame comuniqueme comuniquenme transfiereme transfierame transferirme conectame conecteme conectarme derivame ponme pongame`,
   want: `want wanna gimme need get give request demand prefer like require
     quiero quisiera necesito prefiero deseo solicito exijo dame quero queria preciso prefiro gostaria chama chame chamar`,
-  attend: 'call assist llame ligue atienda atiendan atenderme atender atenda atencion atendimento atendido atendida',
+  attend:
+    'call assist llame ligue atienda atiendan atenderme atender atenda atencion atendimento atendido atendida',
   available: 'available there online disponible disponivel hay tem',
   to: 'to with w wit through over of con com para pra pro por de al ao',
   a: 'a an the some any one your ur un una el la algun alguna su sus um uma o algum alguma ser',

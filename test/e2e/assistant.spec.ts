@@ -7,11 +7,17 @@ import {rosa} from '@test/support/customers';
 import {expect, test} from './support/fixtures';
 
 test.describe('@assistant', () => {
-  test('a visitor gets an answer, finds a product, books and asks for a person', async ({app, context, business}) => {
+  test('a visitor gets an answer, finds a product, books and asks for a person', async ({
+    app,
+    context,
+    business,
+  }) => {
     test.slow();
     await setUpAssistant(business);
     // So that no offered time passes while the test runs.
-    const [start, end] = [0, hours(2)].map(ahead => toLocalDateTime(Date.now() + ahead, 'America/Lima'));
+    const [start, end] = [0, hours(2)].map(ahead =>
+      toLocalDateTime(Date.now() + ahead, 'America/Lima'),
+    );
     await business.run(addTimeOff, {agentUid: business.uid, start, end});
     const visitor = await context.newPage();
     await visitor.goto(await addWebchat(business));
@@ -26,7 +32,9 @@ test.describe('@assistant', () => {
     await ask('Do you have a scarf?', '149.00 (4 available)');
     await ask('I’d like to book a fitting', 'Which one suits you?');
     await ask(/\d{4}, (\d\d:\d\d)/.exec(await log.innerText())![1], 'Your appointment is booked');
-    expect(await business.list('appointments')).toMatchObject([{contactName: 'Daniel Ortiz', bookedBy: 'assistant'}]);
+    expect(await business.list('appointments')).toMatchObject([
+      {contactName: 'Daniel Ortiz', bookedBy: 'assistant'},
+    ]);
     await ask('let me tlak to a person', 'a person on our team');
 
     await app.signIn(business);
@@ -50,10 +58,16 @@ test.describe('@assistant', () => {
     await app.choose('Web chat');
     await app.press('Save');
     await app.sees('Saved');
-    expect(await business.list('aiSettings')).toMatchObject([{allowedSources: ['catalogue'], startsOn: ['webchat']}]);
+    expect(await business.list('aiSettings')).toMatchObject([
+      {allowedSources: ['catalogue'], startsOn: ['webchat']},
+    ]);
   });
 
-  test('an agent edits a suggestion, and switches the assistant on and off', async ({app, business, whatsapp}) => {
+  test('an agent edits a suggestion, and switches the assistant on and off', async ({
+    app,
+    business,
+    whatsapp,
+  }) => {
     await setUpAssistant(business, {startsOn: []});
     await whatsapp.write(rosa, 'Do you have a scarf?');
     await app.signIn(business);

@@ -7,7 +7,11 @@ import {rosa} from '@test/support/customers';
 import {testBackend} from '@test/support/testBackend';
 
 export const calls = (tool, input = {}) => ({body: completionBody({tool, input})});
-export const says = (reply, more = {}) => ({body: completionBody({answer: {reply, kind: 'smallTalk', sourceIds: [], announces: null, confidence: 'high', ...more}})});
+export const says = (reply, more = {}) => ({
+  body: completionBody({
+    answer: {reply, kind: 'smallTalk', sourceIds: [], announces: null, confidence: 'high', ...more},
+  }),
+});
 
 /** At 08:00 on Monday 1 March 2027 in Lima. */
 export async function assistedShop({settings = {}, assistant = {}} = {}) {
@@ -20,7 +24,11 @@ export async function assistedShop({settings = {}, assistant = {}} = {}) {
   const pause = () => backend.passTime(seconds(4));
   return {
     ...(await setUpAssistant(business, assistant)),
-    backend, business, whatsapp, texts, pause,
+    backend,
+    business,
+    whatsapp,
+    texts,
+    pause,
     prompts: () => asked!.mock.calls.map(([prompt]) => prompt),
     async script(...moves) {
       for (const move of moves) {
@@ -35,8 +43,14 @@ export async function assistedShop({settings = {}, assistant = {}} = {}) {
       return (await texts())[length];
     },
     async expectHandoff(reason) {
-      expect(await whatsapp.conversationWith(rosa)).toMatchObject({aiEnabled: false, assigneeUid: null, waitingSince: expect.any(Number)});
-      expect((await texts()).at(-1)).toMatch(/person on our team|persona de nuestro|pessoa da nossa/);
+      expect(await whatsapp.conversationWith(rosa)).toMatchObject({
+        aiEnabled: false,
+        assigneeUid: null,
+        waitingSince: expect.any(Number),
+      });
+      expect((await texts()).at(-1)).toMatch(
+        /person on our team|persona de nuestro|pessoa da nossa/,
+      );
       const notes = (await business.list('notes')).sort((a, b) => b.createdAt - a.createdAt);
       expect(notes[0].text).toContain(toTeam.en.reason[reason]);
     },

@@ -30,7 +30,10 @@ test('a burst is scored once, and a deal scores it again', async () => {
 test('the score stays when the model is down or answers nonsense', async () => {
   const {business, whatsapp, script, contactLater, first} = await scoredShop();
   const nonsense = [{score: 140, reasons: ['Keen']}, {score: 'high'}, 'Sure'];
-  for (const move of [{status: 503, times: 2}, ...nonsense.map(answer => ({body: completionBody({answer})}))]) {
+  for (const move of [
+    {status: 503, times: 2},
+    ...nonsense.map(answer => ({body: completionBody({answer})})),
+  ]) {
     await script(move);
     await whatsapp.write(rosa, 'And book a fitting');
     expect(await contactLater()).toEqual(first);
