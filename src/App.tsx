@@ -4,7 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {FeaturesContext} from '@core/features/AppFeature';
-import {i18n, languageOf} from '@core/i18n/defineTexts';
+import {i18n, languageOf, LanguageProvider} from '@core/i18n/defineTexts';
 import type {AppDependencies} from '@core/runtime/AppDependencies';
 import {RuntimeContext, startRuntime, useDevice, type Runtime} from '@core/runtime/Runtime';
 import {AccountContext} from '@core/session/Account';
@@ -32,7 +32,9 @@ export function App({dependencies}: {dependencies: AppDependencies}) {
         <FeaturesContext value={features}>
           <Provider store={runtime.store}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-              <Shell />
+              <LanguageProvider>
+                <Shell />
+              </LanguageProvider>
             </SafeAreaProvider>
           </Provider>
         </FeaturesContext>

@@ -4,6 +4,7 @@
  */
 import dayjs, {type Dayjs} from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import {LRUCache} from 'lru-cache';
 import type {Instant} from '../kernel/fields';
 import {Refusal} from '../kernel/Refusal';
 import {days, minutes} from './durations';
@@ -44,14 +45,23 @@ export function isTimeZone(zone: string): boolean {
   }
 }
 
-/** Milliseconds that the zone's clocks are ahead of UTC at this instant. */
-function offsetAt(at: Instant, zone: string): number {
-  const wholeMinute = Math.floor(at / minutes(1)) * minutes(1);
+function lookUpOffset(wholeMinute: Instant, zone: string): number {
   const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = (
     formatterFor(zone).format(wholeMinute).match(/\d+/g) ?? []
   ).map(Number);
   // Some engines write midnight as 24:00.
   return Date.UTC(year, month - 1, day, hour % 24, minute) - wholeMinute;
+}
+
+/** Clocks change only on a quarter of an hour, and looking that up is slow, above all on Hermes. */
+const offsetsByQuarter = new LRUCache<string, number>({max: 2000});
+
+/** Milliseconds that the zone's clocks are ahead of UTC at this instant. */
+function offsetAt(at: Instant, zone: string): number {
+  const quarter = Math.floor(at / minutes(15)) * minutes(15);
+  const offset = offsetsByQuarter.get(zone + quarter) ?? lookUpOffset(quarter, zone);
+  offsetsByQuarter.set(zone + quarter, offset);
+  return offset;
 }
 
 /** What the zone's clocks read at this instant, for formatting and calendar arithmetic. */

@@ -8,7 +8,7 @@ import {Refusal} from '@domain/kernel/Refusal';
 import {screensOf, tabsOf} from '@navigation/routes';
 import * as phoneComponents from '@platform/phone/components';
 import documents from '@test/saved/format-1.json';
-import {collectionOfParameter} from '@test/support/routeParameters';
+import {collectionOfParameter} from '@test/support/routes';
 import {App} from '../../src/App';
 import {features} from '../../src/features';
 import {savedListeners} from './support/savedListeners';
@@ -66,7 +66,7 @@ test.each([...tabsOf(features), ...screensOf(features)])(
       `hilanda://${path.replace(/:(\w+)\??/g, (_, name) => firstIdIn(collectionOfParameter(name)))}`,
     );
 
-    render(<App dependencies={{}} />);
+    render(<App dependencies={{}} />, {unstable_validateStringsRenderedWithinText: true});
     for (let step = 0; step < 3; step++) {
       await act(() => jest.advanceTimersByTimeAsync(50));
     }

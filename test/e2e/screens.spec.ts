@@ -1,29 +1,7 @@
-import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import {sampleLogins} from '@dev/sample/logins';
-import {collectionOfParameter} from '@test/support/routeParameters';
+import {addressOf, openAddress, signedOutPaths, workingPaths} from '@test/support/routes';
 import {expect, test} from './support/fixtures';
-
-const pathsOf = feature =>
-  [...readFileSync(`src/features/${feature}/index.ts`, 'utf8').matchAll(/\bpath: '(.+?)'/g)].map(
-    ([, path]) => path,
-  );
-const features = readdirSync('src/features').filter(name =>
-  existsSync(`src/features/${name}/index.ts`),
-);
-
-/** She has asked for a product, so there is something to draft a quote from. */
-const preferred = {conversationId: {contactName: 'Rosa Quispe'}};
-
-async function addressOf(path: string, store): Promise<string> {
-  const parts = path.split('/').map(async part => {
-    const [, name] = /^:(\w+)/.exec(part) ?? [];
-    return name
-      ? (await store[collectionOfParameter(name)].first({where: preferred[name]})).id
-      : part;
-  });
-  return `/${(await Promise.all(parts)).join('/')}`;
-}
 
 /** Text that runs past the window's edge, outside anything that is meant to scroll sideways. */
 function clippedTexts() {
@@ -39,17 +17,7 @@ function clippedTexts() {
 }
 
 async function faultsAt(page, address: string): Promise<string[]> {
-  // As the browser's own history does it, which is quicker than loading the app again.
-  await page.evaluate(path => {
-    history.pushState(null, '', path);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, address);
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  await expect(
-    page
-      .getByRole('progressbar', {name: /^(Loading|Cargando)$/})
-      .and(page.locator(':not(:has(svg))')),
-  ).toHaveCount(0);
+  await openAddress(page, address);
   const {violations} = await new AxeBuilder({page})
     .setLegacyMode()
     .options({iframes: false, resultTypes: ['violations']})
@@ -108,11 +76,10 @@ for (const [name, look] of Object.entries(looks)) {
 
       await page.goto('/');
       await app.sees('Hilanda');
-      await visit(pathsOf('account'));
+      await visit(signedOutPaths);
       await app.signIn(sampleLogins.owner);
-      const paths = features.filter(feature => feature !== 'account').flatMap(pathsOf);
-      expect(paths.length).toBeGreaterThan(50);
-      await visit(paths);
+      expect(workingPaths.length).toBeGreaterThan(50);
+      await visit(workingPaths);
       expect(faults).toEqual([]);
     });
   });

@@ -1,5 +1,6 @@
 import 'intl-pluralrules';
 import {createInstance} from 'i18next';
+import {createContext, createElement, useContext, type PropsWithChildren} from 'react';
 import {initReactI18next, useTranslation} from 'react-i18next';
 import {languages, type Language} from '@domain/kernel/fields';
 
@@ -56,10 +57,25 @@ export function defineTexts<Tree extends TextTree>(
     );
   }
   const text: Translate<Tree> = (key, values) => i18n.t(key, {...values, ns: namespace});
-  return {text, useText: () => useTranslation(namespace).t as Translate<Tree>};
+  const byLanguage: Record<Language, Translate<Tree>> = {
+    en: i18n.getFixedT('en', namespace),
+    es: i18n.getFixedT('es', namespace),
+  };
+  return {text, useText: () => byLanguage[useLanguage()]};
 }
 
 export const languageOf = (tag: string): Language =>
   languages.find(each => tag.startsWith(each)) ?? 'en';
 
-export const useLanguage = () => languageOf(useTranslation().i18n.language);
+const LanguageContext = createContext<Language>('en');
+
+/** Subscribes to i18next once for the whole app, which is much cheaper than once in each row. */
+export function LanguageProvider({children}: PropsWithChildren) {
+  return createElement(
+    LanguageContext,
+    {value: languageOf(useTranslation().i18n.language)},
+    children,
+  );
+}
+
+export const useLanguage = () => useContext(LanguageContext);

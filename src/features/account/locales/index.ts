@@ -2,4 +2,4 @@ import {defineTexts} from '@core/i18n/defineTexts';
 import {en} from './en';
 import {es} from './es';
 
-export const {useText: useAccountText, text: accountText} = defineTexts('account', {en, es});
+export const {useText: useAccountText} = defineTexts('account', {en, es});

@@ -2,4 +2,4 @@ import {defineTexts} from '@core/i18n/defineTexts';
 import {en} from './en';
 import {es} from './es';
 
-export const {useText: useImportsText, text: importsText} = defineTexts('imports', {en, es});
+export const {useText: useImportsText} = defineTexts('imports', {en, es});

@@ -17,7 +17,6 @@ export function Thread({
   const timeline = useTimeline(contactId);
   return (
     <OpenChannelContext value={channelId}>
-      {' '}
       <Timeline
         timeline={timeline}
         newestAt="bottom"

@@ -2,4 +2,4 @@ import {defineTexts} from '@core/i18n/defineTexts';
 import {en} from './en';
 import {es} from './es';
 
-export const {useText: usePdfText, text: pdfText} = defineTexts('pdf', {en, es});
+export const {useText: usePdfText} = defineTexts('pdf', {en, es});
