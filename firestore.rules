@@ -48,6 +48,9 @@ service cloud.firestore {
 
       allow get: if isMember();
 
+      match /aiSettings/{id} {
+        allow read: if hasAny(['admin.assistant']);
+      }
       match /appointments/{id} {
         allow read: if hasAny(['agenda.view']);
       }

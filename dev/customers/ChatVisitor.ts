@@ -22,9 +22,18 @@ export async function addWebchat(
 
 /** One browser in a web chat. It makes the requests that the widget makes. */
 export class ChatVisitor {
-  private readonly identity = {'X-Visitor-Key': randomBytes(16).toString('hex')};
+  private readonly identity: Record<string, string>;
 
-  constructor(private readonly chatUrl: string) {}
+  /** `address` is where Google's front end says that the browser is. Rate limits count by it. */
+  constructor(
+    private readonly chatUrl: string,
+    address?: string,
+  ) {
+    this.identity = {
+      'X-Visitor-Key': randomBytes(16).toString('hex'),
+      ...(address && {'X-Forwarded-For': address}),
+    };
+  }
 
   write(text: string, more: Partial<VisitorMessage> = {}) {
     return this.post('messages', JSON.stringify({id: newId(), text, ...more}));

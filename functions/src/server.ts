@@ -128,15 +128,14 @@ export function createServer({
     features.flatMap(feature => feature.reactions ?? []),
   );
   const handlers = features.flatMap(feature => feature.commands ?? []);
+  const jobs = features.flatMap(feature => feature.jobs ?? []);
 
   return {
     database,
     commands: handlers.map(handler => handler.command),
     runCommand: createRouter(database, handlers),
     http: createHttpApp({database, features}),
-    jobs: new JobRunner(
-      database,
-      features.flatMap(feature => feature.jobs ?? []),
-    ),
+    jobKinds: jobs.map(job => job.kind),
+    jobs: new JobRunner(database, jobs),
   };
 }
