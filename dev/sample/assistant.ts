@@ -4,7 +4,7 @@ import type {Sample} from './Sample';
 
 const chats = [
   {
-    customer: {name: 'Valeria Montes', id: '51987000901'},
+    customer: {name: 'Paola Montes', id: '51987000901'},
     texts: ['Are your stores open on Saturday?', 'How much is the Cusco poncho?'],
   },
   {

@@ -1,4 +1,5 @@
 import {wordsOf} from '../search/searchKeys';
+import {longestLine} from './commands';
 import {rolesOf} from './wordRoles';
 
 /** A pattern over the roles of a clause's words, in which each name matches one word. */
@@ -6,19 +7,20 @@ const phrase = (pattern: string) =>
   new RegExp(pattern.replace(/[a-z]+/gi, '(?:<$&>)').replace(/\s/g, ''), 'g');
 
 /** Unknown words are allowed where people put adjectives and curses. */
-const somebody = '(to | a){0,5} (real | other){0,2} (agent | person)';
+const filler = '(real | other | want | pass)';
+const somebody = `(to | a){0,5} ${filler}{0,2} (agent | person)`;
 
 const declined = phrase(
   `(not (want | to){1,3} | not | past to?) (talk | pass me | passMe) ${somebody} agent? | agent goods | not want ${somebody} agent?`,
 );
 
 const requests = [
-  'talk me? other? (to | a){1,5} (real | other){0,2} (agent | person)',
+  `talk me? ${filler}{0,2} (to | a) ${somebody}`,
   '(?<! a) talk (real | other)? (agent | person)',
-  `(pass to? me | me pass | passMe) other? ${somebody}`,
+  `(pass (to | other)? me | me pass | passMe) other? ${somebody}`,
   'pass (to | a){1,3} (real | other)? agent',
   'want (me | to | a){0,3} (real | other)? agent',
-  'please (apart | to) a? real? agent',
+  'please to a? real? agent | want a? please to a? real? person',
   '(want | available) (me | to | a){0,3} other? (real person | person to? real)',
   'want (me | to | a){0,3} (a other)? person please* $',
   '(agent | person) (to | other other) talk (to | $)',
@@ -35,8 +37,9 @@ const requests = [
  */
 export function asksForPerson(text: string): boolean {
   return text
+    .slice(-longestLine)
     .replace(/['’]/g, '')
-    .replace(/\bam i\b/gi, 'ami')
+    .replace(/\b(am i|can not)\b/gi, words => words.replace(' ', ''))
     .split(/[.,;:!?\n]+/)
     .map(clause =>
       wordsOf(clause)

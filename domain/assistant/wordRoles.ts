@@ -25,28 +25,30 @@ const wordsByRole = {
   attend:
     'call assist llame ligue atienda atiendan atenderme atender atenda atencion atendimento atendido atendida',
   available: 'available there online disponible disponivel hay tem',
-  to: 'to with w wit through over of con com para pra pro por de al ao',
+  to: 'to with w wit through over of from con com para pra pro por de al ao',
   a: 'a an the some any one your ur un una el la algun alguna su sus um uma o algum alguma ser',
   me: 'me us',
   please:
-    'please pls plz now asap help hi hello hey just favor porfa porfavor ya ahora hola urgente agora ja oi ola pf pfv',
+    'please pls plz now asap help assistance ayuda ajuda hi hello hey just favor porfa porfavor ya ahora hola urgente agora ja oi ola pf pfv',
   not: 'not dont no never without nao sin sem nunca',
   /** These tell of a talk, or ask about this one, and request none. */
   past: 'ami was were been after already estaba estuve acabo estava acabei',
   /** Words after which a noun is somebody else, or no person at all. */
-  apart:
-    'my our his her their in about for as if when that and or from by mi mis en sobre meu minha em',
+  apart: 'my our his her their in about for as if when that and or by mi mis en sobre meu minha em',
   /** Proper words that are one slip from a word above. */
-  other: `talked walk walking tall tale what chart cat hat cheat coat chap chats contract contacts contacted contracting reached teach teaching each beach react peak steak sneak
+  other: `talked walk walking tall tale what chart can cannot cheat coat chap chats contract contacts contacted contracting reached teach teaching each beach react steak sneak
     personal personnel persian agenda aged manage managed operate love like line life five give read deal meal rear want went wait cant wand feed seed
     told sold cold gold hole old couch tough torch term tea steam stuff remember past pasta contrato contratar contar falta faltar calor both boat boot root lead loss
-    name same game came date damn arent advise advice advised precio`,
+    name same game came date damn arent advise advice advised precio directamente diretamente`,
 };
 
 export type Role = keyof typeof wordsByRole;
 
 const shortestMistyped = 4;
-const longestWord = 30;
+const longestWord = 24;
+const leastLikelihood = 5;
+/** These count only when they are spelt right. */
+const changesSense: Role[] = ['not', 'past', 'apart', 'goods'];
 
 const placesIn = (word: string) => [...Array(word.length + 1).keys()];
 const withBlanks = (word: string) =>
@@ -76,29 +78,43 @@ const mistyped = new Map(
   entries
     .filter(
       ([word, role]) =>
-        word.length >= shortestMistyped && !['other', 'apart', 'past', 'goods'].includes(role),
+        word.length >= shortestMistyped && role !== 'other' && !changesSense.includes(role),
     )
     .flatMap(([word, role]) => slipsOf(word).map(slip => [slip, role] as const)),
 );
 
-/** Words typed without the space between them: two that we know, or a long one and any other. */
-function runTogether(word: string, known: 'both' | 'one'): Role[] | undefined {
-  const isTelling = (part: string) => exact.has(part) && part.length > shortestMistyped;
+const roleOf = (word: string) =>
+  exact.get(word) ?? [word, ...withBlanks(word)].flatMap(form => mistyped.get(form) ?? [])[0];
+
+/** How much a part of a word suggests that it is a word of its own. */
+function likelihoodOf(part: string): number {
+  const role = exact.get(part);
+  if (role) {
+    return changesSense.includes(role) ? -Infinity : part.length + 1;
+  }
+  if (part.length > shortestMistyped && roleOf(part)) {
+    return part.length - 2;
+  }
+  return part.length >= shortestMistyped ? -1 : -Infinity;
+}
+
+/** Two words with nothing, or a stray letter, where the space belongs. */
+function runTogether(word: string): string[] | undefined {
   return placesIn(word)
-    .map(at => [word.slice(0, at), word.slice(at)])
-    .find(parts =>
-      known === 'both'
-        ? parts.every(part => exact.has(part)) && word.length > 2
-        : parts.some(isTelling) && parts.every(part => part.length >= shortestMistyped),
+    .flatMap(at =>
+      [0, 1].map(stray => {
+        const [head, tail] = [word.slice(0, at), word.slice(at + stray)];
+        return {
+          parts: [head, tail],
+          likelihood: likelihoodOf(head) + likelihoodOf(tail) - 3 * stray,
+        };
+      }),
     )
-    ?.map(part => exact.get(part) ?? 'other');
+    .filter(({likelihood}) => likelihood >= leastLikelihood)
+    .sort((a, b) => b.likelihood - a.likelihood)[0]?.parts;
 }
 
 export function rolesOf(word: string): Role[] {
-  const role = word.length > longestWord ? 'other' : exact.get(word);
-  if (role) {
-    return [role];
-  }
-  const [guess] = [word, ...withBlanks(word)].flatMap(form => mistyped.get(form) ?? []);
-  return guess ? [guess] : (runTogether(word, 'both') ?? runTogether(word, 'one') ?? ['other']);
+  const role = word.length > longestWord ? 'other' : roleOf(word);
+  return role ? [role] : (runTogether(word) ?? [word]).map(part => roleOf(part) ?? 'other');
 }

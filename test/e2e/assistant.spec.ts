@@ -1,4 +1,6 @@
 import {addWebchat} from '@dev/customers/ChatVisitor';
+import {voiceMessage} from '@dev/customers/Line';
+import {standInTranscript} from '@dev/standIns/model';
 import {addTimeOff} from '@domain/agenda/commands';
 import {hours} from '@domain/time/durations';
 import {toLocalDateTime} from '@domain/time/zonedTime';
@@ -42,6 +44,14 @@ test.describe('@assistant', () => {
     await app.sees(/The customer asked for a person/);
     await app.sees('From the agenda: Fitting');
     await expect(app.button('Turn the AI assistant on')).toBeVisible();
+  });
+
+  test('a voice message shows its transcript', async ({app, business, whatsapp}) => {
+    await setUpAssistant(business);
+    await whatsapp.sendFile(rosa, voiceMessage);
+    await app.signIn(business);
+    await app.row(rosa.name).click();
+    await expect(app.text(`Transcript: ${standInTranscript}`)).toBeVisible({timeout: 30_000});
   });
 
   test('an admin tries settings before saving them', async ({app, business}) => {
