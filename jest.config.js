@@ -46,12 +46,11 @@ module.exports = {
       moduleNameMapper,
       setupFiles: [
         'react-native-gesture-handler/jestSetup.js',
-        '@shopify/flash-list/jestSetup.js',
         './test/app/support/nativeModules.js',
       ],
       transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
       transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify|@invertase|@reduxjs|react-redux|immer|nanoid|country-to-currency|countries-and-timezones|@?firebase|d3-|internmap|standard-navigation))',
+        'node_modules/(?!(@?react-native|@react-navigation|@gorhom|uqr|@invertase|@reduxjs|react-redux|immer|nanoid|country-to-currency|countries-and-timezones|@?firebase|d3-|internmap|standard-navigation))',
       ],
     },
   ],

@@ -54,13 +54,12 @@ export async function portalConfig(
     },
     optimizeDeps: {
       entries: ['index.html'],
-      rolldownOptions: {resolve: {extensions}, moduleTypes: {'.js': 'jsx'}, transform: {define}},
+      rolldownOptions: {resolve: {extensions}, transform: {define}},
     },
     build: {
       emptyOutDir: true,
       chunkSizeWarningLimit: 3000,
       assetsInlineLimit: 0,
-      rolldownOptions: {moduleTypes: {'.js': 'jsx'}},
     },
   };
 }

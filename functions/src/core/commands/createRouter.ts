@@ -1,6 +1,7 @@
 import {commandEnvelope} from '@domain/kernel/commandEnvelope';
 import {Refusal} from '@domain/kernel/Refusal';
 import {parseOrRefuse} from '@domain/kernel/refusalFromIssue';
+import {wellFormed} from '@domain/text/wellFormed';
 import type {Database} from '../store/Database';
 import {stableId} from '../store/stableId';
 import {admit} from './admit';
@@ -26,8 +27,9 @@ export function createRouter(
       throw new Refusal('unknown-command');
     }
     const {command} = handler;
+    const readInput = () => wellFormed(parseOrRefuse(command.input, input));
     if ('forAccount' in handler) {
-      return handler.forAccount({caller, database, requestId}, parseOrRefuse(command.input, input));
+      return handler.forAccount({caller, database, requestId}, readInput());
     }
     if (!workspaceId) {
       throw new Refusal('forbidden');
@@ -36,7 +38,7 @@ export function createRouter(
     const receiptId = stableId(caller.uid, name, requestId);
     return handler.inWorkspace(
       {...scope, caller, commit: work => commitOnce(scope, receiptId, work)},
-      parseOrRefuse(command.input, input),
+      readInput(),
     );
   };
 }

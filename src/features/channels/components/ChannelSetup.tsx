@@ -1,5 +1,4 @@
 import {Linking, StyleSheet, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {useRuntime} from '@core/runtime/Runtime';
 import {useMembership} from '@core/session/Membership';
 import {readWebhookSetup} from '@domain/channels/commands';
@@ -10,6 +9,7 @@ import {CopyRow, Group, GroupRow, Notice, WithRecord} from '@shared/components';
 import {space} from '@shared/constants';
 import {useCommandResult} from '@shared/hooks';
 import {useChannelsText} from '../locales';
+import {QrCode} from './QrCode';
 
 /** What is left to do outside the app before messages arrive. */
 export function ChannelSetup({channel}: {channel: Channel}) {
@@ -61,7 +61,7 @@ function ChatSetup({chatId}: {chatId: string}) {
       </Group>
       <Group title={t('webchat.ownPage')} footnote={t('webchat.pageHint')}>
         <View accessible role="img" aria-label={t('webchat.qrCode')} style={styles.code}>
-          <QRCode value={pageUrl} size={200} quietZone={space.lg} />
+          <QrCode text={pageUrl} size={200} />
         </View>
         <CopyRow label={t('webchat.link')} value={pageUrl} />
         <GroupRow

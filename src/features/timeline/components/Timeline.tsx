@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View, type ListRenderItemInfo} from 'react-native';
 import type {LiveList} from '@core/live/useLiveList';
@@ -19,6 +20,7 @@ export function Timeline({timeline, newestAt, besideNewest}: Props) {
   const t = useTimelineText();
   const format = useFormat();
   const {rows, status, retry, hasMore, isCached, loadMore} = timeline;
+  const isFocused = useIsFocused();
   const isChat = newestAt === 'bottom';
 
   function renderEntry({item: {at, record, source}, index}: ListRenderItemInfo<TimelineEntry>) {
@@ -50,7 +52,7 @@ export function Timeline({timeline, newestAt, besideNewest}: Props) {
       aria-label={t('title')}
       data={rows}
       renderItem={renderEntry}
-      onEndReached={loadMore}
+      onEndReached={isFocused ? loadMore : undefined}
       onEndReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

@@ -27,18 +27,16 @@ export function Screen({children, footer, isFullWidth, ...header}: FrameProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {key} = useRoute();
-  const {KeyboardFrame, kind} = useDevice();
+  const {KeyboardFrame} = useDevice();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isFirst = useNavigationState(state => state.routes[0]?.key === key);
   const column = !isFullWidth && styles.column;
 
-  // In a browser, a list would measure itself at the smaller size and keep it.
-  const growth = kind === 'phone' ? 0.02 : 0;
   const entered = useSharedValue(0);
   useEffect(() => entered.set(withTiming(1, {duration: entranceTime})), [entered]);
   const entrance = useAnimatedStyle(() => ({
     opacity: entered.get(),
-    transform: [{scale: 1 - growth * (1 - entered.get())}],
+    transform: [{scale: 0.98 + 0.02 * entered.get()}],
   }));
 
   useEffect(() => navigation.setOptions({title: header.title}), [navigation, header.title]);

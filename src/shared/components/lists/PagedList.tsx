@@ -1,8 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, type ReactElement} from 'react';
-import {Freeze} from 'react-freeze';
-import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, FlatList, ScrollView, StyleSheet, View} from 'react-native';
 import type {LiveList} from '@core/live/useLiveList';
 import type {StoredRecord} from '@domain/kernel/defineCollection';
 import {space} from '../../constants';
@@ -22,8 +20,7 @@ interface Props<Row> {
 
 const keyOf = (row: StoredRecord) => row.id;
 const Gap = () => <View style={styles.gap} />;
-/** A new first row should come into view, not be scrolled past. */
-const followTop = {disabled: true};
+const rowsOnAPhone = 7;
 
 /** Every long list: virtualised and paged, with its loading, error, offline and empty states. */
 export function PagedList<Row extends StoredRecord>({list, renderRow, empty, header}: Props<Row>) {
@@ -43,24 +40,23 @@ export function PagedList<Row extends StoredRecord>({list, renderRow, empty, hea
     );
   }
   return (
-    // In a browser, a list on a covered screen measures no height and would mount every row.
-    <Freeze freeze={!isFocused}>
-      <FlashList
-        focusable
-        data={list.rows}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        onEndReached={list.loadMore}
-        onEndReachedThreshold={0.5}
-        maintainVisibleContentPosition={followTop}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
-        ItemSeparatorComponent={Gap}
-        ListHeaderComponent={above}
-        ListFooterComponent={list.hasMore && !list.isCached ? LoadingMore : null}
-      />
-    </Freeze>
+    <FlatList
+      focusable
+      data={list.rows}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      // In a browser, a covered list measures no height and so seems to be at its end.
+      onEndReached={isFocused ? list.loadMore : undefined}
+      onEndReachedThreshold={0.5}
+      initialNumToRender={rowsOnAPhone}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={above}
+      ListFooterComponent={list.hasMore && !list.isCached ? LoadingMore : null}
+    />
   );
 }
 
