@@ -9,6 +9,8 @@ export interface Fault {
   body?: unknown;
   /** Answers only once `releaseHeld` is called. */
   hold?: boolean;
+  /** Acts only after this many milliseconds, whether or not the caller is still waiting. */
+  delay?: number;
   /** Cuts the connection before the stand-in acts on the request, or after it has. */
   drop?: 'before' | 'after';
 }
@@ -19,6 +21,7 @@ export function faultInjection(): Router {
 
   return Router()
     .post('/faults', ({body}, response) => response.json(faults.push({times: 1, ...body})))
+    .get('/faults', (_request, response) => response.json(faults))
     .delete('/faults', (_request, response) => response.json((faults = [])))
     .get('/faults/held', (_request, response) => response.json(held.length))
     .delete('/faults/held', (_request, response) => {
@@ -43,6 +46,6 @@ export function faultInjection(): Router {
           next();
         }
       };
-      return fault.hold ? held.push(answer) : answer();
+      return fault.hold ? held.push(answer) : setTimeout(answer, fault.delay ?? 0);
     });
 }

@@ -24,6 +24,11 @@ const separatorLine = /^"?sep=(.)"?[,;\t]*\n/i;
 const codeFence = /^```\w*$/gm;
 /** How far down the header may be, counting rows that hold something. */
 const openingRows = 20;
+const openingLength = 250_000;
+/** A spreadsheet may save empty rows down to its last, and has no more than these. */
+const rowsInSheet = 2 ** 20;
+
+const tooManyRows = () => new Refusal('csv-too-many-rows', {values: {limit: mostRows}});
 
 function decode(bytes: Uint8Array): string {
   try {
@@ -42,6 +47,9 @@ function parse(text: string, delimiter: string, most: number) {
     newline: '\n',
     step({data, errors}, parser) {
       row += 1;
+      if (row > rowsInSheet) {
+        throw tooManyRows();
+      }
       const cells = data.map(cell => withoutFormulaGuard(cell.trim()));
       if (
         cells.some(Boolean) &&
@@ -79,7 +87,11 @@ export function readCsv(bytes: Uint8Array, columns: readonly Column[]): CsvTable
   const declared = separatorLine.exec(whole)?.[1];
   const text = whole.replace(separatorLine, '').replace(codeFence, '');
 
-  const header = findHeader(text, declared ? [declared] : separators, columns);
+  const header = findHeader(
+    text.slice(0, openingLength),
+    declared ? [declared] : separators,
+    columns,
+  );
   if (!header) {
     throw new Refusal('file-empty');
   }
@@ -98,7 +110,7 @@ export function readCsv(bytes: Uint8Array, columns: readonly Column[]): CsvTable
     throw new Refusal('csv-bad-quotes', {values: {row: broken.row}});
   }
   if (rows.length - 1 > mostRows) {
-    throw new Refusal('csv-too-many-rows', {values: {limit: mostRows}});
+    throw tooManyRows();
   }
   // Printed reports and joined files repeat the header further down.
   const body = rows.filter(({cells}) =>

@@ -29,7 +29,7 @@ const smallTalk = setOf(
 
 const isFiller = (word: string) => smallTalk.has(word) || wishes.has(word) || articles.has(word);
 const countOf = (word: string) =>
-  numberWords.get(word) ?? (Number(/^x?(\d+)x?$/.exec(word)?.[1]) || undefined);
+  numberWords.get(word) ?? (Number(/^x?(\d{1,14})x?$/.exec(word)?.[1]) || undefined);
 const isQuantity = (word: string) =>
   countOf(word) !== undefined || groupWords.has(word) || halves.has(word);
 

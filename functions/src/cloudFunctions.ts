@@ -14,9 +14,6 @@ import type {Caller} from './core/commands/handle';
 import {reasonOf} from './core/services';
 import type {Server} from './server';
 
-/** The schedule fires each minute, so one run stops taking new work shortly before the next. */
-const sweepingTime = seconds(50);
-
 const statusOfRefusal: Record<string, FunctionsErrorCode> = {
   'signed-out': 'unauthenticated',
   forbidden: 'permission-denied',
@@ -74,14 +71,8 @@ export function cloudFunctions(
         server().jobs.runNewJob(params.workspaceId, params.jobId, Number(data?.get('dueAt'))),
     ),
 
-    dueJobs: onSchedule({...worker, schedule: 'every 1 minutes'}, async () => {
-      const {jobs, database} = server();
-      const {clock} = database.services;
-      const until = clock() + sweepingTime;
-      let ran: number;
-      do {
-        ran = await jobs.runDueJobs(clock());
-      } while (ran > 0 && clock() < until);
-    }),
+    dueJobs: onSchedule({...worker, schedule: 'every 1 minutes'}, () =>
+      server().jobs.runSchedule(),
+    ),
   };
 }

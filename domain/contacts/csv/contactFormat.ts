@@ -5,12 +5,21 @@ import {filledIn, type ContactDetails} from '../details';
 import {matchKeysOf} from '../matching';
 import {contactLabel} from '../records';
 import {contactColumns} from './columns';
-import {readDetails, type ContactContext} from './readDetails';
+import {firstFew, readDetails, type ContactContext} from './readDetails';
 import {contactReasons} from './reasons';
 
 export interface ContactItem extends ContactDetails, ImportItem {
   /** The contact's id, when the file is one of our exports. */
   exportedId?: string;
+}
+
+/** A phone typed as a placeholder can join thousands of rows, and the lists must stay within limits. */
+function joined(row: MappedRow, earlier: ContactDetails, details: ContactDetails): ContactDetails {
+  const all = filledIn(earlier, details);
+  for (const list of ['phones', 'emails', 'tags', 'otherHandleKeys'] as const) {
+    all[list] = firstFew(row, all[list]);
+  }
+  return all;
 }
 
 /** Rows that share a phone, an email or a handle become one item, and the later ones are reported. */
@@ -29,7 +38,7 @@ function readContacts(rows: readonly MappedRow[], context: ContactContext): Cont
       exportedId: id ? recordId.safeParse(id).data : undefined,
     };
     if (earlier) {
-      Object.assign(earlier, filledIn(earlier, details));
+      Object.assign(earlier, joined(row, earlier, details));
       row.report(contactReasons.shares(sharedKey.replace(/^(phone|email):/, ''), earlier.row));
     } else if (details.names || keys.length > 0) {
       items.push(item);

@@ -24,7 +24,7 @@ const longestEmail = 254;
 const filled = (row: MappedRow, key: string) =>
   row.texts(key).filter(text => !placeholder.test(text));
 
-function firstFew(row: MappedRow, values: string[]) {
+export function firstFew(row: MappedRow, values: string[]) {
   if (values.length > limits.mostListed) {
     row.report(contactReasons.tooMany(limits.mostListed));
   }
@@ -73,7 +73,7 @@ function readEmails(row: MappedRow) {
     .flatMap(cell => cell.split(/:::|[,;/|\n]/))
     .map(part => part.trim())
     .filter(Boolean);
-  return written.flatMap(text => {
+  return firstFew(row, unique(written)).flatMap(text => {
     const email = (/<([^<>]+)>$/.exec(text)?.[1] ?? text).replace(/^mailto:/i, '').toLowerCase();
     if (email.length <= longestEmail && z.regexes.email.test(email)) {
       return email;
@@ -149,7 +149,7 @@ export function readDetails(
   {country, fields}: ContactContext,
 ): ContactDetails | null {
   const phones = firstFew(row, distinctPhones(readPhones(row, country)));
-  const emails = firstFew(row, unique(readEmails(row)));
+  const emails = unique(readEmails(row));
   if (row.hasProblems && phones.length + emails.length === 0) {
     return null;
   }

@@ -1,7 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import pLimit from 'p-limit';
 import type {Instant} from '@domain/kernel/fields';
-import {sum} from '@domain/kernel/lists';
 import {newId} from '@domain/kernel/newId';
 import {Refusal} from '@domain/kernel/Refusal';
 import type {Job} from '@domain/system/records';
@@ -10,22 +8,18 @@ import {reasonOf} from '../services';
 import type {Database} from '../store/Database';
 import {automatic, type Scope} from '../store/Unit';
 import {jobShards, type JobDefinition} from './defineJob';
+import {dealOut, holderOfShares, jobsPerShare, queues, takeShare, type JobAddress} from './shares';
+import {Sweep, type DueJob} from './Sweep';
 
-const queues = ['jobs', 'timers'] as const;
+const schedulePeriod = minutes(1);
 /** Longer than a function may live, so a lease runs out only when its worker is dead. */
 const leaseTime = minutes(10);
 const usualAttempts = 5;
 const longestTriggerWait = seconds(20);
-const jobsPerSweep = 200;
-const jobsAtOnce = 10;
+/** Only their names are fetched. So many, that one workspace's backlog does not hide the others. */
+const jobsPerSweep = 30_000;
 
 const backoff = (attempts: number) => Math.min(hours(6), seconds(30) * 4 ** (attempts - 1));
-
-interface JobAddress {
-  workspaceId: string;
-  queue: (typeof queues)[number];
-  id: string;
-}
 
 export class JobRunner {
   private readonly definitions: Map<string, JobDefinition>;
@@ -39,31 +33,56 @@ export class JobRunner {
 
   /** For the trigger on new jobs. It waits out a short delay; the schedule covers longer ones. */
   async runNewJob(workspaceId: string, id: string, dueAt: Instant): Promise<void> {
-    const {clock} = this.database.services;
+    const {services} = this.database;
+    const {clock} = services;
     const wait = dueAt - clock();
-    if (wait <= longestTriggerWait) {
+    if (workspaceId === holderOfShares) {
+      await new Sweep(schedulePeriod).run(this.inLanes(await takeShare(services, id), clock()));
+    } else if (wait <= longestTriggerWait) {
       await sleep(Math.max(0, wait));
       await this.run({workspaceId, queue: 'jobs', id}, Math.max(dueAt, clock()));
     }
   }
 
-  /** Runs one sweep of what is due in every workspace, oldest first, and says how many ran. */
-  async runDueJobs(now: Instant): Promise<number> {
-    const due = (await Promise.all(queues.map(queue => this.findDue(queue, now)))).flat();
-    const limit = pLimit(jobsAtOnce);
-    const ran = due.map(address =>
-      limit(() => this.run(address, now)).catch((error: unknown) => {
-        this.database.services.log.error('job could not be settled', {
-          ...address,
-          reason: reasonOf(error),
-        });
-        return false;
-      }),
-    );
-    return sum((await Promise.all(ran)).map(Number));
+  /** For the schedule: runs what is due, and what that makes due, or deals it out if it is much. */
+  runSchedule(period = schedulePeriod): Promise<void> {
+    const {services} = this.database;
+    return new Sweep(period).keepRunning(async () => {
+      const now = services.clock();
+      const due = await this.findDue(now);
+      if (due.length > jobsPerShare) {
+        await dealOut(services, due);
+        return [];
+      }
+      return this.inLanes(due, now);
+    });
   }
 
-  private async findDue(queue: JobAddress['queue'], now: Instant): Promise<JobAddress[]> {
+  /** Runs all that is due in every workspace, however long it takes, and says how many ran. */
+  async runDueJobs(now: Instant): Promise<number> {
+    return new Sweep(Infinity).run(this.inLanes(await this.findDue(now), now));
+  }
+
+  /** A lane is one queue of one workspace, so a pile of retries does not delay even its own timers. */
+  private inLanes(due: readonly JobAddress[], now: Instant): DueJob[] {
+    return due.map(address => ({
+      lane: `${address.workspaceId}/${address.queue}`,
+      run: () =>
+        this.run(address, now).catch((error: unknown) => {
+          this.database.services.log.error('job could not be settled', {
+            ...address,
+            reason: reasonOf(error),
+          });
+          return false;
+        }),
+    }));
+  }
+
+  private async findDue(now: Instant): Promise<JobAddress[]> {
+    return (await Promise.all(queues.map(queue => this.findDueIn(queue, now)))).flat();
+  }
+
+  private async findDueIn(queue: JobAddress['queue'], now: Instant): Promise<JobAddress[]> {
     const {firestore, meter} = this.database.services;
     const {docs} = await firestore
       .collectionGroup(queue)

@@ -20,7 +20,10 @@ const pauseAfter = (attempts: number) => seconds(2) * 4 ** (attempts - 1);
 
 export const deliverMessageJob: JobDefinition<{messageId: string}> = defineJob({
   kind: 'messages.deliver',
-  run: (scope, {messageId}) => deliver(scope, messageId),
+  attempts: 8,
+  // Whatever stopped the earlier attempts must not leave the message pending for ever.
+  run: (scope, {messageId}) =>
+    scope.isLastAttempt ? scope.batch(unit => giveUp(unit, messageId)) : deliver(scope, messageId),
 });
 
 const checkAgainAt = (unit: Unit, messageId: string, at: Instant) =>
@@ -140,6 +143,16 @@ async function recordOutcome(unit: Unit, messageId: string, outcome: SendOutcome
     unschedule(unit, deliverMessageJob, messageId);
   } else {
     fail(unit, message, {reason: 'provider-busy', code: outcome.code});
+  }
+}
+
+async function giveUp(unit: Unit, messageId: string) {
+  const message = await unit.store.messages.get(messageId);
+  if (message) {
+    fail(unit, message, {
+      reason: message.sendingSince ? 'outcome-unknown' : 'channel-unavailable',
+      code: null,
+    });
   }
 }
 

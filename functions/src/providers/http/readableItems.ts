@@ -20,7 +20,8 @@ export const ifReadable = <Schema extends z.ZodType>(schema: Schema) =>
   schema.optional().catch(undefined);
 
 export const textOrEmpty = z.string().catch('');
-export const providerId = z.string().min(1).max(512);
+/** Printable ASCII, which keeps it within the 1,500 bytes that a query can look for. */
+export const providerId = z.string().regex(/^[ -~]{1,512}$/);
 export const epochSeconds = z.coerce.number().int().positive().transform(seconds);
 /** An agent may open it, so it is never a script or another app's address. */
 export const webAddress = z.url({protocol: /^https?$/});

@@ -1,6 +1,12 @@
 import {z} from 'zod';
 import type {ChannelEvent} from '@server/core/channels/ChannelEvent';
-import {epochSeconds, ifReadable, readableItems, textOrEmpty} from '../http/readableItems';
+import {
+  epochSeconds,
+  ifReadable,
+  providerId,
+  readableItems,
+  textOrEmpty,
+} from '../http/readableItems';
 import {content, fullName, readContent} from './readContent';
 
 /** Groups and channels fail this, so whatever happens in them is left out. */
@@ -29,7 +35,7 @@ const update = z.object({
   edited_message: ifReadable(message),
   callback_query: ifReadable(
     z.object({
-      id: z.string(),
+      id: providerId,
       data: z.string(),
       message: inChat.extend({reply_markup: ifReadable(keyboard)}),
     }),
@@ -124,7 +130,7 @@ export function readUpdate(body: unknown, channelId: string): ChannelEvent[] {
     : [];
 }
 
-const tapUpdate = z.object({callback_query: z.object({id: z.string()})});
+const tapUpdate = z.object({callback_query: z.object({id: providerId})});
 
 /** A tapped button spins until it is answered, and Telegram takes that call as the webhook's reply. */
 export function answerTo(body: unknown) {

@@ -1,7 +1,8 @@
 /** What Meta says about templates and preferences, in answers and in webhooks. */
 import {z} from 'zod';
 import type {RemoteTemplate, Review, ReviewStatus} from '@domain/templates/WhatsappBusiness';
-import {readableItems} from '../http/readableItems';
+import {wellFormed} from '@domain/text/wellFormed';
+import {ifReadable, providerId, readableItems} from '../http/readableItems';
 
 /** `FLAGGED` is only a warning, so it is not here and changes nothing. */
 const statuses = new Map<string | undefined, ReviewStatus>([
@@ -17,12 +18,16 @@ const statuses = new Map<string | undefined, ReviewStatus>([
   ['DELETED', 'disabled'],
 ]);
 
-const id = z.union([z.string().min(1), z.number()]).transform(String);
+const longestReason = 1000;
+
+const id = z.union([providerId, z.number()]).transform(String);
 const category = z.string().transform(name => (name === 'UTILITY' ? 'utility' : 'marketing'));
 const reason = z
   .string()
   .nullish()
-  .transform(text => (text && text !== 'NONE' ? text : undefined));
+  .transform(text =>
+    text && text !== 'NONE' ? wellFormed(text.slice(0, longestReason)) : undefined,
+  );
 
 export const creation = z
   .object({id, status: z.string(), category: category.optional()})
@@ -102,8 +107,8 @@ export const templatePage = z.object({
 
 const preference = z
   .object({
-    wa_id: z.string().optional(),
-    user_id: z.string().optional(),
+    wa_id: ifReadable(providerId),
+    user_id: ifReadable(providerId),
     category: z.literal('marketing_messages'),
     value: z.enum(['stop', 'resume']),
   })

@@ -17,7 +17,7 @@ export const choiceIdOf = (answer: Answer, {id, revision}: Appointment) =>
 
 export function readChoiceId(choiceId = ''): (Asked & {answer: Answer}) | null {
   const [, said, appointmentId, revision] =
-    /^booking:(\w+):([A-Za-z0-9]+):(\d+)$/.exec(choiceId) ?? [];
+    /^booking:(\w+):([A-Za-z0-9]{1,64}):(\d+)$/.exec(choiceId) ?? [];
   const answer = answers.find(each => each === said);
   return answer && appointmentId ? {answer, appointmentId, revision: Number(revision)} : null;
 }

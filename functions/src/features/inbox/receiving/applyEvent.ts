@@ -10,9 +10,15 @@ import {receiveBlock, receiveIdentity, receiveWatermark} from './customerChanges
 import {receiveEcho, receiveOwnComment} from './receiveEcho';
 import {receiveMessage} from './receiveMessage';
 import {receiveStatus} from './receiveStatus';
+import {bytesOf, storable} from './storable';
 import {findMessage, messageIdOf, reviseMessage} from './storedMessages';
 
-const mostEarlyEvents = 20;
+const mostEarly = {events: 20, bytes: 800_000};
+
+const latestThatFit = (events: unknown[]): unknown[] =>
+  events.length > mostEarly.events || bytesOf(events) > mostEarly.bytes
+    ? latestThatFit(events.slice(1))
+    : events;
 
 /** Keeps an event until the message that it is about arrives, if it ever does. */
 async function holdBack(unit: Unit, event: ChannelEvent, providerId: string) {
@@ -21,7 +27,7 @@ async function holdBack(unit: Unit, event: ChannelEvent, providerId: string) {
   const id = messageIdOf(channelId, providerId);
   const waiting = (await earlyEvents.get(id)) ?? earlyEvents.create({id, events: []});
   const others = waiting.events.filter(each => !isEqual(each, event));
-  earlyEvents.update(waiting, {events: [...others, event].slice(-mostEarlyEvents)});
+  earlyEvents.update(waiting, {events: latestThatFit([...others, event])});
   schedule(unit, catchUpJob, {channelId, providerId}, {at: unit.now + minutes(1), key: id});
 }
 
@@ -53,8 +59,10 @@ export async function applyEvent(
   unit: Unit,
   features: readonly Feature[],
   channel: Channel,
-  event: ChannelEvent,
+  received: ChannelEvent,
 ): Promise<void> {
+  const event = storable(received, unit.now);
+
   async function catchUpAfter(storing: Promise<void>, providerId: string) {
     const [waiting] = await Promise.all([
       unit.store.earlyEvents.get(messageIdOf(channel.id, providerId)),

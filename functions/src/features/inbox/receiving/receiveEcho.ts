@@ -56,9 +56,15 @@ async function isKnownById(unit: Unit, echo: Echo) {
 
 const isInDoubt = ({failure}: Message) => failure?.reason === 'outcome-unknown';
 
-function settleDoubt({store}: Unit, message: Message, {providerId, at}: Echo) {
-  if (isInDoubt(message)) {
-    store.messages.update(message, {...afterReport(message, {status: 'sent', at}), providerId});
+function settleDoubt({store}: Unit, message: Message, {messageId, providerId, at}: Echo) {
+  // An echo comes within seconds, long before a send that has lost its answer is known to be in doubt.
+  const isUnderWay = message.id === messageId && message.status === 'pending';
+  if (isUnderWay || isInDoubt(message)) {
+    store.messages.update(message, {
+      ...afterReport(message, {status: 'sent', at}),
+      providerId,
+      sendingSince: null,
+    });
   }
 }
 
