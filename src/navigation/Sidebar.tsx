@@ -28,10 +28,18 @@ export function Sidebar({container, openRoutes}: Props) {
   const active = openRoutes.filter(name => listed.includes(name)).at(-1);
 
   const openTab = (screen: string) => container.dispatch(StackActions.popTo('Tabs', {screen}));
-  const openScreen = (name: string) =>
-    container.dispatch(({routes, ...state}) =>
-      CommonActions.reset({...state, index: 1, routes: [...routes.slice(0, 1), {name}]}),
-    );
+
+  /** On top of the tabs, in place of whatever else was open. */
+  function openScreen(name: string) {
+    const root = container.getRootState();
+    container.dispatch({
+      ...CommonActions.reset({
+        index: 1,
+        routes: [{key: root?.routes[0]?.key, name: 'Tabs'}, {name}],
+      }),
+      target: root?.key,
+    });
+  }
 
   return (
     <View role="navigation" style={styles.sidebar}>
@@ -89,7 +97,6 @@ function SidebarLink({
   const styles = useStyles();
   return (
     <Touchable
-      role="link"
       aria-current={isActive ? 'page' : undefined}
       onPress={onPress}
       style={[styles.link, isActive && styles.active]}>

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {sampleLogins} from '@dev/sample/logins';
+import {rosa} from '@test/support/customers';
 import {addressOf, openAddress, signedOutPaths, workingPaths} from '@test/support/routes';
 import {expect, test} from './support/fixtures';
 
@@ -84,3 +85,27 @@ for (const [name, look] of Object.entries(looks)) {
     });
   });
 }
+
+test(
+  'the portal is used from its sidebar and its keyboard',
+  {tag: '@screens'},
+  async ({app, page, business, whatsapp}) => {
+    await page.setViewportSize({width: 1440, height: 900});
+    await whatsapp.write(rosa, 'Hello');
+    await app.signIn(business);
+    for (const name of ['Agenda', 'Reports', 'Catalogue', 'Inbox']) {
+      await page.getByRole('navigation').getByRole('button', {name}).press('Enter');
+      await expect(app.control('heading', name)).toBeVisible();
+    }
+    await app.row('Finish setting up').press('Enter');
+    await app.sees('Add your products');
+    await page.keyboard.press('Escape');
+
+    await app.row('Rosa Quispe').press('Enter');
+    await app.fill({'Write a reply': 'Good morning'});
+    await page.keyboard.press('Enter');
+    await app.sees('Sent');
+    await page.reload();
+    await expect(page.getByRole('log')).toContainText('Good morning');
+  },
+);
