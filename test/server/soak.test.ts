@@ -16,7 +16,7 @@ test('a short soak passes every check', async () => {
 
 /** A record, and ways to change it behind the store's back. */
 async function find(collection, where = {}) {
-  const [{business}] = soak.shops;
+  const {business} = soak.shop;
   const [row] = await business.list(collection, {where});
   const raw = soak.backend.services.firestore.collection(
     `workspaces/${business.workspaceId}/${collection}`,
@@ -37,7 +37,7 @@ const sentReply = () =>
 
 async function sendAgain() {
   const {row} = await sentReply();
-  await soak.shops[0].business.write(unit =>
+  await soak.shop.business.write(unit =>
     dispatch(unit, unit.store.messages.update(row, {status: 'pending'})),
   );
 }

@@ -38,7 +38,7 @@ interface Planning {
   shop: Shop;
   dice: Dice;
   newText(): string;
-  takeSlot(shop: Shop): number;
+  takeSlot(): number;
   startedAt: number;
 }
 
@@ -62,7 +62,7 @@ function close({shop, dice}: Planning): Task {
 /** Both agents book one colleague for overlapping times, a day ahead so that reminders fall due. */
 function book({shop, dice, newText, takeSlot, startedAt}: Planning): Task {
   const agentUid = dice.pick(shop.agents).uid;
-  const earliest = startedAt + hours(24) + minutes(offsets.perSlot * takeSlot(shop));
+  const earliest = startedAt + hours(24) + minutes(offsets.perSlot * takeSlot());
   const notes = shop.agents.map(newText);
   const sequel = dice.pick(['keep', 'keep', 'move', 'cancel']);
   const startAfter = (count: number) => toLocalDateTime(earliest + minutes(count), 'America/Lima');

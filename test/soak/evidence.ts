@@ -2,7 +2,9 @@ import type {Backend} from '@dev/backend/Backend';
 import {collectionNames, definitionOf, type CollectionName, type RowOf} from '@domain/collections';
 import {automatic} from '@server/core/store/Unit';
 import {totalsDrift} from '@server/features/reports/keepTotals';
+import {missingIndexes} from '@test/support/missingIndexes';
 import type {Shop} from './openShop';
+import type {Soak} from './runSoak';
 
 export type Evidence = Awaited<ReturnType<typeof evidenceOf>>;
 
@@ -29,15 +31,17 @@ async function arrivalsFrom({standIns}: Backend, {lines, customersByChannel, mai
 }
 
 /** One shop after the run: what it was told, what it has stored, and what its customers got. */
-export async function evidenceOf(backend: Backend, shop: Shop) {
+export async function evidenceOf(soak: Soak) {
+  const {backend, shop} = soak;
   const {business, acknowledged} = shop;
   const names = collectionNames.filter(name => !definitionOf(name).global);
   const scope = await backend.server.database.open(business.workspaceId, automatic('system'));
-  const [lists, arrivals, {corrections}] = await Promise.all([
+  const [lists, arrivals, {corrections}, lackingIndexes] = await Promise.all([
     Promise.all(names.map(async name => [name, await business.list(name)])),
     arrivalsFrom(backend, shop),
     totalsDrift(scope!),
+    missingIndexes(backend.projectId),
   ]);
   const stored: {[Name in CollectionName]: RowOf<Name>[]} = Object.fromEntries(lists);
-  return {acknowledged, stored, arrivals, corrections};
+  return {...soak, acknowledged, stored, arrivals, corrections, lackingIndexes};
 }

@@ -46,10 +46,9 @@ const mailboxOf = (index: number) => ['greylisted', 'unknown'][index] ?? `person
 /** A business with all six channels, two agents, two warehouses, and a draft campaign of each kind. */
 export async function openShop(
   backend: Backend,
-  number: number,
   size: {audience: number; customersPerChannel: number},
 ) {
-  const business = await backend.createBusiness({name: `Shop ${number}`});
+  const business = await backend.createBusiness();
   const colleague = await business.addMember(await backend.createPerson({name: 'Andrés Soto'}), [
     'inbox.view',
     'inbox.reply',
@@ -77,7 +76,7 @@ export async function openShop(
 
   const audience = people(size.audience).map((person, index) => ({
     ...person,
-    emails: [`${mailboxOf(index)}@shop${number}.example.com`],
+    emails: [`${mailboxOf(index)}@example.com`],
   }));
   const segmentId = await segmentOf({backend, business}, audience);
   const campaignIds: string[] = [];
@@ -107,10 +106,7 @@ export async function openShop(
       ...lines.map(
         line => [line.channel.type, writers.map(person => onLine(line, person))] as const,
       ),
-      [
-        'webchat',
-        writers.map((person, index) => inChat(chatUrl, person, `2001:db8:${number}:${index}00::1`)),
-      ],
+      ['webchat', writers.map((person, index) => inChat(chatUrl, person, `2001:db8:${index}::1`))],
     ]),
     /** What the server said that it had taken. */
     acknowledged: {

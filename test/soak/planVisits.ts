@@ -9,7 +9,7 @@ export type Step = () => Promise<unknown>;
 export const privateWord = 'confidential';
 
 const mostPerVisit = 15;
-const slotsPerShop = 100;
+const slotsOnOffer = 100;
 
 async function inOrder(steps: Step[]) {
   for (const step of steps) {
@@ -18,7 +18,7 @@ async function inOrder(steps: Step[]) {
 }
 
 interface Plan {
-  shops: Shop[];
+  shop: Shop;
   messages: number;
   dice: Dice;
   startedAt: number;
@@ -27,7 +27,7 @@ interface Plan {
 }
 
 /** In a visit, a customer writes a few messages while agents act on the first. */
-export function planVisits({shops, messages, dice, startedAt, postpone}: Plan): Step[] {
+export function planVisits({shop, messages, dice, startedAt, postpone}: Plan): Step[] {
   const arrivals = {
     once: (deliver: Step) => deliver(),
     twiceAtOnce: (deliver: Step) => Promise.all([deliver(), deliver()]),
@@ -44,14 +44,12 @@ export function planVisits({shops, messages, dice, startedAt, postpone}: Plan): 
     social_comments: 1,
   });
   const nextTask = dice.deck(taskShares);
-  const freeSlots = new Map(
-    shops.map(shop => [shop, dice.shuffled([...Array(slotsPerShop).keys()])]),
-  );
-  const takeSlot = (shop: Shop) => freeSlots.get(shop)!.pop()!;
+  const freeSlots = dice.shuffled([...Array(slotsOnOffer).keys()]);
+  const takeSlot = () => freeSlots.pop()!;
   let texts = 0;
   const newText = () => `About the scarf, ${privateWord} number ${++texts}`;
 
-  function planVisit(shop: Shop, count: number): Step {
+  function planVisit(count: number): Step {
     const customer = dice.pick(shop.customersByChannel.get(nextChannel())!);
     const opening = newText();
     const rest = Array.from({length: count - 1}, () => ({
@@ -77,7 +75,7 @@ export function planVisits({shops, messages, dice, startedAt, postpone}: Plan): 
   const visits: Step[] = [];
   for (let left = messages; left > 0;) {
     const count = Math.min(left, 1 + dice.below(mostPerVisit));
-    visits.push(planVisit(dice.pick(shops), count));
+    visits.push(planVisit(count));
     left -= count;
   }
   return visits;

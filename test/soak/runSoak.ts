@@ -18,114 +18,88 @@ import {killWorkers} from './workerDeaths';
 
 export type Soak = Awaited<ReturnType<typeof runSoak>>;
 
-/** The emulator scans a whole collection for each query, so the load is spread. */
-const messagesPerShop = 500;
-const messagesPerFault = 15;
-const stepsAtOnce = 20;
+const messagesPer = {fault: 15, round: 125, recipient: 12, customerOfAChannel: 80};
+const stepsAtOnce = 4;
+const timeBetweenSweeps = seconds(2);
 /** Shortly before midnight in Lima, so that totals span two days. */
 const startedAt = Date.parse('2027-03-02T04:45Z');
 /** Longer than a lease, so that each round takes over the jobs of the last one's dead. */
 const timeBetweenRounds = minutes(11);
-/** Only a run that gets this far waits for a call to time out. */
-const roundOfLongHangs = 5;
-
-function sizeOf(messages: number) {
-  const shops = Math.ceil(messages / messagesPerShop);
-  return {
-    shops,
-    rounds: Math.min(10, 2 + Math.ceil(messages / 250)),
-    audience: Math.ceil(messages / shops / 12),
-    customersPerChannel: Math.ceil(messages / shops / 60),
-  };
-}
 
 /** Plays the steps while two workers sweep the job queues, and lists what went wrong. */
 async function play({server, clock}: Backend, steps: Step[]) {
   const surprises: string[] = [];
   const note = (error: unknown) => surprises.push(reasonOf(error));
-  let isPlaying = true;
-  async function sweep() {
-    while (isPlaying) {
-      await Promise.all([server.jobs.runDueJobs(clock.now()).catch(note), sleep(seconds(0.5))]);
-    }
-  }
-  const sweeps = [sweep(), sweep()];
   const limit = pLimit(stepsAtOnce);
-  await Promise.all(steps.map(step => limit(step).catch(note)));
-  isPlaying = false;
-  await Promise.all(sweeps);
+  const played = Promise.all(steps.map(step => limit(step).catch(note)));
+  async function sweep() {
+    do {
+      await server.jobs.runDueJobs(clock.now()).catch(note);
+    } while (!(await Promise.race([played, sleep(timeBetweenSweeps, false, {ref: false})])));
+  }
+  await Promise.all([sweep(), sweep()]);
   return surprises;
 }
 
 /** Lets every backoff run out. The one thing done by hand: a campaign that died five times is retried. */
-async function recover(backend: Backend, shops: Shop[]) {
+async function recover(backend: Backend, {business}: Shop) {
   for (let hour = 0; hour < 8; hour++) {
     await backend.passTime(hours(1));
-    for (const {business} of shops) {
-      for (const {id} of await business.list('failedJobs', {where: {kind: turnJob.kind}})) {
-        await business.run(retryFailedJob, {jobId: id});
-      }
+    for (const {id} of await business.list('failedJobs', {where: {kind: turnJob.kind}})) {
+      await business.run(retryFailedJob, {jobId: id});
     }
   }
 }
 
-/** Needs the databases to be running. The caller checks the result, then calls its `stop`. */
-export async function runSoak({seed, messages, onProgress = (_line: string) => {}}) {
+/** Soaks one shop, on databases that are running. The caller checks the result, then calls its `stop`. */
+export async function runSoak({seed, messages, hangsPastTimeout = false}) {
   const logged: {level: string; event: string; facts: Record<string, unknown>}[] = [];
   const logAs = level => (event, facts) => logged.push({level, event, facts});
   const {backend, stop} = await startIsolatedBackend({
     log: {warn: logAs('warn'), error: logAs('error')},
   });
+  // The second is thrown in an order that timing decides, so it stays out of the plan.
   const [dice, liveDice] = [new Dice(`${seed}`), new Dice(`${seed}/live`)];
-  const size = sizeOf(messages);
 
   backend.clock.set(startedAt);
-  const shops: Shop[] = [];
-  while (shops.length < size.shops) {
-    shops.push(await openShop(backend, shops.length + 1, size));
-  }
-  const waiting: Step[] = shops.flatMap(({business, campaignIds}) =>
-    campaignIds.map(campaignId => () => insist(business, launchCampaign, {campaignId})),
+  const shop = await openShop(backend, {
+    audience: Math.ceil(messages / messagesPer.recipient),
+    customersPerChannel: Math.ceil(messages / messagesPer.customerOfAChannel),
+  });
+  const waiting: Step[] = shop.campaignIds.map(
+    campaignId => () => insist(shop.business, launchCampaign, {campaignId}),
   );
   const visits = planVisits({
-    shops,
+    shop,
     messages,
     dice,
     startedAt,
     postpone: step => waiting.push(step),
   });
-  const rounds = chunked(visits, Math.ceil(visits.length / size.rounds));
+  const rounds = chunked(visits, Math.ceil(visits.length / (2 + messages / messagesPer.round)));
   const surprises: string[] = [];
 
   async function playRound(steps: Step[]) {
-    const receipts = await Promise.all(shops.map(shop => newReceipts(shop, liveDice)));
+    const receipts = await newReceipts(shop, liveDice);
     surprises.push(
-      ...(await play(
-        backend,
-        liveDice.shuffled([...steps, ...waiting.splice(0), ...receipts.flat()]),
-      )),
+      ...(await play(backend, liveDice.shuffled([...steps, ...waiting.splice(0), ...receipts]))),
     );
     backend.clock.advance(timeBetweenRounds);
   }
 
   const providers = providerFaults(backend, dice);
   const workers = killWorkers(backend, liveDice);
-  for (const [index, round] of rounds.entries()) {
-    onProgress(`round ${index + 1} of ${rounds.length}`);
-    if (index + 1 === roundOfLongHangs) {
-      await providers.hangPastTimeout();
-    }
-    const faults = Array.from(
-      {length: Math.ceil(messages / rounds.length / messagesPerFault)},
-      providers.planOne,
-    );
-    await playRound([...round, ...faults]);
+  if (hangsPastTimeout) {
+    await providers.hangPastTimeout();
+  }
+  for (const round of rounds) {
+    const length = Math.ceil(messages / rounds.length / messagesPer.fault);
+    await playRound([...round, ...Array.from({length}, providers.planOne)]);
   }
   workers.stop();
   const faults = {atProviders: await providers.stop(), ...workers.deaths};
 
-  onProgress('recovering');
   await playRound([]);
-  await recover(backend, shops);
-  return {backend, stop, shops, messages, logged, surprises, faults};
+  await recover(backend, shop);
+  return {backend, stop, shop, messages, logged, surprises, faults};
 }

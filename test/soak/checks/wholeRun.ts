@@ -1,54 +1,43 @@
 import {devSettings} from '@dev/server/devDependencies';
-import {sum} from '@domain/kernel/lists';
-import {missingIndexes} from '@test/support/missingIndexes';
 import type {Evidence} from '../evidence';
 import {privateWord} from '../planVisits';
-import type {Soak} from '../runSoak';
 import {deathNotice} from '../workerDeaths';
 
 /** The access tokens and the app secret that channels are connected with. */
 const credentials = /\b(EAA|IGAA|AA)-|local-app-secret/;
-/** One mailbox of each shop is put off every time. */
+/** One mailbox is put off every time. */
 const greylisted = /\(451\)/;
 
-export function logsAreDiscreet({backend, shops, logged}: Soak, evidence: Evidence[]) {
+export function logsAreDiscreet({backend, shop, logged, stored}: Evidence) {
   const forbidden = [
     privateWord,
     devSettings(backend.addresses).DEPLOYMENT_KEY,
-    ...shops.flatMap(({lines, mailboxes}) => [
-      ...lines.map(({webhook}) => webhook.verifyToken),
-      ...mailboxes,
-    ]),
+    ...shop.lines.map(({webhook}) => webhook.verifyToken),
+    ...shop.mailboxes,
   ];
-  const aboutMessages = evidence.flatMap(({stored}) =>
-    stored.auditEntries.filter(({entity}) => entity === 'messages' || entity === 'conversations'),
+  const aboutMessages = stored.auditEntries.filter(
+    ({entity}) => entity === 'messages' || entity === 'conversations',
   );
   return [...logged, ...aboutMessages]
     .map(entry => JSON.stringify(entry))
     .filter(entry => credentials.test(entry) || forbidden.some(text => entry.includes(text)));
 }
 
-export async function nothingElseFailed({backend, logged, surprises}: Soak, evidence: Evidence[]) {
-  return [
-    ...surprises,
-    ...logged
-      .filter(({level, facts}) => level === 'error' && facts.reason !== deathNotice)
-      .map(({event, facts}) => `${event}: ${facts.reason}`),
-    ...evidence.flatMap(({stored}) =>
-      stored.failedJobs
-        .filter(({reason}) => !greylisted.test(reason))
-        .map(({kind, reason}) => `${kind} failed for good: ${reason}`),
-    ),
-    ...(await missingIndexes(backend.projectId)).map(index => `no index for ${index}`),
-  ];
-}
+export const nothingElseFailed = ({logged, surprises, stored, lackingIndexes}: Evidence) => [
+  ...surprises,
+  ...logged
+    .filter(({level, facts}) => level === 'error' && facts.reason !== deathNotice)
+    .map(({event, facts}) => `${event}: ${facts.reason}`),
+  ...stored.failedJobs
+    .filter(({reason}) => !greylisted.test(reason))
+    .map(({kind, reason}) => `${kind} failed for good: ${reason}`),
+  ...lackingIndexes.map(index => `no index for ${index}`),
+];
 
-export function runWasHard({shops, messages, faults}: Soak) {
-  const acknowledged = sum(shops.map(shop => shop.acknowledged.messages.size));
+export function runWasHard({acknowledged, messages, faults}: Evidence) {
+  const {size} = acknowledged.messages;
   return [
-    ...(acknowledged === messages
-      ? []
-      : [`${acknowledged} of ${messages} messages were acknowledged`]),
+    ...(size === messages ? [] : [`${size} of ${messages} messages were acknowledged`]),
     ...Object.entries(faults).flatMap(([kind, count]) =>
       count > 0 ? [] : `no fault struck ${kind}`,
     ),
