@@ -79,8 +79,13 @@ export class Database {
       now: services.clock(),
       afterCommit: task => followUps.push(task),
     };
-    const result = await work(unit);
-    await runReactions(ledger, unit, this.reactions);
+    let result: Result;
+    try {
+      result = await work(unit);
+      await runReactions(ledger, unit, this.reactions);
+    } finally {
+      ledger.leaveTransaction();
+    }
     writeAuditEntries(ledger, unit);
 
     const batch = services.firestore.batch();

@@ -37,13 +37,21 @@ export class Ledger {
   constructor(
     readonly services: Pick<Services, 'firestore' | 'meter'>,
     readonly workspaceId: string,
-    readonly transaction?: Transaction,
+    private transaction?: Transaction,
   ) {
     const {firestore, meter} = services;
     this.loader = new DataLoader(paths => {
       meter.read += paths.length;
-      return (transaction ?? firestore).getAll(...paths.map(path => firestore.doc(path)));
+      return (this.transaction ?? firestore).getAll(...paths.map(path => firestore.doc(path)));
     });
+  }
+
+  /**
+   * Work that failed may have branches that go on reading. For those the SDK would begin a new
+   * transaction, which nobody would end and whose locks would hold up every writer.
+   */
+  leaveTransaction(): void {
+    this.transaction = undefined;
   }
 
   pathOf(collection: CollectionName, id: string): string {
