@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import {wellFormed} from '../text/wellFormed';
 import {Refusal} from './Refusal';
 
 /** Words a failed input rule, the same for form and server. A `refine` names its own code. */
@@ -45,7 +46,7 @@ export function parseOrRefuse<Schema extends z.ZodType>(
 ): z.output<Schema> {
   const parsed = schema.safeParse(input);
   if (parsed.success) {
-    return parsed.data;
+    return wellFormed(parsed.data);
   }
   const [issue] = parsed.error.issues;
   throw issue ? refusalFromIssue(issue) : new Refusal('invalid-value');

@@ -57,24 +57,27 @@ const catalogue = {
   dealsWon: {
     ...count('dealsWon', 'agent', 'source'),
     en: ['Deals won', 'Deals won in the period, credited to their owner.'],
-    es: ['Negocios ganados', 'Negocios ganados en el periodo, atribuidos a su responsable.'],
+    es: [
+      'Oportunidades ganadas',
+      'Oportunidades ganadas en el periodo, atribuidas a su responsable.',
+    ],
   },
   winRate: {
     ...ratio('share', 'dealsWon', 'dealsClosed', 'agent', 'source'),
     en: ['Win rate', 'Deals won, out of those won or lost in the period.'],
-    es: ['Tasa de conversión', 'Negocios ganados, de los ganados o perdidos en el periodo.'],
+    es: ['Tasa de conversión', 'Oportunidades ganadas, de las ganadas o perdidas en el periodo.'],
   },
   revenue: {
     ...count('revenueHundredths', 'agent', 'source'),
     unit: 'money',
     permission: 'deals.view',
     en: ['Revenue', 'The value of the deals won in the period, tax included.'],
-    es: ['Ingresos', 'El valor de los negocios ganados en el periodo, con impuestos.'],
+    es: ['Ingresos', 'El valor de las oportunidades ganadas en el periodo, con impuestos.'],
   },
   funnel: {
     ...count('stagesReached', 'stage'),
     en: ['Funnel', 'Of the deals created in the period, how many have been in each stage.'],
-    es: ['Embudo', 'De los negocios creados en el periodo, cuántos pasaron por cada etapa.'],
+    es: ['Embudo', 'De las oportunidades creadas en el periodo, cuántas pasaron por cada etapa.'],
   },
   quotesAccepted: {
     ...count('quotesAccepted', 'agent'),

@@ -32,8 +32,8 @@ export const polo = {
 
 export async function pdfTextAt(url: string): Promise<string> {
   const input = Buffer.from(await (await fetch(url)).arrayBuffer());
-  return execFileSync('pdftotext', ['-layout', '-', '-'], {input, encoding: 'utf8'}).replace(
-    /[ \u00a0]+/g,
-    ' ',
-  );
+  return execFileSync(process.execPath, [`${__dirname}/printPdfText.mjs`], {
+    input,
+    encoding: 'utf8',
+  }).replace(/[ \u00a0]+/g, ' ');
 }

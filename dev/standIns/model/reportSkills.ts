@@ -7,7 +7,7 @@ const metricWords = {
   funnel: /funnel|embudo/,
   winRate: /win rate|conver(t|sion)/,
   quotesAccepted: /quote|cotiza/,
-  dealsWon: /deal|negocios/,
+  dealsWon: /deal|oportunidad/,
   revenue: /revenue|sell|sold|sales|ingres|vend|venta/,
   slaMet: /\bsla\b/,
   ticketsResolved: /ticket/,

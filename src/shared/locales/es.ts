@@ -1,7 +1,7 @@
 import type {en} from './en';
 
 export const es: typeof en = {
-  add: 'Añadir',
+  add: 'Agregar',
   all: 'Todo',
   back: 'Atrás',
   cancel: 'Cancelar',
@@ -114,7 +114,7 @@ export const es: typeof en = {
     'not-whole': 'Escribe un número entero.',
     'not-a-number': 'Escribe un número, como 12,50.',
     'ambiguous-number':
-      '{{text}} puede indicar miles o decimales. Quita el separador o añade los céntimos.',
+      '{{text}} puede indicar miles o decimales. Quita el separador o agrega los decimales.',
     'too-many-decimals': 'Usa como máximo {{limit}} decimales.',
     'file-too-large': 'El archivo supera el límite de {{limit}} MB.',
     'file-empty': 'El archivo está vacío.',
@@ -135,7 +135,7 @@ export const es: typeof en = {
     'too-long': 'Usa como máximo {{limit, number}} caracteres.',
     'too-small': 'Escribe {{limit, number}} o más.',
     'too-large': 'Escribe {{limit, number}} o menos.',
-    'too-few': 'Añade al menos {{limit}}.',
+    'too-few': 'Agrega al menos {{limit}}.',
     'too-many': 'Puede haber como máximo {{limit, number}}.',
   },
 };

@@ -1,4 +1,5 @@
 import {setAppointmentStatus} from '@domain/agenda/commands';
+import {approve} from '@test/support/campaigns';
 import {rosa} from '@test/support/customers';
 import {clinic} from './clinic';
 
@@ -95,4 +96,16 @@ test('the appointment shows who could not be reached', async () => {
     {status: 'failed', reason: 'needs-template'},
   ]);
   expect(await business.list('conversations')).toEqual([]);
+});
+
+test('outside the window an approved template carries the confirmation and its buttons', async () => {
+  const shop = await clinic();
+  const {backend, business, whatsapp, book} = shop;
+  await approve(shop, 'confirmation');
+  const id = await book('2027-03-02T10:00', {reminders: ['whatsapp']});
+  await backend.settle();
+  const [{request, choices}] = await whatsapp.received(rosa);
+  expect(request.type).toBe('template');
+  await whatsapp.write(rosa, choices[0]);
+  expect((await business.get('appointments', id)).status).toBe('confirmed');
 });

@@ -60,6 +60,7 @@ test("the owner's deletion shuts everyone out at once, and frees the number", as
   expect((await refusalOf(agent.run(renameSelf, {displayName: 'Still here'}))).code).toBe(
     'forbidden',
   );
+  expect((await refusalOf(leave(business))).code).toBe('signed-out');
   await whatsapp.post(whatsapp.messageFrom(rosa, 'Hello'));
   expect(await business.list('messages')).toEqual([]);
   await WhatsappLine.connect(

@@ -39,3 +39,10 @@ export async function admit(
   }
   return database.scope(workspace, actor);
 }
+
+/** A deleted account's token stays valid for up to an hour. */
+export async function requireAccount({services}: Database, uid: string): Promise<void> {
+  await services.auth.getUser(uid).catch((error: unknown) => {
+    throw Object(error).code === 'auth/user-not-found' ? new Refusal('signed-out') : error;
+  });
+}

@@ -1,10 +1,9 @@
 import {commandEnvelope} from '@domain/kernel/commandEnvelope';
 import {Refusal} from '@domain/kernel/Refusal';
 import {parseOrRefuse} from '@domain/kernel/refusalFromIssue';
-import {wellFormed} from '@domain/text/wellFormed';
 import type {Database} from '../store/Database';
 import {stableId} from '../store/stableId';
-import {admit} from './admit';
+import {admit, requireAccount} from './admit';
 import {commitOnce} from './commitOnce';
 import type {Caller, CommandHandler} from './handle';
 
@@ -27,8 +26,9 @@ export function createRouter(
       throw new Refusal('unknown-command');
     }
     const {command} = handler;
-    const readInput = () => wellFormed(parseOrRefuse(command.input, input));
+    const readInput = () => parseOrRefuse(command.input, input);
     if ('forAccount' in handler) {
+      await requireAccount(database, caller.uid);
       return handler.forAccount({caller, database, requestId}, readInput());
     }
     if (!workspaceId) {

@@ -24,17 +24,17 @@ export async function findContact(
   sender: Sender,
 ): Promise<Contact | undefined> {
   const {keys, strongest, id} = keysAndId(type, sender);
-  const namesake = await store.contacts.get(id);
-  if (namesake?.matchKeys.includes(strongest)) {
-    return namesake;
-  }
   const aliases = (typesSharingHandles[type] ?? []).map(other =>
     handleKey(other, sender.handle ?? ''),
   );
-  const candidates = await store.contacts.find({
-    where: {matchKeys: {containsAny: [...keys, ...aliases]}},
-    limit: 10,
-  });
+  // Side by side: one more read for a known sender, and one round trip less for a new one.
+  const [namesake, candidates] = await Promise.all([
+    store.contacts.get(id),
+    store.contacts.find({where: {matchKeys: {containsAny: [...keys, ...aliases]}}, limit: 10}),
+  ]);
+  if (namesake?.matchKeys.includes(strongest)) {
+    return namesake;
+  }
   return (
     bestMatch(candidates, type, sender) ??
     candidates.find(({matchKeys}) => aliases.some(alias => matchKeys.includes(alias)))

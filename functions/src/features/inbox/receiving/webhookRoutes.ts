@@ -1,14 +1,12 @@
-import type {Router} from 'express';
+import type {Request, Router} from 'express';
 import {z} from 'zod';
 import {recordId} from '@domain/kernel/fields';
-import {credentialsId, providerOf, webhookSetupOf} from '@server/core/channels/channelAccess';
+import {providerOf, webhookSetupOf} from '@server/core/channels/channelAccess';
 import type {FeatureHost} from '@server/core/Feature';
 import {rawBodyOf} from '@server/core/http/rawBody';
-import {readSecret} from '@server/core/secrets/storedSecrets';
 import {isSameSecret} from '@server/core/secrets/Vault';
-import type {Database} from '@server/core/store/Database';
-import {automatic} from '@server/core/store/Unit';
 import {applyEvents} from './applyEvents';
+import {HookTargets, type Target} from './HookTargets';
 
 const path = '/hooks/:workspaceId/:channelId';
 /** Meta's largest batch is 3 MB. */
@@ -23,6 +21,7 @@ const handshake = z.object({
 
 export function webhookRoutes(router: Router, {database, features}: FeatureHost) {
   const {services} = database;
+  const targets = new HookTargets(database);
 
   router.get(path, ({params, query}, response) => {
     const {data} = handshake.safeParse(query);
@@ -35,53 +34,31 @@ export function webhookRoutes(router: Router, {database, features}: FeatureHost)
   });
 
   router.post(path, async (request, response) => {
-    const rawBody = rawBodyOf(request);
-    if (rawBody.length > mostBytes) {
+    if (rawBodyOf(request).length > mostBytes) {
       return response.sendStatus(413);
     }
-    const target = await findTarget(database, request.params);
-    if (!target) {
-      return response.sendStatus(404);
-    }
-    const {workspace, channel, credentials} = target;
+    const {data: address} = hookAddress.safeParse(request.params);
+    const {status, answer} = (address &&
+      (await targets.workOn(address, (target, scope) => receive(request, target, scope)))) ?? {
+      status: 404,
+    };
+    return answer ? response.json(answer) : response.sendStatus(status);
+  });
+
+  async function receive(
+    request: Request,
+    {workspace, channel, credentials}: Target,
+    scope: Scope,
+  ): Promise<{status: number; answer?: unknown}> {
     const provider = providerOf(services, channel.type);
+    const proof = {rawBody: rawBodyOf(request), header: (name: string) => request.get(name)};
     if (
-      !provider.isAuthentic(
-        {rawBody, header: name => request.get(name)},
-        credentials,
-        webhookSetupOf(services, workspace.id, channel.id),
-      )
+      !provider.isAuthentic(proof, credentials, webhookSetupOf(services, workspace.id, channel.id))
     ) {
-      return response.sendStatus(401);
+      return {status: 401};
     }
     // A failure to store becomes a 500, which makes the provider deliver the batch again.
-    await applyEvents(
-      database.scope(workspace, automatic('customer')),
-      features,
-      channel,
-      provider.readEvents(request.body, channel),
-    );
-    const answer = provider.answerTo?.(request.body);
-    return answer ? response.json(answer) : response.sendStatus(200);
-  });
-}
-
-async function findTarget(database: Database, params: unknown) {
-  const {data: address} = hookAddress.safeParse(params);
-  if (!address) {
-    return null;
+    await applyEvents(scope, features, channel, provider.readEvents(request.body, channel));
+    return {status: 200, answer: provider.answerTo?.(request.body)};
   }
-  const {workspaceId, channelId} = address;
-  const store = database.peek(workspaceId);
-  const [workspace, channel, credentials] = await Promise.all([
-    store.workspaces.get(workspaceId),
-    store.channels.get(channelId),
-    readSecret(
-      {store, services: database.services, workspace: {id: workspaceId}},
-      credentialsId(channelId),
-    ),
-  ]);
-  return workspace?.deletedAt === null && channel && credentials
-    ? {workspace, channel, credentials}
-    : null;
 }
