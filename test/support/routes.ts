@@ -14,8 +14,8 @@ export const workingPaths = readdirSync('src/features')
 export const collectionOfParameter = (name: string) =>
   name === 'otherId' ? 'contacts' : name.replace(/Id$/, 's');
 
-/** She has asked for a product, so there is something to draft a quote from. */
-const preferred = {conversationId: {contactName: 'Rosa Quispe'}};
+/** She has typed an order, so there is something to draft a quote from. */
+const preferred = {conversationId: {contactName: 'Camila Ferrer'}};
 
 /** A route's path, filled in with records of the sample business. */
 export async function addressOf(path: string, store): Promise<string> {

@@ -5,6 +5,7 @@ import {providerOf, webhookSetupOf} from '@server/core/channels/channelAccess';
 import type {FeatureHost} from '@server/core/Feature';
 import {rawBodyOf} from '@server/core/http/rawBody';
 import {isSameSecret} from '@server/core/secrets/Vault';
+import type {Scope} from '@server/core/store/Unit';
 import {applyEvents} from './applyEvents';
 import {HookTargets, type Target} from './HookTargets';
 
