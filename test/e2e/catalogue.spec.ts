@@ -30,6 +30,16 @@ test.describe('the catalogue and the inventory', {tag: '@catalogue'}, () => {
     await app.sees(/^From PEN.1,234\.56$/);
     await expect(page.getByRole('img', {name: 'Pima polo'}).first()).toBeAttached();
 
+    await app.press('Add stock');
+    await app.fill({M: '0'});
+    await app.press('Add stock');
+    await app.sees('Enter at least one quantity.');
+    await app.fill({M: '7', XL: '3'});
+    await app.press('Add stock');
+    await app.sees('Stock added');
+    await app.sees('7 available');
+    await app.sees('3 available');
+
     await app.press('Back');
     await app.press('Catalogue PDF');
     const url = await page.locator('iframe[title$=".pdf"]').getAttribute('src');

@@ -25,7 +25,8 @@ interface Props {
 }
 
 const gutterWidth = 46;
-const columnWidth = 112;
+/** Three columns fit a phone that is 360 points wide. */
+const columnWidth = 104;
 
 export function TimeGrid({columns, records, fitsScreen}: Props) {
   const styles = useStyles();
@@ -61,6 +62,7 @@ export function TimeGrid({columns, records, fitsScreen}: Props) {
             color={fitsScreen && now.startsWith(column.date) ? 'primary' : 'text'}
             align="center"
             numberOfLines={1}
+            style={!isNarrow && styles.title}
             grow>
             {title}
           </Text>
@@ -103,6 +105,7 @@ export function TimeGrid({columns, records, fitsScreen}: Props) {
 const useStyles = themedStyles(palette => ({
   sheet: {width: '100%', flexDirection: 'column'},
   titles: {flexDirection: 'row', paddingLeft: gutterWidth, paddingVertical: space.sm},
+  title: {paddingHorizontal: space.xs},
   // The bottom clears the floating button.
   scrolled: {paddingTop: space.sm, paddingBottom: 88},
   grid: {flexDirection: 'row', borderBottomWidth: 1, borderColor: palette.divider},

@@ -31,6 +31,7 @@ export const en = {
     noteHint: 'Only your team sees this.',
   },
   notices: {
+    approveTemplates: 'Get templates approved',
     title: 'What was sent',
     confirmation: 'Confirmation',
     dayBefore: 'Reminder, a day before',

@@ -33,6 +33,7 @@ export const es: typeof en = {
     noteHint: 'Solo la ve tu equipo.',
   },
   notices: {
+    approveTemplates: 'Enviar plantillas a revisión',
     title: 'Qué se envió',
     confirmation: 'Confirmación',
     dayBefore: 'Recordatorio, un día antes',
@@ -44,9 +45,9 @@ export const es: typeof en = {
   },
   services: {
     title: 'Servicios',
-    add: 'Añadir un servicio',
+    add: 'Agregar un servicio',
     emptyTitle: 'Aún no hay servicios',
-    emptyHint: 'Añade lo que tus clientes pueden reservar, con su duración y quién lo atiende.',
+    emptyHint: 'Agrega lo que tus clientes pueden reservar, con su duración y quién lo atiende.',
     deleteTitle: '¿Eliminar este servicio?',
     deleteMessage: 'Las citas ya reservadas se mantienen.',
   },
@@ -55,10 +56,10 @@ export const es: typeof en = {
     off: 'No trabaja',
     from: 'Desde',
     to: 'Hasta',
-    addShift: 'Añadir un turno',
+    addShift: 'Agregar un turno',
     removeShift: 'Quitar este turno',
     copy: 'Guardar de lunes a viernes',
-    addTimeOff: 'Añadir una ausencia',
+    addTimeOff: 'Agregar una ausencia',
     timeOffHint: 'Una ausencia bloquea nuevas reservas. No cancela las que ya existen.',
   },
   sync: {
@@ -68,7 +69,7 @@ export const es: typeof en = {
     disconnect: 'Desconectar',
     disconnectTitle: '¿Desconectar tu calendario?',
     disconnectMessage:
-      'Sus horas ocupadas dejarán de bloquear horarios. Los eventos ya añadidos se quedan en él.',
+      'Sus horas ocupadas dejarán de bloquear horarios. Los eventos ya agregados se quedan en él.',
     howTitle: 'Tu propio calendario, en ambos sentidos',
     howOut: 'Tus reservas, cambios y cancelaciones aparecen en él.',
     howIn: 'Sus horas ocupadas bloquean tus horarios en cinco minutos.',

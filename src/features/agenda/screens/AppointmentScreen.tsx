@@ -120,8 +120,10 @@ function AppointmentDetail({appointment}: {appointment: Appointment}) {
       footer={canChange && footer}>
       <ScrollBody>
         <Card>
-          <Inline spread>
-            <Text variant="cardTitle">{serviceName || t('records.appointments')}</Text>
+          <Inline align="top">
+            <Text variant="cardTitle" grow>
+              {serviceName || t('records.appointments')}
+            </Text>
             <Badge tone={statusTones[status]} label={t(`values.appointments.${status}`)} />
           </Inline>
           <Text variant="greeting">
@@ -151,6 +153,14 @@ function AppointmentDetail({appointment}: {appointment: Appointment}) {
             <NoticeRow key={`${notice.kind}${notice.revision}${notice.channel}`} notice={notice} />
           ))}
         </Group>
+        {can('templates.edit') && notices.some(({reason}) => reason === 'needs-template') && (
+          <Button
+            variant="tinted"
+            icon="layout"
+            label={t('notices.approveTemplates')}
+            onPress={() => navigation.navigate('Templates')}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

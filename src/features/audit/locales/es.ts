@@ -11,7 +11,7 @@ export const es: typeof en = {
   nothing: 'vacío',
   yes: 'sí',
   no: 'no',
-  added: 'Se añadió',
+  added: 'Se agregó',
   removed: 'Se quitó',
   withheld: 'contenido no registrado',
   deletedRecord: '(eliminado)',

@@ -5,6 +5,7 @@ import {channelTraits} from '@domain/channels/channelTypes';
 import type {ComposerToolProps} from '@features/inbox/slots';
 import {Button, Photo, SearchSheet} from '@shared/components';
 import {useCommandAction, useFormat} from '@shared/hooks';
+import {useNoProducts} from '../hooks/useNoProducts';
 import {useCatalogueText} from '../locales';
 
 export function SendProductSheet({
@@ -13,6 +14,7 @@ export function SendProductSheet({
 }: ComposerToolProps) {
   const t = useCatalogueText();
   const format = useFormat();
+  const empty = useNoProducts();
   const language = useLanguage();
   const sendCard = useCommandAction(sendProductCard);
   const sendAll = useCommandAction(sendCataloguePdf, {onDone: onClose});
@@ -38,7 +40,7 @@ export function SendProductSheet({
           />
         )
       }
-      empty={{icon: 'tag', title: t('empty.title'), hint: t('empty.elsewhere')}}
+      empty={empty}
       onPick={({id}) => sendCard.run({conversationId, productId: id})}
       onClose={onClose}
     />

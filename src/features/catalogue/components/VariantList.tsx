@@ -4,10 +4,12 @@ import {useLiveList} from '@core/live/useLiveList';
 import {useMembership} from '@core/session/Membership';
 import type {Product, Variant} from '@domain/catalogue/records';
 import {valuesOf} from '@domain/catalogue/variantGrid';
+import {DeliverySheet} from '@features/inventory/components/DeliverySheet';
 import {StockBadge} from '@features/inventory/components/StockBadge';
 import {useStockLevels, useWarehouses} from '@features/inventory/hooks/useWarehouses';
+import {inventoryText} from '@features/inventory/locales';
 import {Button, Group, GroupRow, NotReady, Stack, Text} from '@shared/components';
-import {useFormat} from '@shared/hooks';
+import {useDisclosure, useFormat} from '@shared/hooks';
 import {commonText} from '@shared/locales';
 import {useCatalogueText} from '../locales';
 
@@ -46,6 +48,8 @@ function VariantRow({product, variant}: {product: Product; variant: Variant}) {
 
 export function VariantList({product}: {product: Product}) {
   const t = useCatalogueText();
+  const {can} = useMembership();
+  const delivery = useDisclosure();
   const warehouses = useWarehouses();
   const pageSize = Math.max(1, Math.floor(documentsPerPage / (warehouses.rows.length + 1)));
   const variants = useLiveList(
@@ -66,6 +70,17 @@ export function VariantList({product}: {product: Product}) {
       </Group>
       {variants.hasMore && variants.rows.length < product.skus.length && (
         <Button variant="plain" label={commonText('showMore')} onPress={variants.loadMore} />
+      )}
+      {product.kind === 'goods' && product.active && can('inventory.move') && (
+        <Button
+          variant="tinted"
+          icon="plus"
+          label={inventoryText('submit.in')}
+          onPress={delivery.open}
+        />
+      )}
+      {delivery.isOpen && (
+        <DeliverySheet product={product} variants={variants.rows} onClose={delivery.close} />
       )}
     </>
   );

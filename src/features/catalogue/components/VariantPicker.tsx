@@ -6,6 +6,7 @@ import {isPresent} from '@domain/kernel/lists';
 import {stockLabel} from '@features/inventory/components/StockBadge';
 import {Photo, PickerButton, SearchSheet} from '@shared/components';
 import {useDisclosure, useField, useFormat, type FieldProps} from '@shared/hooks';
+import {useNoProducts} from '../hooks/useNoProducts';
 import {useCatalogueText} from '../locales';
 
 interface PickerProps {
@@ -18,6 +19,7 @@ interface PickerProps {
 export function VariantPicker({stockedOnly, ...sheet}: PickerProps) {
   const t = useCatalogueText();
   const format = useFormat();
+  const empty = useNoProducts();
   const describe = (variant: Variant) => ({
     label: variant.name,
     hint: [variant.sku, format.money(variant.price), variant.isStocked && stockLabel(variant)]
@@ -35,7 +37,7 @@ export function VariantPicker({stockedOnly, ...sheet}: PickerProps) {
         orderBy: 'sortName',
       }}
       describe={describe}
-      empty={{icon: 'tag', title: t('empty.title'), hint: t('empty.elsewhere')}}
+      empty={empty}
     />
   );
 }

@@ -70,7 +70,7 @@ export const es: typeof en = {
     },
     facebook: {
       where: 'En tu app de developers.facebook.com',
-      first: 'Abre Messenger › Configuración de la API y añade tu página.',
+      first: 'Abre Messenger › Configuración de la API y agrega tu página.',
       second:
         'Genera el token de acceso de la página. Para los comentarios, también necesita permiso para leerlos y administrarlos.',
       third: 'Copia la clave secreta desde Configuración de la app › Básica.',
@@ -78,7 +78,7 @@ export const es: typeof en = {
     instagram: {
       where: 'En tu app de developers.facebook.com',
       first:
-        'Abre Instagram › Configuración de la API con inicio de sesión de Instagram y añade tu cuenta profesional.',
+        'Abre Instagram › Configuración de la API con inicio de sesión de Instagram y agrega tu cuenta profesional.',
       second: 'Genera su token de acceso. Hilanda lo renueva por ti.',
       third: 'Copia la clave secreta de la app de Instagram en la misma página.',
     },

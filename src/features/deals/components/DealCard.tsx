@@ -40,10 +40,12 @@ export function DealCard({
         </Stack>
         <Inline wrap spread>
           <Text variant="cardTitle">{format.money(value)}</Text>
-          <Badge
-            tone={leadScore >= promisingScore ? 'success' : 'secondary'}
-            label={t('score', {score: leadScore})}
-          />
+          {leadScore > 0 && (
+            <Badge
+              tone={leadScore >= promisingScore ? 'success' : 'secondary'}
+              label={t('score', {score: leadScore})}
+            />
+          )}
         </Inline>
       </Card>
       {onMove && (

@@ -27,7 +27,7 @@ export function DealFacts({deal}: {deal: Deal}) {
         <GroupRow
           icon="user"
           label={deal.contactName || commonText('unnamedCustomer')}
-          value={t('score', {score: deal.leadScore})}
+          value={deal.leadScore > 0 ? t('score', {score: deal.leadScore}) : undefined}
           onPress={
             can('contacts.view') ? () => navigation.navigate('Contact', {contactId}) : undefined
           }

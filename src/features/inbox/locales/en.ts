@@ -75,6 +75,7 @@ export const en = {
     add: 'New saved reply',
     empty: 'No saved replies yet',
     emptyHint: 'Write the answers that you give often, and add them to a reply in two taps.',
+    open: 'Open saved replies',
     pickerHint: 'Write them under More › Saved replies.',
     variableHint: '{{variable}} becomes the customer’s first name.',
     delete: 'Delete this saved reply?',

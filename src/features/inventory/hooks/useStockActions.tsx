@@ -9,20 +9,19 @@ import {useWarehouses} from './useWarehouses';
 
 const kinds = [...movementTypes, 'count'] as const;
 
-/** The four ways to change stock by hand, and the sheet of the one that was chosen. */
+/** The ways to change stock by hand, and the sheet of the one that was chosen. */
 export function useStockActions(variantId?: string) {
   const t = useInventoryText();
   const {can} = useMembership();
-  const hasWarehouses = useWarehouses().rows.length > 0;
+  const warehouseCount = useWarehouses().rows.length;
+  const possible = kinds.filter(each => warehouseCount >= (each === 'transfer' ? 2 : 1));
   const [kind, setKind] = useState<(typeof kinds)[number] | null>(null);
   const props = {variantId, onClose: () => setKind(null)};
-  const actions = (can('inventory.move') && hasWarehouses ? kinds : []).map(
-    (each): SheetAction => ({
-      icon: each === 'count' ? 'clipboard' : movementIcons[each],
-      label: t(`action.${each}`),
-      onPress: () => setKind(each),
-    }),
-  );
+  const actions = (can('inventory.move') ? possible : []).map((each): SheetAction => ({
+    icon: each === 'count' ? 'clipboard' : movementIcons[each],
+    label: t(`action.${each}`),
+    onPress: () => setKind(each),
+  }));
   return {
     actions,
     sheet:

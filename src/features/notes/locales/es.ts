@@ -1,7 +1,7 @@
 import type {en} from './en';
 
 export const es: typeof en = {
-  add: 'Añadir una nota',
+  add: 'Agregar una nota',
   privateNote: 'Nota privada',
   voiceNote: 'Nota de voz',
   onlyTeam: 'Solo la ve tu equipo.',

@@ -23,7 +23,7 @@ export const es: typeof en = {
     handoffs: 'Traspasos del asistente',
     appointments: 'Citas',
     tickets: 'Tickets',
-    sales: 'Negocios y cotizaciones',
+    sales: 'Oportunidades y cotizaciones',
     stock: 'Existencias',
     admin: 'Problemas del espacio de trabajo',
   },

@@ -79,7 +79,7 @@ export function QuoteEditor({
         <LiveTotals form={form} {...taxing} />
       </Card>
       <Card>
-        <TextField form={form} name="terms" lines={2} label={t('fields.terms')} />
+        <TextField form={form} name="terms" lines={4} label={t('fields.terms')} />
       </Card>
     </FormScreen>
   );

@@ -54,10 +54,10 @@ export const es: typeof en = {
     emptyHint: 'Cada respuesta sale de tus propios registros e indica sus fechas.',
     cannotTitle: 'No puedo responder eso con tus informes',
     cannotHint:
-      'Conozco ingresos, negocios, cotizaciones, respuestas, tiempos, tickets, citas, satisfacción y campañas. Pregunta por cualquier periodo de hasta un año, en total o por agente, origen o canal cuando aplique.',
+      'Conozco ingresos, oportunidades, cotizaciones, respuestas, tiempos, tickets, citas, satisfacción y campañas. Pregunta por cualquier periodo de hasta un año, en total o por agente, origen o canal cuando aplique.',
     suggestions: {
       revenue: '¿Cuánto vendimos este mes?',
-      bestSeller: '¿Quién gana más negocios?',
+      bestSeller: '¿Quién gana más oportunidades?',
       speed: '¿Qué tan rápido respondemos?',
       happiness: '¿Están contentos los clientes?',
     },

@@ -1,5 +1,6 @@
 export const en = {
   title: 'Team',
+  members: 'Members',
   invite: {
     title: 'Invite someone',
     hint: 'They get a code by email that works once, for 7 days.',

@@ -2,6 +2,7 @@ import type {en} from './en';
 
 export const es: typeof en = {
   title: 'Equipo',
+  members: 'Miembros',
   invite: {
     title: 'Invitar a alguien',
     hint: 'Recibirá por correo un código de un solo uso, válido por 7 días.',
@@ -30,7 +31,7 @@ export const es: typeof en = {
     remove: 'Quitar del equipo',
     removeTitle: '¿Quitar a {{name}}?',
     removeMessage:
-      'Perderá el acceso al instante. Sus conversaciones, negocios, tickets y citas pendientes se traspasan.',
+      'Perderá el acceso al instante. Sus conversaciones, oportunidades, tickets y citas pendientes se traspasan.',
     transfer: 'Hacer propietario',
     transferTitle: '¿Hacer propietario a {{name}}?',
     transferMessage:
@@ -78,16 +79,16 @@ export const es: typeof en = {
       },
       contacts: {
         view: 'Ver contactos',
-        edit: 'Añadir y editar contactos',
+        edit: 'Agregar y editar contactos',
         delete: 'Eliminar contactos',
         import: 'Importar contactos',
         export: 'Exportar contactos',
         segments: 'Editar segmentos y campos',
       },
       deals: {
-        view: 'Ver negocios y cotizaciones',
-        edit: 'Añadir, mover y cerrar negocios',
-        delete: 'Eliminar negocios',
+        view: 'Ver oportunidades y cotizaciones',
+        edit: 'Agregar, mover y cerrar oportunidades',
+        delete: 'Eliminar oportunidades',
         stages: 'Cambiar las etapas',
       },
       quotes: {edit: 'Redactar y enviar cotizaciones'},

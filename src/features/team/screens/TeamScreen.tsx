@@ -8,6 +8,8 @@ import {
   FormSheet,
   PagedList,
   Screen,
+  SectionTitle,
+  Stack,
   TextField,
   useToast,
 } from '@shared/components';
@@ -29,7 +31,12 @@ export function TeamScreen() {
       <PagedList
         list={useLiveList('members', {orderBy: 'displayName'})}
         renderRow={renderRow}
-        header={<PendingInvites />}
+        header={
+          <Stack gap="lg">
+            <PendingInvites />
+            <SectionTitle>{t('members')}</SectionTitle>
+          </Stack>
+        }
         empty={{icon: 'users', title: t('title'), hint: t('invite.hint'), action: invite}}
       />
       <FloatingButton icon="user-plus" {...invite} />

@@ -1,3 +1,5 @@
+import {useAppNavigation} from '@core/features/screens';
+import {useMembership} from '@core/session/Membership';
 import type {Where} from '@domain/kernel/query';
 import type {Template} from '@domain/templates/records';
 import {SearchSheet} from '@shared/components';
@@ -13,6 +15,8 @@ interface Props {
 /** Leaves out the standard templates, which Hilanda sends by itself. */
 export function TemplatePicker({where, ...sheet}: Props) {
   const t = useTemplatesText();
+  const navigation = useAppNavigation();
+  const {can} = useMembership();
   return (
     <SearchSheet
       {...sheet}
@@ -26,6 +30,10 @@ export function TemplatePicker({where, ...sheet}: Props) {
         icon: 'layout',
         title: t(where.approved ? 'empty.noneApproved' : 'empty.title'),
         hint: t('empty.whereToAdd'),
+        action: can('templates.edit') && {
+          label: t('open'),
+          onPress: () => navigation.navigate('Templates'),
+        },
       }}
     />
   );

@@ -1,6 +1,7 @@
 export const en = {
   title: 'Templates',
   new: 'New template',
+  open: 'Open templates',
   edit: 'Edit template',
   submit: 'Submit to Meta',
   number: 'WhatsApp number',

@@ -3,6 +3,7 @@ import type {en} from './en';
 export const es: typeof en = {
   title: 'Plantillas',
   new: 'Nueva plantilla',
+  open: 'Abrir plantillas',
   edit: 'Editar plantilla',
   submit: 'Enviar a Meta',
   number: 'Número de WhatsApp',

@@ -2,11 +2,11 @@ import type {en} from './en';
 
 export const es: typeof en = {
   title: 'Webhooks',
-  add: 'Añadir un webhook',
+  add: 'Agregar un webhook',
   paused: 'En pausa',
   test: 'Enviar una prueba',
   emptyTitle: 'Aún no hay webhooks',
-  emptyHint: 'Avisa a tus otros sistemas cuando cambie un contacto, un negocio o una cita.',
+  emptyHint: 'Avisa a tus otros sistemas cuando cambie un contacto, una oportunidad o una cita.',
   deleteTitle: '¿Eliminar este webhook?',
   deleteMessage: 'Su dirección no recibirá más eventos y su secreto dejará de servir.',
   secret: {

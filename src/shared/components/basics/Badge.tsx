@@ -50,7 +50,7 @@ export function CountBadge({
 const useStyles = themedStyles(() => ({
   badge: {
     flexDirection: 'row',
-    flexShrink: 1,
+    maxWidth: '100%',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm,

@@ -16,7 +16,7 @@ interface Props<Name extends SearchableName> {
   collection: Name;
   query: ListQuery<RowOf<Name>>;
   describe(row: RowOf<Name>): Omit<Option<unknown>, 'value'>;
-  /** Shown when there are no records at all. */
+  /** Shown when there are no records at all. Its action closes the sheet first. */
   empty: BlankProps;
   /** Between the search field and the results, such as a button that creates a record. */
   header?(typed: string): ReactNode;
@@ -30,7 +30,7 @@ export function SearchSheet<Name extends SearchableName>({
   collection,
   query,
   describe,
-  empty,
+  empty: {action, ...empty},
   header,
   onPick,
   onClose,
@@ -44,12 +44,22 @@ export function SearchSheet<Name extends SearchableName>({
     onPick(row);
   }
 
+  const leaving = action && {
+    ...action,
+    onPress() {
+      onClose();
+      action.onPress();
+    },
+  };
+
   return (
     <Sheet title={title} onClose={onClose} isTall>
       <SearchInput value={typed} onChangeText={setTyped} />
       {header?.(typed)}
       {status !== 'ready' && <NotReady status={status} retry={retry} />}
-      {status === 'ready' && rows.length === 0 && <Blank {...(typed ? noMatches() : empty)} />}
+      {status === 'ready' && rows.length === 0 && (
+        <Blank {...(typed ? noMatches() : {...empty, action: leaving})} />
+      )}
       <View role="radiogroup" aria-label={title}>
         {rows.map(row => (
           <OptionRow key={row.id} {...describe(row)} onPress={() => pick(row)} />
