@@ -23,17 +23,21 @@ export class Dice {
       .map(({item}) => item);
   }
 
-  /** Draws from a deck with this many of each card, so that even a short run meets the rare ones. */
-  deck<Card extends string>(counts: Record<Card, number>): () => Card {
-    const cards = Object.entries<number>(counts).flatMap(([card, count]) =>
-      Array(count).fill(card),
-    );
-    const left: Card[] = [];
+  /** Draws every item once before any comes again. */
+  inTurns<Item>(items: readonly Item[]): () => Item {
+    const left: Item[] = [];
     return () => {
       if (left.length === 0) {
-        left.push(...this.shuffled(cards));
+        left.push(...this.shuffled(items));
       }
       return left.pop()!;
     };
+  }
+
+  /** Draws from a deck with this many of each card, so that even a short run meets the rare ones. */
+  deck<Card extends string>(counts: Record<Card, number>): () => Card {
+    return this.inTurns(
+      Object.entries<number>(counts).flatMap(([card, count]) => Array(count).fill(card)),
+    );
   }
 }

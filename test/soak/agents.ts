@@ -13,6 +13,8 @@ import type {Shop} from './openShop';
 import {deathNotice} from './workerDeaths';
 
 const fairRefusals = /^(appointment-overlap|not-enough-stock)/;
+/** On a busy machine, the emulator's locks on whole collections can outlast the store's patience. */
+const lockedOut = /Transaction (lock timeout|is invalid or closed)/;
 /**
  * In minutes. Each booking has a slot of its own, and these fall on different minutes of a slot, so
  * no two appointments share a start and no two notices rightly have the same words.
@@ -20,17 +22,20 @@ const fairRefusals = /^(appointment-overlap|not-enough-stock)/;
 const offsets = {perSlot: 3, ofRival: 16, ofMove: 62};
 
 /** Repeats a request that got no answer, as the app does. Null when a rule turned it down. */
-export async function insist(person: Person, command, input, requestId = newId()) {
-  try {
-    return (await person.run(command, input, {requestId})) ?? {};
-  } catch (error) {
-    if (error instanceof Refusal && fairRefusals.test(error.code)) {
-      return null;
+export async function insist(person: Person, command, input) {
+  const requestId = newId();
+  for (let lockOuts = 0; ;) {
+    try {
+      return (await person.run(command, input, {requestId})) ?? {};
+    } catch (error) {
+      if (error instanceof Refusal && fairRefusals.test(error.code)) {
+        return null;
+      }
+      const isFirstLockOut = lockedOut.test(error.message) && ++lockOuts === 1;
+      if (error.message !== deathNotice && !isFirstLockOut) {
+        throw new Error(`${command.name}: ${error.message}`);
+      }
     }
-    if (error.message !== deathNotice) {
-      throw new Error(`${command.name}: ${error.message}`);
-    }
-    return insist(person, command, input, requestId);
   }
 }
 

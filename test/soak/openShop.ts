@@ -106,7 +106,8 @@ export async function openShop(
       ...lines.map(
         line => [line.channel.type, writers.map(person => onLine(line, person))] as const,
       ),
-      ['webchat', writers.map((person, index) => inChat(chatUrl, person, `2001:db8:${index}::1`))],
+      // Enough that none comes twice: the chat's rate limit runs by the real clock.
+      ['webchat', audience.map((person, index) => inChat(chatUrl, person, `2001:db8:${index}::1`))],
     ]),
     /** What the server said that it had taken. */
     acknowledged: {

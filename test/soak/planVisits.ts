@@ -43,6 +43,9 @@ export function planVisits({shop, messages, dice, startedAt, postpone}: Plan): S
     telegram: 1,
     social_comments: 1,
   });
+  const nextCustomer = new Map(
+    [...shop.customersByChannel].map(([type, customers]) => [type, dice.inTurns(customers)]),
+  );
   const nextTask = dice.deck(taskShares);
   const freeSlots = dice.shuffled([...Array(slotsOnOffer).keys()]);
   const takeSlot = () => freeSlots.pop()!;
@@ -50,7 +53,7 @@ export function planVisits({shop, messages, dice, startedAt, postpone}: Plan): S
   const newText = () => `About the scarf, ${privateWord} number ${++texts}`;
 
   function planVisit(count: number): Step {
-    const customer = dice.pick(shop.customersByChannel.get(nextChannel())!);
+    const customer = nextCustomer.get(nextChannel())!();
     const opening = newText();
     const rest = Array.from({length: count - 1}, () => ({
       text: newText(),

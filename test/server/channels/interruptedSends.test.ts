@@ -35,3 +35,16 @@ test('a reply whose every later attempt breaks down ends as failed', async () =>
   ]);
   expect(await line.received()).toEqual([]);
 });
+
+test('a late echo finds a reply that is in doubt, however much the customer has written since', async () => {
+  const {backend, business, line, answer} = await shopOn('instagram');
+  await backend.standIns.inject({path: '/messages', drop: 'after'});
+  await answer('It is in stock');
+  for (let count = 0; count < 11; count++) {
+    await line.write(rosa, 'And another thing');
+  }
+  await line.deliver(line.echoOf((await line.received())[0]));
+  expect(await business.list('messages', {where: {direction: 'out'}})).toMatchObject([
+    {status: 'sent'},
+  ]);
+});

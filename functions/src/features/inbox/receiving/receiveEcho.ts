@@ -3,7 +3,9 @@ import type {Channel} from '@domain/channels/records';
 import type {Conversation} from '@domain/inbox/conversation';
 import {afterReport} from '@domain/inbox/deliveryState';
 import type {Message} from '@domain/inbox/message';
+import type {Instant} from '@domain/kernel/fields';
 import type {Where} from '@domain/kernel/query';
+import {hours} from '@domain/time/durations';
 import type {Echo} from '@server/core/channels/ChannelEvent';
 import {afterOutgoing} from '@server/core/messaging/conversations';
 import type {Unit} from '@server/core/store/Unit';
@@ -11,7 +13,9 @@ import {findContact} from './contactOfSender';
 import {storeSaid} from './storedMessages';
 import {threadOf} from './threadOf';
 
-const mostUnderWay = 10;
+const lookBack = {usual: 10, most: 100};
+/** From writing a message to its last try, with room to spare. */
+const longestDelay = hours(1);
 
 export async function receiveEcho(unit: Unit, channel: Channel, echo: Echo) {
   if (!(await isKnownById(unit, echo))) {
@@ -68,14 +72,23 @@ function settleDoubt({store}: Unit, message: Message, {messageId, providerId, at
   }
 }
 
+/** The last few, or all since then when the customer has written more than a few. */
+async function recentMessages({store}: Unit, where: Where<Message>, since: Instant) {
+  const orderBy = '-createdAt';
+  const few = await store.messages.find({where, orderBy, limit: lookBack.usual});
+  return (few[lookBack.usual - 1]?.createdAt ?? since) > since
+    ? store.messages.find({
+        where: {...where, createdAt: {gt: since}},
+        orderBy,
+        limit: lookBack.most,
+      })
+    : few;
+}
+
 /** An echo may beat the answer to our own send, and then only its content shows whose it is. */
 async function isBeingSent(unit: Unit, echo: Echo, where: Where<Message>) {
   const {text} = echo.content;
-  const recent = await unit.store.messages.find({
-    where,
-    orderBy: '-createdAt',
-    limit: mostUnderWay,
-  });
+  const recent = await recentMessages(unit, where, echo.at - longestDelay);
   if (
     recent.some(({providerId, earlierPartIds = []}) =>
       [providerId, ...earlierPartIds].includes(echo.providerId),
