@@ -32,7 +32,7 @@ const seeders: ((sample: Sample) => Promise<void>)[] = [
   seedTeam,
 ];
 
-async function openShop(backend: Backend): Promise<Sample> {
+export async function openShop(backend: Backend): Promise<Sample> {
   backend.clock.advance(-days(120));
   const business = await backend.createBusiness({name: 'Casa Alpaca', owner: sampleLogins.owner});
   const hire = async (login: typeof sampleLogins.agent) =>

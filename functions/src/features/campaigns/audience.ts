@@ -7,10 +7,13 @@ import {membersOf} from '../segments/membersOf';
 
 type Audience = Pick<Campaign, 'channel' | 'segmentId'>;
 
-async function* sieved(scope: Scope, {channel, segmentId}: Audience) {
+/** Nearly always, one of the first few can be written to. */
+const glanceSize = 40;
+
+async function* sieved(scope: Scope, {channel, segmentId}: Audience, pageSize?: number) {
   const sieve = audienceSieve(channel);
   const segment = await scope.batch(({store}) => store.segments.require(segmentId, 'segmentId'));
-  for await (const contacts of membersOf(scope, segment)) {
+  for await (const contacts of membersOf(scope, segment, segment.isSettled ? pageSize : undefined)) {
     yield contacts.map(contact => ({contact, exclusion: sieve(contact)}));
   }
 }
@@ -25,7 +28,7 @@ export async function countAudience(scope: Scope, audience: Audience) {
 }
 
 export async function reachesAnyone(scope: Scope, audience: Audience): Promise<boolean> {
-  for await (const page of sieved(scope, audience)) {
+  for await (const page of sieved(scope, audience, glanceSize)) {
     if (page.some(({exclusion}) => !exclusion)) {
       return true;
     }

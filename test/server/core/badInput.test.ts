@@ -1,0 +1,53 @@
+import {inspect} from 'node:util';
+import {openShop} from '@dev/sample/index';
+import {Refusal} from '@domain/kernel/Refusal';
+import {mutationsOf} from '@test/support/mutations';
+import {pooledKeys} from '@test/support/pooledWords';
+import {testBackend} from '@test/support/testBackend';
+import {takeTour} from '@test/support/tour/index';
+import {undone} from '@test/support/undone';
+
+/** Of each step's spoiled inputs, this many that its schema stops and this many that it lets by. */
+const perStep = Number(process.env.MUTATIONS ?? 2);
+
+const wordedRefusals = pooledKeys('refusals').map(key => key.replace(/_(one|other)$/, ''));
+
+/** A wrong invite code is counted, which is what limits guessing. */
+const isCountedAttempt = path => path.startsWith('joinAttempts/');
+
+function chosenFor({command, input}) {
+  const [stopped, passed] = [[], []];
+  for (const mutation of mutationsOf(input)) {
+    if (stopped.length < perStep || passed.length < perStep) {
+      (command.input.safeParse(mutation.input).success ? passed : stopped).push(mutation);
+    }
+  }
+  return [...stopped.slice(0, perStep), ...passed.slice(0, perStep)];
+}
+
+async function faultOf({services}, {person, command}, input) {
+  const {result: error, written} = await undone(services.firestore, () => person.run(command, input).then(() => null, thrown => thrown));
+  if (!(error instanceof Refusal)) {
+    return error && String(error).slice(0, 200);
+  }
+  if (!wordedRefusals.includes(error.code)) {
+    return `${error.code} has no sentence`;
+  }
+  return written.every(isCountedAttempt) ? null : `${error.code} after writing ${written}`;
+}
+
+test('a command with spoiled input succeeds, or is refused in words and writes nothing', async () => {
+  const backend = await testBackend();
+  const faults = [];
+  await takeTour(await openShop(backend), async (step, take) => {
+    for (const {path, replacement, input} of step.kind === 'command' ? chosenFor(step) : []) {
+      const fault = await faultOf(backend, step, input);
+      if (fault) {
+        faults.push(`${step.name} with ${path} = ${inspect(replacement).slice(0, 60)}: ${fault}`);
+      }
+    }
+    return take();
+  });
+  expect(faults).toEqual([]);
+  expect({}.isPolluted).toBeUndefined();
+}, 60_000 * perStep);

@@ -1,0 +1,54 @@
+import * as commands from '@domain/contacts/commands';
+import * as prospects from '@domain/prospects/commands';
+import {countMatches, countSegment, deleteSegment, saveSegment} from '@domain/segments/commands';
+import {enqueue} from '@server/core/jobs/defineJob';
+import {deleteContactJob} from '@server/features/contacts/deleteContact';
+import {tourImport} from './imports';
+import type {Tour} from './Tour';
+
+async function records(tour: Tour) {
+  const {business, whatsapp} = tour.sample;
+  const {fieldId} = await tour.run(commands.saveCustomField, {name: 'Fibre', type: 'choice', choices: ['Alpaca', 'Cotton']});
+  const details = {names: 'Irene Salcedo', phones: ['933000001'], emails: ['irene@example.com'], handles: {telegram: '7100000001'}, company: 'Hilos del Sur', address: 'Lince, Lima', tags: ['vip'], customFields: {[fieldId]: 'Alpaca'}};
+  const {contactId} = await tour.run(commands.saveContact, details);
+  await tour.run(commands.openConversation, {contactId, channelId: whatsapp.channel.id});
+  await tour.run(commands.saveContact, {...details, contactId, names: 'Irene Salcedo Paz', phones: ['933000002']});
+  await tour.run(commands.setMarketingConsent, {contactId, channel: 'email', isAllowed: false});
+  await tour.runJobs();
+
+  const [twin, stranger] = [await tour.chat(), await tour.chat()];
+  await tour.run(commands.findDuplicates, {});
+  await tour.run(commands.keepApart, {contactId, otherId: stranger.contactId});
+  await tour.run(commands.mergeContacts, {keptId: contactId, mergedId: twin.contactId, prefersMerged: false});
+  await tour.runTimer('contacts.finishMerge');
+  await tour.run(commands.deleteCustomField, {fieldId});
+  await tour.run(commands.deleteContact, {contactId});
+  // As when a deletion's worker has died.
+  await business.write(unit => enqueue(unit, deleteContactJob, {contactId: stranger.contactId}));
+}
+
+async function segments(tour: Tour) {
+  const rules = [{field: 'tags', op: 'eq' as const, value: 'weaver'}];
+  await tour.run(countMatches, {rules});
+  const {segmentId} = await tour.run(saveSegment, {name: 'Weavers', rules});
+  await tour.runJobs();
+  await tour.run(countSegment, {segmentId});
+  await tour.run(deleteSegment, {segmentId});
+}
+
+async function prospector(tour: Tour) {
+  await tourImport(tour, prospects.prospectImport, 'Company,Category,Phone,Website,Lat,Lng\nLanas Sol,Yarn,933000010,sol.example,-12.05,-77.03');
+  const {lat, lng} = await tour.run(prospects.findPlace, {address: 'Lima'});
+  const {found: [{id: prospectId}]} = await tour.run(prospects.searchNearby, {centre: {lat, lng}, radiusKm: 20, keyword: 'yarn', most: 30});
+  await tour.run(prospects.addAsLead, {prospectId});
+  await tour.run(prospects.deleteProspect, {prospectId});
+  await tour.run(prospects.deleteAllProspects, {});
+}
+
+export async function tourContacts(tour: Tour) {
+  await records(tour);
+  await tourImport(tour, commands.contactImport, 'Name,Phone,Tags,Loom\nJuana Ccori,933000003,weaver,Pedal\nLuis Apaza,12,weaver,');
+  await segments(tour);
+  await tour.page('file by link', (await tour.run(commands.exportContacts, {segmentId: null})).url);
+  await prospector(tour);
+}
