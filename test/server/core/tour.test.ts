@@ -14,21 +14,32 @@ jest.mock('@server/features/inbox/media/opusToWav', () => ({opusToWav: async () 
 const lacking = (wanted, present) => unique(wanted).filter(each => !present.includes(each));
 
 /** The steps of kind `webhook` reach the first, and the second is a file that only a build has. */
-const otherRoutes = ['post /hooks/:workspaceId/:channelId', 'get /chat/:workspaceId/:chatId/widget.js'];
+const otherRoutes = [
+  'post /hooks/:workspaceId/:channelId',
+  'get /chat/:workspaceId/:chatId/widget.js',
+];
 
 const unvisitedRoutes = ({router}, steps) =>
   router.stack.flatMap(layer =>
     Object.keys(layer.route?.methods ?? {})
       .filter(method => ['get', 'post'].includes(method))
-      .filter(method => !steps.some(step => step.method === method.toUpperCase() && layer.match(new URL(step.url).pathname)))
+      .filter(
+        method =>
+          !steps.some(
+            step => step.method === method.toUpperCase() && layer.match(new URL(step.url).pathname),
+          ),
+      )
       .map(method => `${method} ${layer.route.path}`),
   );
 
-const unworded = (section, keys) => unique(languages.flatMap(language => lacking(keys, pooledKeys(section, language))));
+const unworded = (section, keys) =>
+  unique(languages.flatMap(language => lacking(keys, pooledKeys(section, language))));
 
 function showsRawId(field, value) {
   if (value && typeof value === 'object') {
-    return Object.entries(value).some(([key, item]) => showsRawId(Array.isArray(value) ? field : key, item));
+    return Object.entries(value).some(([key, item]) =>
+      showsRawId(Array.isArray(value) ? field : key, item),
+    );
   }
   const collection = referencedCollection(field);
   const isNamed = holdsMember(field) || (collection && definitionOf(collection).audit);
@@ -43,20 +54,42 @@ test('the tour leaves nothing out, and the app has words for all that it logs', 
     return take();
   });
 
-  const {commands, jobs, http} = sample.backend.server;
-  const jobKinds = [...jobs.definitions.keys()];
+  const {commands, jobKinds, http} = sample.backend.server;
   const taken = (...kinds) => steps.filter(({kind}) => kinds.includes(kind)).map(({name}) => name);
   const entries = await sample.business.list('auditEntries');
-  const changes = entries.flatMap(({entity, before, after}) => [before, after].flatMap(values => Object.entries(values ?? {}).map(([field, value]) => ({entity, field, value}))));
+  const changes = entries.flatMap(({entity, before, after}) =>
+    [before, after].flatMap(values =>
+      Object.entries(values ?? {}).map(([field, value]) => ({entity, field, value})),
+    ),
+  );
   const gaps = {
-    commands: lacking(commands.map(({name}) => name), taken('command')),
+    commands: lacking(
+      commands.map(({name}) => name),
+      taken('command'),
+    ),
     jobs: lacking(jobKinds, taken('job')),
-    channels: lacking(channelTypes.map(type => `${type}: new sender`), taken('webhook', 'page')),
+    channels: lacking(
+      channelTypes.map(type => `${type}: new sender`),
+      taken('webhook', 'page'),
+    ),
     routes: lacking(unvisitedRoutes(http, steps), otherRoutes),
-    recordNames: unworded('records', entries.map(({entity}) => entity)),
-    fieldNames: unworded('fields', [...changes.map(({field}) => field), ...entries.flatMap(({withheld}) => withheld)]),
-    jobNames: unworded('values', jobKinds.map(kind => `failedJobs.${kind.split('.')[0]}`)),
-    rawIds: unique(changes.filter(({field, value}) => showsRawId(field, value)).map(({entity, field}) => `${entity}.${field}`)),
+    recordNames: unworded(
+      'records',
+      entries.map(({entity}) => entity),
+    ),
+    fieldNames: unworded('fields', [
+      ...changes.map(({field}) => field),
+      ...entries.flatMap(({withheld}) => withheld),
+    ]),
+    jobNames: unworded(
+      'values',
+      jobKinds.map(kind => `failedJobs.${kind.split('.')[0]}`),
+    ),
+    rawIds: unique(
+      changes
+        .filter(({field, value}) => showsRawId(field, value))
+        .map(({entity, field}) => `${entity}.${field}`),
+    ),
   };
   expect(Object.entries(gaps).filter(([, names]) => names.length > 0)).toEqual([]);
 }, 240_000);

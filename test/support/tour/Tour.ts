@@ -21,7 +21,10 @@ let picture: Promise<Buffer> | undefined;
 
 export const smallPhoto = () => (picture ??= drawProduct('scarf', '#B9573A'));
 
-export const newCustomer = (): Customer => ({name: `Visitor ${++customers}`, id: String(51944000000 + customers)});
+export const newCustomer = (): Customer => ({
+  name: `Visitor ${++customers}`,
+  id: String(51944000000 + customers),
+});
 
 export class Tour {
   constructor(
@@ -30,7 +33,9 @@ export class Tour {
   ) {}
 
   run<Of extends Command>(command: Of, input: InputOf<Of>, person: Person = this.sample.business) {
-    return this.observe({kind: 'command', name: command.name, command, input, person}, () => person.run(command, input));
+    return this.observe({kind: 'command', name: command.name, command, input, person}, () =>
+      person.run(command, input),
+    );
   }
 
   webhook(name: string, line, payload: object): Promise<void> {
@@ -79,7 +84,8 @@ export class Tour {
   }
 
   async upload(purpose: FilePurpose, mimeType: string, content: Buffer | string) {
-    return (await uploadFile(this.sample.business, {purpose, name: 'upload', mimeType, content})).id;
+    return (await uploadFile(this.sample.business, {purpose, name: 'upload', mimeType, content}))
+      .id;
   }
 
   async uploadPhoto(purpose: FilePurpose) {
@@ -94,7 +100,9 @@ export class Tour {
     const {backend, business} = this.sample;
     const wait = Math.max(0, dueAt - backend.clock.now());
     backend.clock.advance(wait);
-    await this.observe({kind: 'job', name: kind}, () => backend.server.jobs.runNewJob(business.workspaceId, id, dueAt));
+    await this.observe({kind: 'job', name: kind}, () =>
+      backend.server.jobs.runNewJob(business.workspaceId, id, dueAt),
+    );
     backend.clock.advance(-wait);
     const {jobs, failedJobs} = backend.server.database.peek(business.workspaceId);
     if ((await Promise.all([jobs.get(id), failedJobs.exists({})])).some(Boolean)) {

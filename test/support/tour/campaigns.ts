@@ -9,12 +9,21 @@ import type {Tour} from './Tour';
 
 async function approvedTemplate(tour: Tour) {
   const {backend, business, whatsapp} = tour.sample;
-  const {templateId} = await tour.run(templates.saveTemplate, {...offer, channel: 'whatsapp', category: 'marketing', language: 'en'});
+  const {templateId} = await tour.run(templates.saveTemplate, {
+    ...offer,
+    channel: 'whatsapp',
+    category: 'marketing',
+    language: 'en',
+  });
   await tour.run(templates.submitTemplate, {templateId, channelId: whatsapp.channel.id});
   await tour.runTimer('templates.refresh');
   await reviewAsMeta(backend, whatsapp, await business.get('templates', templateId), 'APPROVED');
   await tour.run(templates.pullTemplates, {});
-  await tour.run(templates.sendTemplate, {templateId, conversationId: (await tour.chat()).conversationId, values: ['Ana']});
+  await tour.run(templates.sendTemplate, {
+    templateId,
+    conversationId: (await tour.chat()).conversationId,
+    values: ['Ana'],
+  });
   return templateId;
 }
 
@@ -27,7 +36,12 @@ async function campaign(tour: Tour, contactId: string, templateId: string, audie
 
   const stopped = await business.run(commands.saveCampaign, details);
   await tour.run(commands.sendTest, {...stopped, contactId});
-  for (const command of [commands.launchCampaign, commands.pauseCampaign, commands.resumeCampaign, commands.cancelCampaign]) {
+  for (const command of [
+    commands.launchCampaign,
+    commands.pauseCampaign,
+    commands.resumeCampaign,
+    commands.cancelCampaign,
+  ]) {
     await tour.run(command, stopped);
   }
   await tour.runJobs();
@@ -44,10 +58,22 @@ async function campaign(tour: Tour, contactId: string, templateId: string, audie
 export async function tourCampaigns(tour: Tour) {
   const {backend, business, whatsapp} = tour.sample;
   const email = 'marta@example.com';
-  const {contactId} = await business.run(saveContact, {names: 'Marta Luna', phones: ['933000020'], emails: [email], tags: ['vip']});
-  const {segmentId} = await business.run(saveSegment, {name: 'Regulars', rules: [{field: 'tags', op: 'eq', value: 'vip'}]});
+  const {contactId} = await business.run(saveContact, {
+    names: 'Marta Luna',
+    phones: ['933000020'],
+    emails: [email],
+    tags: ['vip'],
+  });
+  const {segmentId} = await business.run(saveSegment, {
+    name: 'Regulars',
+    rules: [{field: 'tags', op: 'eq', value: 'vip'}],
+  });
   await tour.runJobs();
-  await campaign(tour, contactId, await approvedTemplate(tour), {channel: 'whatsapp', channelId: whatsapp.channel.id, segmentId});
+  await campaign(tour, contactId, await approvedTemplate(tour), {
+    channel: 'whatsapp',
+    channelId: whatsapp.channel.id,
+    segmentId,
+  });
 
   await tour.run(commands.setEmailDomain, {email: 'news@alpaca.example'});
   await publishRecords(backend, (await business.list('emailDomains'))[0]);
@@ -59,5 +85,8 @@ export async function tourCampaigns(tour: Tour) {
   await tour.page('unsubscribe: page', url);
   await tour.page('unsubscribe: answer', url, {method: 'POST'});
   await tour.run(commands.removeEmailDomain, {});
-  await tour.run(templates.deleteTemplate, await business.run(templates.saveTemplate, {...offer, channel: 'email'}));
+  await tour.run(
+    templates.deleteTemplate,
+    await business.run(templates.saveTemplate, {...offer, channel: 'email'}),
+  );
 }

@@ -25,34 +25,70 @@ async function connectAndHear(tour: Tour, command, credentials) {
 async function webchat(tour: Tour) {
   const {backend, business} = tour.sample;
   const chatId = newId();
-  await tour.run(commands.connectWebchat, {chatId, name: 'Outlet', site: 'outlet.example', greeting: 'Hello!'});
+  await tour.run(commands.connectWebchat, {
+    chatId,
+    name: 'Outlet',
+    site: 'outlet.example',
+    greeting: 'Hello!',
+  });
   const url = chatPageUrl(backend.services.publicUrl, business.workspaceId, chatId);
   const headers = {'X-Visitor-Key': randomBytes(16).toString('hex')};
-  const posting = (body, type = 'application/json') => ({method: 'POST', body, headers: {...headers, 'Content-Type': type}});
+  const posting = (body, type = 'application/json') => ({
+    method: 'POST',
+    body,
+    headers: {...headers, 'Content-Type': type},
+  });
   await tour.page('webchat: page', url);
   await tour.page('webchat: intro', `${url}/intro`);
   for (const sender of ['new', 'known']) {
-    await tour.page(`webchat: ${sender} sender`, `${url}/messages`, posting(JSON.stringify({id: newId(), text: 'Hello'})));
+    await tour.page(
+      `webchat: ${sender} sender`,
+      `${url}/messages`,
+      posting(JSON.stringify({id: newId(), text: 'Hello'})),
+    );
   }
-  await tour.page('webchat: photo', `${url}/files?id=${newId()}&name=photo.jpg&mimeType=image/jpeg`, posting(await smallPhoto(), 'application/octet-stream'));
+  await tour.page(
+    'webchat: photo',
+    `${url}/files?id=${newId()}&name=photo.jpg&mimeType=image/jpeg`,
+    posting(await smallPhoto(), 'application/octet-stream'),
+  );
   await tour.page('webchat: poll', `${url}/messages`, {headers});
-  await tour.page('webchat: seen', `${url}/seen`, posting(JSON.stringify({upTo: backend.clock.now()})));
+  await tour.page(
+    'webchat: seen',
+    `${url}/seen`,
+    posting(JSON.stringify({upTo: backend.clock.now()})),
+  );
 }
 
 export async function tourChannels(tour: Tour) {
   await connectAndHear(tour, commands.connectInstagram, newMetaCredentials('instagram'));
   await tour.runTimer('channels.renewToken');
   await connectAndHear(tour, commands.connectTelegram, newBotCredentials());
-  await connectAndHear(tour, commands.connectComments, {...newMetaCredentials('facebook'), network: 'facebook'});
+  await connectAndHear(tour, commands.connectComments, {
+    ...newMetaCredentials('facebook'),
+    network: 'facebook',
+  });
   await webchat(tour);
 
-  const messenger = await connectAndHear(tour, commands.connectMessenger, newMetaCredentials('facebook'));
-  await tour.webhook('messenger: early unsend', messenger, messenger.event(newCustomer().id, {message: {mid: 'm_late', is_deleted: true}}));
+  const messenger = await connectAndHear(
+    tour,
+    commands.connectMessenger,
+    newMetaCredentials('facebook'),
+  );
+  await tour.webhook(
+    'messenger: early unsend',
+    messenger,
+    messenger.event(newCustomer().id, {message: {mid: 'm_late', is_deleted: true}}),
+  );
   await tour.runTimer('inbox.catchUp');
 
-  const channelId = (await connectAndHear(tour, commands.connectWhatsapp, newWhatsappCredentials())).channel.id;
+  const channelId = (await connectAndHear(tour, commands.connectWhatsapp, newWhatsappCredentials()))
+    .channel.id;
   const {url, verifyToken} = await tour.run(commands.readWebhookSetup, {channelId});
-  await tour.page('webhook handshake', `${url}?hub.mode=subscribe&hub.challenge=1&hub.verify_token=${verifyToken}`);
+  await tour.page(
+    'webhook handshake',
+    `${url}?hub.mode=subscribe&hub.challenge=1&hub.verify_token=${verifyToken}`,
+  );
   await tour.run(commands.testChannel, {channelId});
   await tour.run(commands.disconnectChannel, {channelId});
 }

@@ -8,18 +8,40 @@ import type {Tour} from './Tour';
 
 async function records(tour: Tour) {
   const {business, whatsapp} = tour.sample;
-  const {fieldId} = await tour.run(commands.saveCustomField, {name: 'Fibre', type: 'choice', choices: ['Alpaca', 'Cotton']});
-  const details = {names: 'Irene Salcedo', phones: ['933000001'], emails: ['irene@example.com'], handles: {telegram: '7100000001'}, company: 'Hilos del Sur', address: 'Lince, Lima', tags: ['vip'], customFields: {[fieldId]: 'Alpaca'}};
+  const {fieldId} = await tour.run(commands.saveCustomField, {
+    name: 'Fibre',
+    type: 'choice',
+    choices: ['Alpaca', 'Cotton'],
+  });
+  const details = {
+    names: 'Irene Salcedo',
+    phones: ['933000001'],
+    emails: ['irene@example.com'],
+    handles: {telegram: '7100000001'},
+    company: 'Hilos del Sur',
+    address: 'Lince, Lima',
+    tags: ['vip'],
+    customFields: {[fieldId]: 'Alpaca'},
+  };
   const {contactId} = await tour.run(commands.saveContact, details);
   await tour.run(commands.openConversation, {contactId, channelId: whatsapp.channel.id});
-  await tour.run(commands.saveContact, {...details, contactId, names: 'Irene Salcedo Paz', phones: ['933000002']});
+  await tour.run(commands.saveContact, {
+    ...details,
+    contactId,
+    names: 'Irene Salcedo Paz',
+    phones: ['933000002'],
+  });
   await tour.run(commands.setMarketingConsent, {contactId, channel: 'email', isAllowed: false});
   await tour.runJobs();
 
   const [twin, stranger] = [await tour.chat(), await tour.chat()];
   await tour.run(commands.findDuplicates, {});
   await tour.run(commands.keepApart, {contactId, otherId: stranger.contactId});
-  await tour.run(commands.mergeContacts, {keptId: contactId, mergedId: twin.contactId, prefersMerged: false});
+  await tour.run(commands.mergeContacts, {
+    keptId: contactId,
+    mergedId: twin.contactId,
+    prefersMerged: false,
+  });
   await tour.runTimer('contacts.finishMerge');
   await tour.run(commands.deleteCustomField, {fieldId});
   await tour.run(commands.deleteContact, {contactId});
@@ -37,9 +59,20 @@ async function segments(tour: Tour) {
 }
 
 async function prospector(tour: Tour) {
-  await tourImport(tour, prospects.prospectImport, 'Company,Category,Phone,Website,Lat,Lng\nLanas Sol,Yarn,933000010,sol.example,-12.05,-77.03');
+  await tourImport(
+    tour,
+    prospects.prospectImport,
+    'Company,Category,Phone,Website,Lat,Lng\nLanas Sol,Yarn,933000010,sol.example,-12.05,-77.03',
+  );
   const {lat, lng} = await tour.run(prospects.findPlace, {address: 'Lima'});
-  const {found: [{id: prospectId}]} = await tour.run(prospects.searchNearby, {centre: {lat, lng}, radiusKm: 20, keyword: 'yarn', most: 30});
+  const {
+    found: [{id: prospectId}],
+  } = await tour.run(prospects.searchNearby, {
+    centre: {lat, lng},
+    radiusKm: 20,
+    keyword: 'yarn',
+    most: 30,
+  });
   await tour.run(prospects.addAsLead, {prospectId});
   await tour.run(prospects.deleteProspect, {prospectId});
   await tour.run(prospects.deleteAllProspects, {});
@@ -47,7 +80,11 @@ async function prospector(tour: Tour) {
 
 export async function tourContacts(tour: Tour) {
   await records(tour);
-  await tourImport(tour, commands.contactImport, 'Name,Phone,Tags,Loom\nJuana Ccori,933000003,weaver,Pedal\nLuis Apaza,12,weaver,');
+  await tourImport(
+    tour,
+    commands.contactImport,
+    'Name,Phone,Tags,Loom\nJuana Ccori,933000003,weaver,Pedal\nLuis Apaza,12,weaver,',
+  );
   await segments(tour);
   await tour.page('file by link', (await tour.run(commands.exportContacts, {segmentId: null})).url);
   await prospector(tour);

@@ -17,27 +17,53 @@ async function conversation(tour: Tour) {
 
   const messageId = newId();
   await tour.run(commands.sendReply, {conversationId, messageId, text: 'Good morning'});
-  await tour.webhook('whatsapp: failure', whatsapp, whatsapp.statusOf(await lastTo(whatsapp, customer), 'failed', 131026));
+  await tour.webhook(
+    'whatsapp: failure',
+    whatsapp,
+    whatsapp.statusOf(await lastTo(whatsapp, customer), 'failed', 131026),
+  );
   await tour.run(commands.retryMessage, {messageId});
-  await tour.webhook('whatsapp: receipt', whatsapp, whatsapp.statusOf(await lastTo(whatsapp, customer), 'read'));
-  await tour.run(commands.sendPhoto, {conversationId, fileId: await tour.uploadPhoto('replyPhoto'), text: 'This one?'});
+  await tour.webhook(
+    'whatsapp: receipt',
+    whatsapp,
+    whatsapp.statusOf(await lastTo(whatsapp, customer), 'read'),
+  );
+  await tour.run(commands.sendPhoto, {
+    conversationId,
+    fileId: await tour.uploadPhoto('replyPhoto'),
+    text: 'This one?',
+  });
 
   // A provider that is busy leaves the send to a job.
-  await backend.standIns.inject({path: `${whatsapp.channel.externalId}/messages`, status: 429, body: {error: {code: 130429}}});
+  await backend.standIns.inject({
+    path: `${whatsapp.channel.externalId}/messages`,
+    status: 429,
+    body: {error: {code: 130429}},
+  });
   await agent.run(commands.sendReply, {conversationId, messageId: newId(), text: 'It is in stock'});
   await tour.runJobs();
 
-  await tour.run(commands.snoozeConversation, {conversationId, until: backend.clock.now() + hours(1)});
+  await tour.run(commands.snoozeConversation, {
+    conversationId,
+    until: backend.clock.now() + hours(1),
+  });
   await tour.runTimer('inbox.wake');
   await tour.run(commands.closeConversation, {conversationId});
-  await tour.webhook('whatsapp: survey answer', whatsapp, whatsapp.messageFrom(customer, '5, thank you'));
+  await tour.webhook(
+    'whatsapp: survey answer',
+    whatsapp,
+    whatsapp.messageFrom(customer, '5, thank you'),
+  );
   await tour.run(commands.reopenConversation, {conversationId});
 }
 
 async function notes(tour: Tour) {
   const {business} = tour.sample;
   const {contactId} = await tour.chat();
-  await tour.run(addVoiceNote, {contactId, fileId: await tour.upload('voiceNote', 'audio/ogg', readFileSync('dev/standIns/chime.ogg'))});
+  await tour.run(addVoiceNote, {
+    contactId,
+    fileId: await tour.upload('voiceNote', 'audio/ogg', readFileSync('dev/standIns/chime.ogg')),
+  });
   await tour.runJobs();
   const [note] = await business.list('notes', {where: {contactId}});
   await business.write(({store}) => store.notes.update(note, {transcription: 'failed'}));
@@ -51,6 +77,8 @@ export async function tourInbox(tour: Tour) {
   await conversation(tour);
   await notes(tour);
   await tour.run(saveSavedReply, {name: 'Thanks', text: 'Thank you, {{first_name}}!'});
-  const [{id: replyId}] = await tour.sample.business.list('savedReplies', {where: {name: 'Thanks'}});
+  const [{id: replyId}] = await tour.sample.business.list('savedReplies', {
+    where: {name: 'Thanks'},
+  });
   await tour.run(deleteSavedReply, {replyId});
 }

@@ -14,7 +14,20 @@ import {tourTeam} from './team';
 import {Tour, type Observer} from './Tour';
 import {tourWorkspace} from './workspace';
 
-const areas = [tourChannels, tourInbox, tourContacts, tourCatalogue, tourSales, tourAgenda, tourSupport, tourAssistant, tourCampaigns, tourReports, tourWorkspace, tourTeam];
+const areas = [
+  tourChannels,
+  tourInbox,
+  tourContacts,
+  tourCatalogue,
+  tourSales,
+  tourAgenda,
+  tourSupport,
+  tourAssistant,
+  tourCampaigns,
+  tourReports,
+  tourWorkspace,
+  tourTeam,
+];
 
 export async function takeTour(sample: Sample, observe: Observer) {
   sample.backend.clock.reset();

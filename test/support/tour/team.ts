@@ -20,7 +20,10 @@ async function hire(tour: Tour, roleId: string) {
 export async function tourTeam(tour: Tour) {
   const {agent, secondAgent} = tour.sample;
   await tour.run(commands.renameSelf, {displayName: 'Olivia O.'});
-  const {roleId} = await tour.run(commands.saveRole, {name: 'Trainee', permissions: ['inbox.view']});
+  const {roleId} = await tour.run(commands.saveRole, {
+    name: 'Trainee',
+    permissions: ['inbox.view'],
+  });
   const uid = await hire(tour, roleId);
   await tour.run(commands.changeRole, {uid, roleId: 'agent'});
   await tour.run(commands.deleteRole, {roleId});

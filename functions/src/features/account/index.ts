@@ -46,6 +46,15 @@ async function membershipsOf({services}: Database, uid: string) {
   }));
 }
 
+/** A token outlives its account by up to an hour, so this one may be gone already. */
+async function signsInWithApple({services}: Database, uid: string) {
+  const [user] = (await services.auth.getUsers([{uid}])).users;
+  if (!user) {
+    throw new Refusal('signed-out');
+  }
+  return user.providerData.some(({providerId}) => providerId === 'apple.com');
+}
+
 export function accountFeature(revokeAppleGrant: RevokeAppleGrant): Feature {
   const handler = handleForAccount(
     deleteAccount,
@@ -57,6 +66,7 @@ export function accountFeature(revokeAppleGrant: RevokeAppleGrant): Feature {
       if (clock() - signedInAt > recentSignIn) {
         throw new Refusal('sign-in-again');
       }
+      const usesApple = await signsInWithApple(database, uid);
       const scope = workspaceId ? await admit(database, uid, workspaceId, 'member') : null;
       const wasOwner = await scope?.transact(unit => depart(unit, workspaceName));
 
@@ -69,9 +79,6 @@ export function accountFeature(revokeAppleGrant: RevokeAppleGrant): Feature {
           await database.open(membership.workspaceId, {kind: 'member', uid, permissions: []})
         )?.transact(leave);
       }
-      const usesApple = (await auth.getUser(uid)).providerData.some(
-        ({providerId}) => providerId === 'apple.com',
-      );
       const hasAppleGrantLeft = usesApple && !(apple && (await revokeAppleGrant(apple)));
       await firestore.doc(`users/${uid}`).delete();
       await auth.deleteUser(uid);

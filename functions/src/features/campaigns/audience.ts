@@ -13,7 +13,11 @@ const glanceSize = 40;
 async function* sieved(scope: Scope, {channel, segmentId}: Audience, pageSize?: number) {
   const sieve = audienceSieve(channel);
   const segment = await scope.batch(({store}) => store.segments.require(segmentId, 'segmentId'));
-  for await (const contacts of membersOf(scope, segment, segment.isSettled ? pageSize : undefined)) {
+  for await (const contacts of membersOf(
+    scope,
+    segment,
+    segment.isSettled ? pageSize : undefined,
+  )) {
     yield contacts.map(contact => ({contact, exclusion: sieve(contact)}));
   }
 }

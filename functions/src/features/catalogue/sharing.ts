@@ -21,6 +21,8 @@ const sendCataloguePdf = handleInSteps(
   commands.sendCataloguePdf,
   async (steps, {conversationId, productIds}) => {
     requirePermission(steps.actor, 'catalogue.view');
+    // Asked first too, so that no PDF is made for nothing.
+    await steps.batch(({store}) => store.conversations.require(conversationId));
     const file = await saveCataloguePdf(steps, productIds);
     await steps.commit(async unit => {
       await sendPdf(unit, await unit.store.conversations.require(conversationId), file);

@@ -96,24 +96,32 @@ const makeQuotePdf = handleInSteps(commands.makeQuotePdf, async (steps, {quoteId
 
 const shareQuote = handleInSteps(commands.shareQuote, (steps, {quoteId}) => issue(steps, quoteId));
 
+async function conversationFor(unit: Unit, quoteId: string, conversationId: string) {
+  const {quotes, conversations} = unit.store;
+  const [{contactId}, named] = await Promise.all([
+    quotes.require(quoteId),
+    conversations.require(conversationId),
+  ]);
+  if (named.contactId !== contactId) {
+    throw new Refusal('quote-for-another');
+  }
+  // A deal can outlast the conversation that it started from.
+  return named.status === 'open'
+    ? named
+    : ((await latestConversation(unit, contactId, named.channelId)) ?? named);
+}
+
 const sendQuote = handleInSteps(commands.sendQuote, async (steps, {quoteId, conversationId}) => {
   requirePermission(steps.actor, 'inbox.reply');
+  // Asked first too, so that no PDF is made for nothing.
+  await steps.batch(unit => conversationFor(unit, quoteId, conversationId));
   await issue(
     steps,
     quoteId,
-    async (unit, {contactId, currency, number, total, validUntil, answerUrl}, file) => {
-      const {store, workspace} = unit;
-      const named = await store.conversations.require(conversationId);
-      if (named.contactId !== contactId) {
-        throw new Refusal('quote-for-another');
-      }
-      // A deal can outlast the conversation that it started from.
-      const latest =
-        named.status === 'open'
-          ? named
-          : await latestConversation(unit, contactId, named.channelId);
+    async (unit, {currency, number, total, validUntil, answerUrl}, file) => {
+      const {workspace} = unit;
       const {money, date} = formatsOf({...workspace, currency});
-      await sendPdf(unit, latest ?? named, file, {
+      await sendPdf(unit, await conversationFor(unit, quoteId, conversationId), file, {
         text: quoteWording[workspace.language].message(
           number,
           money(total),
