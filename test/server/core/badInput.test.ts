@@ -1,4 +1,5 @@
 import {inspect} from 'node:util';
+import isEqual from 'fast-deep-equal';
 import {openShop} from '@dev/sample/index';
 import {Refusal} from '@domain/kernel/Refusal';
 import {mutationsOf} from '@test/support/mutations';
@@ -17,11 +18,17 @@ const isCountedAttempt = path => /^joinAttempts\/|\/allowances\//.test(path);
 
 let turns = 0;
 
-function chosenFor({command, input}) {
+function chosenFor({command: {input: schema}, input}) {
+  const valid = schema.parse(input);
   const [stopped, passed] = [[], []];
   for (const mutation of mutationsOf(input, turns++)) {
-    if (stopped.length < perStep || passed.length < perStep) {
-      (command.input.safeParse(mutation.input).success ? passed : stopped).push(mutation);
+    const {success, data} = schema.safeParse(mutation.input);
+    // One that the schema mends, as by dropping a key, is the step itself.
+    if (!isEqual(data, valid)) {
+      (success ? passed : stopped).push(mutation);
+    }
+    if (Math.min(stopped.length, passed.length) >= perStep) {
+      break;
     }
   }
   return [...stopped.slice(0, perStep), ...passed.slice(0, perStep)];

@@ -35,7 +35,13 @@ const unvisitedRoutes = ({router}, steps) =>
 const unworded = (section, keys) =>
   unique(languages.flatMap(language => lacking(keys, pooledKeys(section, language))));
 
+/** People type these, and know them when they see them. */
+const typedIds = ['taxId', 'handles'];
+
 function showsRawId(field, value) {
+  if (typedIds.includes(field)) {
+    return false;
+  }
   if (value && typeof value === 'object') {
     return Object.entries(value).some(([key, item]) =>
       showsRawId(Array.isArray(value) ? field : key, item),

@@ -7,6 +7,15 @@ import {unsubscribeLink} from '@server/features/campaigns/unsubscribe';
 import {offer} from '../campaigns';
 import type {Tour} from './Tour';
 
+/** The sample's own, where there is one, which spares a pass over every contact. */
+async function vipSegment(tour: Tour) {
+  const {business} = tour.sample;
+  const [existing] = await business.list('segments', {where: {name: 'VIP'}});
+  const {segmentId} = await business.run(saveSegment, {segmentId: existing?.id, name: 'VIP', rules: [{field: 'tags', op: 'eq', value: 'vip'}]});
+  await tour.runJobs();
+  return segmentId;
+}
+
 async function approvedTemplate(tour: Tour) {
   const {backend, business, whatsapp} = tour.sample;
   const {templateId} = await tour.run(templates.saveTemplate, {
@@ -64,11 +73,7 @@ export async function tourCampaigns(tour: Tour) {
     emails: [email],
     tags: ['vip'],
   });
-  const {segmentId} = await business.run(saveSegment, {
-    name: 'Regulars',
-    rules: [{field: 'tags', op: 'eq', value: 'vip'}],
-  });
-  await tour.runJobs();
+  const segmentId = await vipSegment(tour);
   await campaign(tour, contactId, await approvedTemplate(tour), {
     channel: 'whatsapp',
     channelId: whatsapp.channel.id,

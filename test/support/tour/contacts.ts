@@ -43,7 +43,9 @@ async function records(tour: Tour) {
     prefersMerged: false,
   });
   await tour.runTimer('contacts.finishMerge');
+  await tour.runJobs();
   await tour.run(commands.deleteCustomField, {fieldId});
+  await tour.runFirstSlice();
   await tour.run(commands.deleteContact, {contactId});
   // As when a deletion's worker has died.
   await business.write(unit => enqueue(unit, deleteContactJob, {contactId: stranger.contactId}));
@@ -53,9 +55,10 @@ async function segments(tour: Tour) {
   const rules = [{field: 'tags', op: 'eq' as const, value: 'weaver'}];
   await tour.run(countMatches, {rules});
   const {segmentId} = await tour.run(saveSegment, {name: 'Weavers', rules});
-  await tour.runJobs();
+  await tour.runFirstSlice();
   await tour.run(countSegment, {segmentId});
   await tour.run(deleteSegment, {segmentId});
+  await tour.runFirstSlice();
 }
 
 async function prospector(tour: Tour) {

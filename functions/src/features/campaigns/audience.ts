@@ -43,11 +43,14 @@ export async function reachesAnyone(scope: Scope, audience: Audience): Promise<b
 /** Writes down everyone in the segment, those left out too. A second run adds only what is missing. */
 export async function listRecipients(scope: Scope, campaign: Campaign): Promise<void> {
   for await (const page of sieved(scope, campaign)) {
-    await scope.batch(({store: {campaignRecipients}}) =>
-      Promise.all(
+    let attempts = 0;
+    await scope.batch(({store: {campaignRecipients}}) => {
+      // They are looked for only after a conflict has shown that some are there.
+      const mayBeListed = attempts++ > 0;
+      return Promise.all(
         page.map(async ({contact, exclusion}) => {
           const id = stableId(campaign.id, contact.id);
-          if (!(await campaignRecipients.get(id))) {
+          if (!(mayBeListed && (await campaignRecipients.get(id)))) {
             campaignRecipients.create({
               id,
               campaignId: campaign.id,
@@ -63,7 +66,7 @@ export async function listRecipients(scope: Scope, campaign: Campaign): Promise<
             });
           }
         }),
-      ),
-    );
+      );
+    });
   }
 }

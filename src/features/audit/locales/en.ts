@@ -42,6 +42,7 @@ export const en = {
       workspace: 'Erasing a deleted workspace',
       channels: 'Renewing a channel’s access',
       inbox: 'Updating a conversation',
+      notifications: 'Notifying the team',
       notes: 'Transcribing a voice note',
       contacts: 'Importing or updating contacts',
       segments: 'Updating a segment',

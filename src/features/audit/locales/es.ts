@@ -44,6 +44,7 @@ export const es: typeof en = {
       workspace: 'Borrado de un espacio de trabajo eliminado',
       channels: 'Renovación del acceso a un canal',
       inbox: 'Actualización de una conversación',
+      notifications: 'Aviso al equipo',
       notes: 'Transcripción de una nota de voz',
       contacts: 'Importación o actualización de contactos',
       segments: 'Actualización de un segmento',

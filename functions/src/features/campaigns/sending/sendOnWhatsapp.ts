@@ -32,9 +32,10 @@ async function queueFor(
   {template, channelId, findLatest}: Sending,
 ) {
   const {store, workspace, now} = unit;
-  const {id, campaignId} = recipient;
+  const {id, campaignId, attempts} = await store.campaignRecipients.require(recipient.id);
   const [earlier, latest, channel] = await Promise.all([
-    store.messages.get(id),
+    // A claim and its message commit together, so the first claim has none to find.
+    attempts > 1 ? store.messages.get(id) : null,
     findLatest(unit, contact.id, channelId),
     store.channels.require(channelId),
   ]);
