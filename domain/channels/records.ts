@@ -35,7 +35,7 @@ export const networkOf = ({address}: Channel): Network =>
 export const channelCollections = {
   channels: defineCollection<Channel>({
     readers: 'members',
-    audit: {label: channel => channel.name, bookkeeping: ['externalId', 'createdAt']},
+    audit: {label: channel => channel.name, bookkeeping: ['createdAt']},
   }),
   channelClaims: defineCollection<ChannelClaim>({global: true, readers: 'nobody', audit: false}),
 };

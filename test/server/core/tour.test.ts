@@ -36,7 +36,7 @@ const unworded = (section, keys) =>
   unique(languages.flatMap(language => lacking(keys, pooledKeys(section, language))));
 
 /** People type these, and know them when they see them. */
-const typedIds = ['taxId', 'handles'];
+const typedIds = ['taxId', 'externalId', 'handles'];
 
 function showsRawId(field, value) {
   if (typedIds.includes(field)) {
