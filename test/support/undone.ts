@@ -17,12 +17,12 @@ export async function undone<Result>(firestore: Firestore, work: () => Promise<R
       readTime,
     });
     await retryOnConflict('undoing', () => {
-    const batch = firestore.batch();
-    earlier.forEach(found =>
-      found.exists ? batch.set(found.ref, found.data()) : batch.delete(found.ref),
-    );
-    return batch.commit();
-});
+      const batch = firestore.batch();
+      earlier.forEach(found =>
+        found.exists ? batch.set(found.ref, found.data()) : batch.delete(found.ref),
+      );
+      return batch.commit();
+    });
   }
   return {result, written: refs.map(({path}): string => path)};
 }

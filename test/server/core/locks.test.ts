@@ -18,7 +18,9 @@ test('a read that outlives its refused transaction leaves no lock', async () => 
   );
   await readLate();
 
-  const renaming = business.write(async ({store: {roles}}) => roles.update(await roles.require('agent'), {name: 'Seller'}));
+  const renaming = business.write(async ({store: {roles}}) =>
+    roles.update(await roles.require('agent'), {name: 'Seller'}),
+  );
   const first = await Promise.race([renaming, sleep(seconds(20), 'held up', {ref: false})]);
   expect(first).toBe(await renaming);
 });

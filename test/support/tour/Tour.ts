@@ -67,7 +67,9 @@ export class Tour {
   /** For a job that visits every contact: its slices are alike, so the rest are dropped. */
   async runFirstSlice() {
     await this.runJobs(1);
-    await this.sample.business.write(async ({store: {jobs}}) => (await jobs.find()).forEach(job => jobs.remove(job)));
+    await this.sample.business.write(async ({store: {jobs}}) =>
+      (await jobs.find()).forEach(job => jobs.remove(job)),
+    );
   }
 
   /** Runs the next timer of this kind alone, as of its due time. */

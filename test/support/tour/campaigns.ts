@@ -11,7 +11,11 @@ import type {Tour} from './Tour';
 async function vipSegment(tour: Tour) {
   const {business} = tour.sample;
   const [existing] = await business.list('segments', {where: {name: 'VIP'}});
-  const {segmentId} = await business.run(saveSegment, {segmentId: existing?.id, name: 'VIP', rules: [{field: 'tags', op: 'eq', value: 'vip'}]});
+  const {segmentId} = await business.run(saveSegment, {
+    segmentId: existing?.id,
+    name: 'VIP',
+    rules: [{field: 'tags', op: 'eq', value: 'vip'}],
+  });
   await tour.runJobs();
   return segmentId;
 }
