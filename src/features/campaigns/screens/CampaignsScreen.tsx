@@ -13,6 +13,10 @@ export function CampaignsScreen({navigation}: ScreenProps<'Campaigns'>) {
   const common = useCommonText();
   const [status, setStatus] = useState<CampaignStatus>();
   const campaigns = useLiveList('campaigns', {where: {status}, orderBy: '-createdAt'});
+  const add = useMembership().can('campaigns.send') && {
+    label: t('new'),
+    onPress: () => navigation.navigate('NewCampaign'),
+  };
   const renderRow = useCallback(
     (campaign: Campaign) => (
       <CampaignRow
@@ -41,11 +45,10 @@ export function CampaignsScreen({navigation}: ScreenProps<'Campaigns'>) {
           icon: 'send',
           title: t(status ? 'empty.filtered' : 'empty.title'),
           hint: t('empty.hint'),
+          action: add,
         }}
       />
-      {useMembership().can('campaigns.send') && (
-        <FloatingButton label={t('new')} onPress={() => navigation.navigate('NewCampaign')} />
-      )}
+      {add && campaigns.rows.length > 0 && <FloatingButton {...add} />}
     </Screen>
   );
 }

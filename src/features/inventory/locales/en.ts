@@ -20,7 +20,7 @@ export const en = {
   countMatches: 'The count matches',
   corrected: 'Stock corrected by {{difference}}',
   added: 'Stock added',
-  total: '{{qty, number}} in all',
+  total: '{{qty, number}} in stock',
   recorded: 'Movement recorded',
   state: {low: 'Low stock', out: 'Sold out'},
   figure: {onHand: 'On hand', held: 'Held', available: 'Available'},

@@ -22,7 +22,7 @@ export const es: typeof en = {
   countMatches: 'El conteo coincide',
   corrected: 'Stock corregido en {{difference}}',
   added: 'Stock agregado',
-  total: '{{qty, number}} en total',
+  total: '{{qty, number}} en stock',
   recorded: 'Movimiento registrado',
   state: {low: 'Stock bajo', out: 'Agotado'},
   figure: {onHand: 'Existencias', held: 'Reservado', available: 'Disponible'},

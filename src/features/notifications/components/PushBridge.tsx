@@ -28,7 +28,7 @@ export function PushBridge() {
         if (wasOpened) {
           linkTo(link);
         } else if (!isOnScreen) {
-          toast(text);
+          toast(text, 'news');
         }
       }),
     [push, container, linkTo, toast],

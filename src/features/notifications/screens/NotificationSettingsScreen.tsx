@@ -1,11 +1,12 @@
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {useMembership} from '@core/session/Membership';
 import {toggled} from '@domain/kernel/lists';
-import {notificationTopics, waitBeforeEmailMinutes} from '@domain/notifications/records';
+import {waitBeforeEmailMinutes} from '@domain/notifications/records';
 import {useOwnDocument} from '@features/inbox/hooks/useOwnDocument';
 import {Group, NotReady, Screen, ScrollBody, SwitchRow} from '@shared/components';
 import {useNotificationsText} from '../locales';
 import {topicIcons} from '../services/topicIcons';
+import {topicsFor} from '../services/topicsFor';
 
 export function NotificationSettingsScreen() {
   const t = useNotificationsText();
@@ -33,7 +34,7 @@ export function NotificationSettingsScreen() {
             </Group>
           )}
           <Group title={t('settings.inApp')}>
-            {notificationTopics.map(topic => (
+            {topicsFor(can).map(topic => (
               <SwitchRow
                 key={topic}
                 icon={topicIcons[topic]}

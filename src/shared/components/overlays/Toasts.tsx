@@ -11,10 +11,11 @@ import {Text} from '../basics/Text';
 
 interface Toast {
   text: string;
-  tone: 'success' | 'error';
+  tone: 'success' | 'news' | 'error';
 }
 
-const showingTime = {success: seconds(3), error: seconds(7)};
+const showingTime = {success: seconds(3), news: seconds(3), error: seconds(7)};
+const icons = {success: 'check', news: 'bell', error: 'alert-circle'} as const;
 
 const [ToastContext, useToast] =
   requiredContext<(text: string, tone?: Toast['tone']) => void>('Toasts');
@@ -69,7 +70,7 @@ export function ToastOutlet() {
         <Inline
           role={toast.tone === 'error' ? 'alert' : 'status'}
           style={[styles.toast, styles[toast.tone]]}>
-          <Icon name={toast.tone === 'error' ? 'alert-circle' : 'check'} size={18} color="onFill" />
+          <Icon name={icons[toast.tone]} size={18} color="onFill" />
           <Text variant="strong" color="onFill">
             {toast.text}
           </Text>
@@ -95,5 +96,6 @@ const useStyles = themedStyles(palette => ({
     boxShadow: elevation.high,
   },
   success: {backgroundColor: palette.text},
+  news: {backgroundColor: palette.text},
   error: {backgroundColor: palette.error},
 }));
