@@ -24,7 +24,7 @@ function VariantRow({product, variant}: {product: Product; variant: Variant}) {
     ({qty}) => qty > 0,
   );
   const whereabouts = places
-    .map(({warehouse, qty}) => `${warehouse.name} ${format.number(qty)}`)
+    .map(({warehouse, qty}) => `${warehouse.name}\u00a0${format.number(qty)}`)
     .join(' · ');
   const values = valuesOf(product.options, variant).join(' / ');
   return (
