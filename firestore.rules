@@ -137,7 +137,7 @@ service cloud.firestore {
       }
       match /notificationSettings/{id} {
         allow read: if isMember() && resource.data.uid == request.auth.uid;
-        allow get: if isOwn(id);
+        allow get: if isOwn(id) && resource == null;
         function isValid(data) {
           return data.keys().hasOnly(['uid', 'mutedTopics', 'emailsWhenWaiting'])
             && data.uid == request.auth.uid
@@ -150,7 +150,7 @@ service cloud.firestore {
       }
       match /notifications/{id} {
         allow read: if isMember() && resource.data.uid == request.auth.uid;
-        allow get: if isOwn(id);
+        allow get: if isOwn(id) && resource == null;
       }
       match /partners/{id} {
         allow read: if hasAny(['deals.view', 'admin.partners']);
@@ -175,7 +175,7 @@ service cloud.firestore {
       }
       match /readMarks/{id} {
         allow read: if isMember() && resource.data.uid == request.auth.uid;
-        allow get: if isOwn(id);
+        allow get: if isOwn(id) && resource == null;
         function isValid(data) {
           return data.keys().hasOnly(['uid', 'notificationsUpTo'])
             && data.uid == request.auth.uid
@@ -186,7 +186,7 @@ service cloud.firestore {
       }
       match /reportQuestions/{id} {
         allow read: if hasAny(['reports.view']) && resource.data.uid == request.auth.uid;
-        allow get: if isOwn(id);
+        allow get: if isOwn(id) && resource == null;
       }
       match /roles/{id} {
         allow read: if isMember();

@@ -16,8 +16,10 @@ export interface RowProblem {
 
 const longestQuote = 60;
 
-export const quoted = (text: string) =>
-  `“${text.length > longestQuote ? `${text.slice(0, longestQuote)}…` : text}”`;
+export const shortened = (text: string) =>
+  text.length > longestQuote ? `${text.slice(0, longestQuote)}…` : text;
+
+export const quoted = (text: string) => `“${shortened(text)}”`;
 
 export const cellReasons = {
   extraCells: (): Reason => ({

@@ -25,7 +25,7 @@ function blockFor(name: CollectionName): string[] {
   const lines = [
     `allow read: if ${readCondition(readers)};`,
     // A document that does not exist yet has no owner field to compare.
-    ...(isOwned ? ['allow get: if isOwn(id);'] : []),
+    ...(isOwned ? ['allow get: if isOwn(id) && resource == null;'] : []),
     ...(ownerWrites
       ? [
           `function isValid(data) {\n          return ${ownerWrites.replace(/\s+/g, ' ').replace(/ &&/g, '\n            &&')};\n        }`,

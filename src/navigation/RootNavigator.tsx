@@ -62,7 +62,6 @@ export function RootNavigator({
   const container = useNavigationContainerRef<RootRoutes>();
   const [openRoutes, setOpenRoutes] = useState<string[]>([]);
   const theme = useMemo(() => themeOf(palette), [palette]);
-  const linking = useMemo(() => linkingOf(features, publicUrl), [features, publicUrl]);
 
   const shouldPrefetch = status === 'ready' && stage === 'working' && device.kind === 'portal';
   useEffect(() => {
@@ -81,6 +80,11 @@ export function RootNavigator({
       ),
     ],
     [features, membership, stage],
+  );
+  const firstScreen = screens[0]?.name;
+  const linking = useMemo(
+    () => linkingOf(features, publicUrl, firstScreen),
+    [features, publicUrl, firstScreen],
   );
   const navigator = useMemo(
     () => (

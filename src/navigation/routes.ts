@@ -27,14 +27,15 @@ export type Tab = ReturnType<typeof tabsOf>[number];
 const pathsOf = (routes: {name: string; path: string}[]) =>
   Object.fromEntries(routes.map(({name, path}) => [name, path]));
 
-/** Gives every screen an address, in the portal and in links that open the phone app. */
+/** Gives every screen an address, in the portal and in phone links. Back leads to `firstScreen`. */
 export const linkingOf = (
   features: readonly AppFeature[],
   publicUrl: string,
+  firstScreen: string | undefined,
 ): LinkingOptions<RootRoutes> => ({
   prefixes: ['hilanda://', publicUrl],
   config: {
-    initialRouteName: 'Tabs',
+    initialRouteName: firstScreen as keyof RootRoutes | undefined,
     screens: {Tabs: {screens: pathsOf(tabsOf(features))}, ...pathsOf(screensOf(features))},
   },
 });

@@ -1,3 +1,4 @@
+import {shortened} from '@domain/csv/reasons';
 import {csvWriter} from '@domain/csv/writeCsv';
 import type {FileReading, ImportPreview} from '@domain/imports/defineImport';
 import type {ImportItem} from '@domain/imports/ImportFormat';
@@ -27,7 +28,7 @@ export function importFlow<Item extends ImportItem>(kind: ImportKind<Item>) {
     return {
       headers: table.headers.map((name, index) => ({
         name,
-        example: table.rows.find(({cells}) => cells[index])?.cells[index]?.slice(0, 60) ?? '',
+        example: shortened(table.rows.find(({cells}) => cells[index])?.cells[index] ?? ''),
       })),
       targets: format.columns.map(({key, label, repeats = false}) => ({key, label, repeats})),
       mapping,
