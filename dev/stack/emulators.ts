@@ -10,7 +10,7 @@ import {projectId} from '../addresses';
 import {freePort, loopback} from './listen';
 
 /** Keeps Google's libraries from looking for a metadata server or the network. */
-export const offlineEnvironment = {
+const offlineEnvironment = {
   METADATA_SERVER_DETECTION: 'none',
   GCE_METADATA_HOST: `${loopback}:1`,
   NO_UPDATE_NOTIFIER: '1',

@@ -7,7 +7,7 @@ const metaId = requiredText(32).refine(id => /^\d+$/.test(id), 'digits-only');
 /** Goes into a header, so it holds visible ASCII only. */
 const token = requiredText(1024).regex(/^[\x21-\x7e]+$/);
 
-export const whatsappCredentials = z.object({
+const whatsappCredentials = z.object({
   phoneNumberId: metaId,
   businessAccountId: metaId,
   accessToken: token,

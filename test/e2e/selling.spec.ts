@@ -22,7 +22,7 @@ test.describe('selling from the chat', {tag: '@selling'}, () => {
     await app.sees(/^Sent · PEN.358\.00$/);
     await expect.poll(async () => (await lastTo(whatsapp, rosa))?.text).toContain('Q-0001');
     expect(await pdfTextAt((await business.list('quotes'))[0].pdfUrl)).toMatch(
-      /Black \/ M 2 .*Beanie 12 /s,
+      /PO-B-M\s2 .*AB-120\s12 /s,
     );
   });
 

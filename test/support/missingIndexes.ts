@@ -4,7 +4,7 @@ const spell = ({fieldPath, order}) =>
   order ? `${order === 'DESCENDING' ? '-' : ''}${fieldPath}` : `[]${fieldPath}`;
 
 /** Firestore joins indexes that end in the same order and between them hold every filtered field. */
-export function isServedBy(needed: string[], declared: string[][]) {
+function isServedBy(needed: string[], declared: string[][]) {
   const usable = declared.filter(
     index => index.at(-1) === needed.at(-1) && index.every(field => needed.includes(field)),
   );

@@ -23,7 +23,7 @@ interface PickerProps {
 }
 
 /** Picks a `LocalDate`. */
-export function DatePicker({
+function DatePicker({
   value,
   onChange,
   isClearable,
@@ -62,7 +62,7 @@ const hoursOfDay = twoDigitSteps(24, 1);
 const minuteMarks = twoDigitSteps(12, 5);
 
 /** Picks a time of day, `09:30`, in two taps: the hour, then the minute. */
-export function TimePicker({value, onChange, ...caption}: PickerProps) {
+function TimePicker({value, onChange, ...caption}: PickerProps) {
   const t = useCommonText();
   const sheet = useDisclosure();
   const [hour, minute] = value ? value.split(':') : [];
