@@ -54,6 +54,14 @@ const runtimeFor = currentUser => ({
   stop() {},
 });
 
+/** A phone throws on a string outside `Text`, where the browser and this renderer show it. */
+const strayTextsIn = (node, parentType = '') =>
+  typeof node === 'string'
+    ? /Text|TSpan/.test(parentType) || node === ''
+      ? []
+      : [node]
+    : (node.children ?? []).flatMap(child => strayTextsIn(child, node.type));
+
 beforeAll(loadDeferred, 300_000);
 beforeEach(() => jest.useFakeTimers());
 
@@ -66,7 +74,7 @@ test.each([...tabsOf(features), ...screensOf(features)])(
       `hilanda://${path.replace(/:(\w+)\??/g, (_, name) => firstIdIn(collectionOfParameter(name)))}`,
     );
 
-    render(<App dependencies={{}} />, {unstable_validateStringsRenderedWithinText: true});
+    render(<App dependencies={{}} />);
     for (let step = 0; step < 3; step++) {
       await act(() => jest.advanceTimersByTimeAsync(50));
     }
@@ -75,6 +83,7 @@ test.each([...tabsOf(features), ...screensOf(features)])(
     )!;
     expect(screen.UNSAFE_getByType(component)).toBeTruthy();
     expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
+    expect([screen.toJSON()].flat().flatMap(root => strayTextsIn(root))).toEqual([]);
     expect(errors.mock.calls).toEqual([]);
   },
 );
