@@ -39,7 +39,7 @@ export function StageColumn({stage, pageSize, moves, liftedId, isTarget, ...card
           variant="meta"
           color="secondary">{`${t('count', {count})} · ${format.money(value)}`}</Text>
       </Stack>
-      {/* Not the shared list, which recycles its rows: a card must stay itself while it is dragged. */}
+      {/* Not the shared list: a column is narrow, and stops scrolling while a card is dragged. */}
       <FlatList
         data={rows}
         renderItem={({item}) => (

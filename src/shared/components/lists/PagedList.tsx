@@ -46,7 +46,7 @@ export function PagedList<Row extends StoredRecord>({list, renderRow, empty, hea
       renderItem={renderItem}
       keyExtractor={keyOf}
       // In a browser, a covered list measures no height and so seems to be at its end.
-      onEndReached={isFocused ? list.loadMore : undefined}
+      onEndReached={isFocused && list.hasMore ? list.loadMore : undefined}
       onEndReachedThreshold={0.5}
       initialNumToRender={rowsOnAPhone}
       windowSize={7}
