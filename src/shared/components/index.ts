@@ -30,6 +30,7 @@ export * from './lists/CopyRow';
 export * from './lists/Group';
 export * from './lists/PagedList';
 export * from './lists/RecordRow';
+export * from './lists/ShowMoreButton';
 export * from './overlays/ActionSheet';
 export * from './overlays/Confirmations';
 export * from './overlays/Overlay';

@@ -2,7 +2,15 @@ import {useLiveList} from '@core/live/useLiveList';
 import {useMembership} from '@core/session/Membership';
 import {addTimeOff, removeTimeOff} from '@domain/agenda/commands';
 import {addDays, startOfDay} from '@domain/time/zonedTime';
-import {DateTimeField, FormSheet, Group, GroupRow, IconButton, TextField} from '@shared/components';
+import {
+  DateTimeField,
+  FormSheet,
+  Group,
+  GroupRow,
+  IconButton,
+  ShowMoreButton,
+  TextField,
+} from '@shared/components';
 import {useCommandAction, useCommandForm, useDisclosure, useFormat} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {useAgendaText} from '../locales';
@@ -36,7 +44,7 @@ export function TimeOffGroup({agentUid}: {agentUid: string}) {
             }
           />
         ))}
-        {hasMore && <GroupRow label={common('showMore')} onPress={loadMore} />}
+        {hasMore && <ShowMoreButton onPress={loadMore} />}
         <GroupRow icon="plus" label={t('hours.addTimeOff')} onPress={adding.open} />
       </Group>
       {adding.isOpen && (

@@ -8,9 +8,8 @@ import {DeliverySheet} from '@features/inventory/components/DeliverySheet';
 import {StockBadge} from '@features/inventory/components/StockBadge';
 import {useStockLevels, useWarehouses} from '@features/inventory/hooks/useWarehouses';
 import {inventoryText} from '@features/inventory/locales';
-import {Button, Group, GroupRow, NotReady, Stack, Text} from '@shared/components';
+import {Button, Group, GroupRow, NotReady, ShowMoreButton, Stack, Text} from '@shared/components';
 import {useDisclosure, useFormat} from '@shared/hooks';
-import {commonText} from '@shared/locales';
 import {useCatalogueText} from '../locales';
 
 /** Each variant reads a level for every warehouse, so a page holds fewer where there are more. */
@@ -69,7 +68,7 @@ export function VariantList({product}: {product: Product}) {
         ))}
       </Group>
       {variants.hasMore && variants.rows.length < product.skus.length && (
-        <Button variant="plain" label={commonText('showMore')} onPress={variants.loadMore} />
+        <ShowMoreButton onPress={variants.loadMore} />
       )}
       {product.kind === 'goods' && product.active && can('inventory.move') && (
         <Button

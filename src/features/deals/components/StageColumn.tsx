@@ -1,9 +1,8 @@
 import {FlatList, View} from 'react-native';
 import type {Deal, Stage} from '@domain/deals/records';
-import {Button, NotReady, Stack, Text} from '@shared/components';
+import {NotReady, ShowMoreButton, Stack, Text} from '@shared/components';
 import {radius, space} from '@shared/constants';
 import {useFormat} from '@shared/hooks';
-import {commonText} from '@shared/locales';
 import {themedStyles} from '@shared/theme/theme';
 import {columnWidth, type DragHandle} from '../hooks/useBoardDrag';
 import {useColumn, type Move} from '../hooks/useMoves';
@@ -60,9 +59,7 @@ export function StageColumn({stage, pageSize, moves, liftedId, isTarget, ...card
           )
         }
         ListFooterComponent={
-          hasMore && rows.length < count ? (
-            <Button variant="plain" label={commonText('showMore')} onPress={loadMore} />
-          ) : null
+          hasMore && rows.length < count ? <ShowMoreButton onPress={loadMore} /> : null
         }
       />
     </View>

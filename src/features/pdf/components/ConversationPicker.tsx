@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {useLiveList} from '@core/live/useLiveList';
 import {channelTraits} from '@domain/channels/channelTypes';
-import {Blank, Button, ChannelTile, NotReady, OptionRow, Sheet} from '@shared/components';
+import {Blank, ChannelTile, NotReady, OptionRow, Sheet, ShowMoreButton} from '@shared/components';
 import {useFormat} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {usePdfText} from '../locales';
@@ -49,7 +49,7 @@ export function ConversationPicker({contactId, onPick, onClose}: Props) {
           />
         ))}
       </View>
-      {hasMore && <Button variant="plain" label={common('showMore')} onPress={loadMore} />}
+      {hasMore && <ShowMoreButton onPress={loadMore} />}
     </Sheet>
   );
 }

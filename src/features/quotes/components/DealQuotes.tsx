@@ -2,8 +2,7 @@ import {useAppNavigation} from '@core/features/screens';
 import {useLiveList} from '@core/live/useLiveList';
 import {useMembership} from '@core/session/Membership';
 import type {Deal} from '@domain/deals/records';
-import {Button, SectionTitle, Stack} from '@shared/components';
-import {commonText} from '@shared/locales';
+import {Button, SectionTitle, ShowMoreButton, Stack} from '@shared/components';
 import {useQuotesText} from '../locales';
 import {QuoteRow} from './QuoteRow';
 
@@ -23,7 +22,7 @@ export function DealQuotes({deal: {id: dealId, status, quoteId}}: {deal: Deal}) 
         {rows.map(quote => (
           <QuoteRow key={quote.id} quote={quote} />
         ))}
-        {hasMore && <Button variant="plain" label={commonText('showMore')} onPress={loadMore} />}
+        {hasMore && <ShowMoreButton onPress={loadMore} />}
         {canEdit && (
           <Button
             variant="outline"

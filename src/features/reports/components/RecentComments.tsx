@@ -1,7 +1,7 @@
 import {useLiveList} from '@core/live/useLiveList';
 import {useMembership} from '@core/session/Membership';
 import {periodOf, type DateRange} from '@domain/time/dateRanges';
-import {Group, GroupRow} from '@shared/components';
+import {Group, GroupRow, ShowMoreButton} from '@shared/components';
 import {useFormat} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {useReportsText} from '../locales';
@@ -26,7 +26,7 @@ export function RecentComments({range}: {range: DateRange}) {
           value={`${score} ★`}
         />
       ))}
-      {hasMore && <GroupRow label={common('showMore')} onPress={loadMore} />}
+      {hasMore && <ShowMoreButton onPress={loadMore} />}
     </Group>
   );
 }

@@ -5,8 +5,7 @@ import {useMembership} from '@core/session/Membership';
 import type {Variant} from '@domain/catalogue/records';
 import {availableOf} from '@domain/inventory/stock';
 import type {StoredRecord} from '@domain/kernel/defineCollection';
-import {Button, Group, GroupRow, SectionTitle, Stack} from '@shared/components';
-import {commonText} from '@shared/locales';
+import {Group, GroupRow, SectionTitle, ShowMoreButton, Stack} from '@shared/components';
 import {useSellingText} from '../locales';
 import {HoldCard} from './HoldCard';
 import {WaitCard} from './WaitCard';
@@ -25,9 +24,7 @@ function Cards<Row extends StoredRecord>({
       <Stack gap="sm">
         <SectionTitle>{title}</SectionTitle>
         {list.rows.map(children)}
-        {list.hasMore && (
-          <Button variant="plain" label={commonText('showMore')} onPress={list.loadMore} />
-        )}
+        {list.hasMore && <ShowMoreButton onPress={list.loadMore} />}
       </Stack>
     )
   );

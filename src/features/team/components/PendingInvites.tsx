@@ -1,14 +1,12 @@
 import {useLiveList} from '@core/live/useLiveList';
 import {useTeam} from '@core/session/useTeam';
 import {resendInvite, revokeInvite} from '@domain/team/commands';
-import {ActionMenu, Group, GroupRow} from '@shared/components';
+import {ActionMenu, Group, GroupRow, ShowMoreButton} from '@shared/components';
 import {useCommandAction, useFormat, useNow} from '@shared/hooks';
-import {useCommonText} from '@shared/locales';
 import {useTeamText} from '../locales';
 
 export function PendingInvites() {
   const t = useTeamText();
-  const common = useCommonText();
   const format = useFormat();
   const now = useNow();
   const {roles} = useTeam();
@@ -39,7 +37,7 @@ export function PendingInvites() {
           }
         />
       ))}
-      {hasMore && <GroupRow label={common('showMore')} onPress={loadMore} />}
+      {hasMore && <ShowMoreButton onPress={loadMore} />}
     </Group>
   );
 }

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {useLiveList} from '@core/live/useLiveList';
 import {createIncident} from '@domain/tickets/commands';
 import type {Ticket} from '@domain/tickets/records';
-import {Button, FormSheet, OptionRow, TextField} from '@shared/components';
+import {FormSheet, OptionRow, ShowMoreButton, TextField} from '@shared/components';
 import {useCommandForm} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {useTicketsText} from '../locales';
@@ -54,7 +54,7 @@ export function IncidentPicker({ticket: {id: ticketId, incidentId}, onPick, onCl
           ))}
         </View>
       )}
-      {hasMore && <Button variant="plain" label={common('showMore')} onPress={loadMore} />}
+      {hasMore && <ShowMoreButton onPress={loadMore} />}
       <TextField
         form={form}
         name="name"

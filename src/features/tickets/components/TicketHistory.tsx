@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {useLiveList} from '@core/live/useLiveList';
 import {useTeam} from '@core/session/useTeam';
 import type {Ticket, TicketHappening} from '@domain/tickets/records';
-import {Button, Card, NotReady, SectionTitle, Stack, Text} from '@shared/components';
+import {Card, NotReady, SectionTitle, ShowMoreButton, Stack, Text} from '@shared/components';
 import {radius, space} from '@shared/constants';
 import {useFormat} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
@@ -71,7 +71,7 @@ export function TicketHistory({
               />
             ))}
           </View>
-          {hasMore && <Button variant="plain" label={common('showMore')} onPress={loadMore} />}
+          {hasMore && <ShowMoreButton onPress={loadMore} />}
         </Card>
       ) : (
         <NotReady status={status} retry={retry} />

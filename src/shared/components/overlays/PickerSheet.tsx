@@ -2,14 +2,13 @@ import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {fold} from '@domain/search/searchKeys';
 import {space} from '../../constants';
-import {useCommonText} from '../../locales';
-import {Button} from '../basics/Button';
 import {Icon} from '../basics/Icon';
 import {Stack} from '../basics/Stack';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 import {Blank, noMatches} from '../feedback/Blank';
 import {SearchInput} from '../forms/Input';
+import {ShowMoreButton} from '../lists/ShowMoreButton';
 import {Sheet} from './Sheet';
 
 export interface Option<Value> {
@@ -32,7 +31,6 @@ const pageSize = 30;
 
 /** Picks one of a list that is already at hand. A long list gets a search field. */
 export function PickerSheet<Value>({title, options, selected, onPick, onClose}: Props<Value>) {
-  const t = useCommonText();
   const [search, setSearch] = useState('');
   const [shownCount, setShownCount] = useState(pageSize);
   const isSearchable = options.length >= searchableFrom;
@@ -59,11 +57,7 @@ export function PickerSheet<Value>({title, options, selected, onPick, onClose}: 
         ))}
       </View>
       {matches.length > shownCount && (
-        <Button
-          variant="plain"
-          label={t('showMore')}
-          onPress={() => setShownCount(shownCount + pageSize)}
-        />
+        <ShowMoreButton onPress={() => setShownCount(shownCount + pageSize)} />
       )}
       {matches.length === 0 && <Blank {...noMatches()} />}
     </Sheet>

@@ -3,11 +3,10 @@ import {View} from 'react-native';
 import type {ListQuery} from '@core/live/useLiveList';
 import type {RowOf} from '@domain/collections';
 import {useSearch, type SearchableName} from '../../hooks/useSearch';
-import {useCommonText} from '../../locales';
-import {Button} from '../basics/Button';
 import {Blank, noMatches, type BlankProps} from '../feedback/Blank';
 import {NotReady} from '../feedback/NotReady';
 import {SearchInput} from '../forms/Input';
+import {ShowMoreButton} from '../lists/ShowMoreButton';
 import {OptionRow, type Option} from './PickerSheet';
 import {Sheet} from './Sheet';
 
@@ -35,7 +34,6 @@ export function SearchSheet<Name extends SearchableName>({
   onPick,
   onClose,
 }: Props<Name>) {
-  const t = useCommonText();
   const [typed, setTyped] = useState('');
   const {rows, status, retry, hasMore, loadMore} = useSearch(collection, typed, query);
 
@@ -65,7 +63,7 @@ export function SearchSheet<Name extends SearchableName>({
           <OptionRow key={row.id} {...describe(row)} onPress={() => pick(row)} />
         ))}
       </View>
-      {hasMore && <Button variant="plain" label={t('showMore')} onPress={loadMore} />}
+      {hasMore && <ShowMoreButton onPress={loadMore} />}
     </Sheet>
   );
 }
