@@ -9,6 +9,7 @@ const externals = [
   'firebase-admin',
   'firebase-functions',
   'pdfkit',
+  'fontkit',
   'sharp',
   'nodemailer',
   'openai',

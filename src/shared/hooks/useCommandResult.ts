@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {refusalOf} from '@core/commands/commandClient';
 import {useCommand} from '@core/commands/useCommand';
@@ -6,52 +7,75 @@ import {useIsOnline} from '@core/state/slices';
 import type {Command, InputOf, ResultOf} from '@domain/kernel/defineCommand';
 import type {RefusalDetails} from '@domain/kernel/Refusal';
 
-interface Answer<Result> {
+interface CommandResponse<Result> {
   inputJson: string;
   record: Result | null;
   refusal: RefusalDetails | null;
 }
 
-const statusOfRefusal: Record<string, LiveStatus> = {
+const statusByRefusalCode: Record<string, LiveStatus> = {
   offline: 'offline',
   forbidden: 'forbidden',
   'not-found': 'ready',
 };
 
 /**
- * The answer of a command that only reads, asked again when its input changes or the connection
- * returns. It is shaped like a live record, so `WithRecord` shows its states. Null asks nothing.
+ * Fetches the result of a read-only command, in the shape of a `LiveRecord` for `WithRecord`. It
+ * refetches when `input` changes or the connection returns; a null `input` disables it. With
+ * `refetchOnFocus` it also refetches when the screen regains focus, keeping the last result meanwhile.
  */
-export function useCommandResult<Of extends Command>(command: Of, input: InputOf<Of> | null) {
-  const run = useCommand(command);
+export function useCommandResult<Of extends Command>(
+  command: Of,
+  input: InputOf<Of> | null,
+  {refetchOnFocus = false} = {},
+) {
+  const runCommand = useCommand(command);
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const isPaused = refetchOnFocus && !isFocused;
   const inputJson = input === null ? null : JSON.stringify(input);
-  const [attempt, setAttempt] = useState(0);
-  const [answer, setAnswer] = useState<Answer<ResultOf<Of>> | null>(null);
-  const current = answer?.inputJson === inputJson ? answer : null;
-  const retry = () => setAttempt(count => count + 1);
+  const [retryCount, setRetryCount] = useState(0);
+  const [lastResponse, setLastResponse] = useState<CommandResponse<ResultOf<Of>> | null>(null);
+  const response = lastResponse?.inputJson === inputJson ? lastResponse : null;
+  const retry = () => setRetryCount(count => count + 1);
 
   useEffect(() => {
-    let isWanted = true;
-    if (inputJson) {
-      run(JSON.parse(inputJson))
+    let isCancelled = false;
+    if (inputJson && !isPaused) {
+      runCommand(JSON.parse(inputJson))
         .then(
           record => ({record, refusal: null}),
           (error: unknown) => ({record: null, refusal: refusalOf(error)}),
         )
-        .then(outcome => isWanted && setAnswer({inputJson, ...outcome}));
+        .then(outcome => {
+          if (!isCancelled) {
+            setLastResponse({inputJson, ...outcome});
+          }
+        });
     }
     return () => {
-      isWanted = false;
+      isCancelled = true;
     };
-  }, [run, inputJson, attempt]);
+  }, [runCommand, inputJson, isPaused, retryCount]);
 
-  const shouldAskAgain = isOnline && current?.refusal?.code === 'offline';
-  useEffect(() => (shouldAskAgain ? retry() : undefined), [shouldAskAgain]);
+  const hasReconnected = isOnline && response?.refusal?.code === 'offline';
+  useEffect(() => {
+    if (hasReconnected) {
+      retry();
+    }
+  }, [hasReconnected]);
 
-  const waiting = inputJson && !current ? 'loading' : 'ready';
-  const status: LiveStatus = current?.refusal
-    ? (statusOfRefusal[current.refusal.code] ?? 'error')
-    : waiting;
-  return {status, record: current?.record ?? null, refusal: current?.refusal ?? null, retry};
+  function getStatus(): LiveStatus {
+    if (response?.refusal) {
+      return statusByRefusalCode[response.refusal.code] ?? 'error';
+    }
+    return inputJson && !response ? 'loading' : 'ready';
+  }
+
+  return {
+    status: getStatus(),
+    record: response?.record ?? null,
+    refusal: response?.refusal ?? null,
+    retry,
+  };
 }

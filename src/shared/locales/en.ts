@@ -14,6 +14,7 @@ export const en = {
   loading: 'Loading',
   moreActions: 'More actions',
   none: 'None',
+  openConversation: 'Open the conversation',
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',
@@ -120,6 +121,7 @@ export const en = {
     'permission-denied':
       'Hilanda needs your permission for this. You can allow it in your settings.',
     'location-unknown': 'Your location could not be found.',
+    'no-app-for-link': 'This device has no app for that.',
     'mail-not-set-up': 'Email is not set up on this Hilanda server.',
     'mail-cap-reached': 'The daily email limit has been reached.',
     'address-unknown': 'That email address does not exist.',

@@ -3,20 +3,20 @@ import type {Permission} from '@domain/team/permissions';
 import {activeMembersWith, type Member} from '@domain/team/records';
 import {oncePerUnit} from '../store/reading';
 import type {Unit} from '../store/Unit';
+import {loadMembership} from './loadMembership';
 
-/** The active member that work is being given to, who must be allowed to do it. */
+/** Returns the member `uid`. Refuses on `field` unless they are active and hold `permission`. */
 export async function requireMemberWho(
   {store}: Unit,
   uid: string,
   permission: Permission,
   field: string,
 ): Promise<Member> {
-  const member = await store.members.get(uid);
-  const role = member?.status === 'active' ? await store.roles.get(member.roleId) : null;
-  if (!member || !role?.permissions.includes(permission)) {
+  const membership = await loadMembership(store, uid);
+  if (!membership?.permissions.includes(permission)) {
     throw new Refusal('member-unavailable', {field});
   }
-  return member;
+  return membership.member;
 }
 
 const readTeam = oncePerUnit(({store}) =>

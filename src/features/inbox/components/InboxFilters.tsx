@@ -1,11 +1,7 @@
-import type {PropsWithChildren} from 'react';
-import {StyleSheet} from 'react-native';
 import {useMembership} from '@core/session/Membership';
 import type {Conversation} from '@domain/inbox/conversation';
 import {useChannels} from '@features/channels/hooks/useChannels';
-import {ChannelTile, Chip, ChipBar, FilterChip, Inline} from '@shared/components';
-import {space} from '@shared/constants';
-import {useIsWide} from '@shared/theme/theme';
+import {ChannelTile, Chip, ChipBar, FilterChip} from '@shared/components';
 import {useInboxText} from '../locales';
 
 export type InboxFilter = Pick<Conversation, 'tray'> &
@@ -22,7 +18,6 @@ export function InboxFilters({
 }) {
   const t = useInboxText();
   const {member} = useMembership();
-  const Bar = useIsWide() ? WrappingBar : ChipBar;
   const channels = useChannels().rows.map(({id, name, address, type}) => ({
     value: id,
     label: name,
@@ -51,7 +46,7 @@ export function InboxFilters({
   );
 
   return (
-    <Bar>
+    <ChipBar>
       {assigneeChip(t('filter.mine'), member.uid)}
       {assigneeChip(t('unassigned'), null)}
       {trayChip('closed')}
@@ -63,19 +58,6 @@ export function InboxFilters({
         onChange={channelId => onChange({...filter, channelId})}
       />
       {trayChip('snoozed')}
-    </Bar>
+    </ChipBar>
   );
 }
-
-/** A mouse cannot swipe to the chips that do not fit. */
-function WrappingBar({children}: PropsWithChildren) {
-  return (
-    <Inline wrap style={styles.wrapping}>
-      {children}
-    </Inline>
-  );
-}
-
-const styles = StyleSheet.create({
-  wrapping: {rowGap: 0, paddingHorizontal: space.lg, paddingTop: space.sm},
-});

@@ -1,7 +1,8 @@
-import type {PropsWithChildren} from 'react';
-import {ScrollView, View} from 'react-native';
+import {useContext, useEffect, useState, type PropsWithChildren} from 'react';
+import {View, type LayoutRectangle} from 'react-native';
 import {radius, space, touchTarget} from '../../constants';
 import {themedStyles} from '../../theme/theme';
+import {ScrollToChipContext} from './ChipBar';
 import {Icon, type Glyph} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -19,11 +20,23 @@ export function Chip({label, onPress, isSelected = false, icon, kind = 'radio'}:
   const styles = useStyles();
   const color = isSelected ? 'onFill' : 'text';
   const isCheckable = kind === 'radio' || kind === 'checkbox';
+  const scrollToChip = useContext(ScrollToChipContext);
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  // Only radio chips: several checkbox or picker chips can be selected at once.
+  const scrollsIntoView = scrollToChip !== null && kind === 'radio';
+
+  useEffect(() => {
+    if (isSelected && layout) {
+      scrollToChip?.(layout);
+    }
+  }, [isSelected, layout, scrollToChip]);
+
   return (
     <Touchable
       onPress={onPress}
       role={isCheckable ? kind : 'button'}
       aria-checked={isCheckable ? isSelected : undefined}
+      onLayout={scrollsIntoView ? event => setLayout(event.nativeEvent.layout) : undefined}
       style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={14} color={color} />}
@@ -49,21 +62,6 @@ export function ChipGroup({
   );
 }
 
-/** A row of filters above a list, which scrolls sideways when they do not fit. */
-export function ChipBar({children}: PropsWithChildren) {
-  const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.barContent}>
-      {children}
-    </ScrollView>
-  );
-}
-
 const useStyles = themedStyles(palette => ({
   target: {minHeight: touchTarget, maxWidth: '100%', justifyContent: 'center'},
   chip: {
@@ -81,6 +79,4 @@ const useStyles = themedStyles(palette => ({
   },
   selected: {borderColor: palette.primary, backgroundColor: palette.primary},
   group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
-  bar: {flexGrow: 0, flexShrink: 0},
-  barContent: {gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm},
 }));

@@ -18,7 +18,9 @@ interface Props<Name extends SearchableName> {
   /** Shown when there are no records at all. Its action closes the sheet first. */
   empty: BlankProps;
   /** Between the search field and the results, such as a button that creates a record. */
-  header?(typed: string): ReactNode;
+  header?(searchText: string): ReactNode;
+  /** Keeps the sheet open after `onPick`, for picking several records. */
+  staysOpen?: boolean;
   onPick(row: RowOf<Name>): unknown;
   onClose(): void;
 }
@@ -31,18 +33,21 @@ export function SearchSheet<Name extends SearchableName>({
   describe,
   empty: {action, ...empty},
   header,
+  staysOpen,
   onPick,
   onClose,
 }: Props<Name>) {
-  const [typed, setTyped] = useState('');
-  const {rows, status, retry, hasMore, loadMore} = useSearch(collection, typed, query);
+  const [searchText, setSearchText] = useState('');
+  const {rows, status, retry, hasMore, loadMore} = useSearch(collection, searchText, query);
 
-  function pick(row: RowOf<Name>) {
-    onClose();
+  function pickRow(row: RowOf<Name>) {
+    if (!staysOpen) {
+      onClose();
+    }
     onPick(row);
   }
 
-  const leaving = action && {
+  const closingAction = action && {
     ...action,
     onPress() {
       onClose();
@@ -52,15 +57,15 @@ export function SearchSheet<Name extends SearchableName>({
 
   return (
     <Sheet title={title} onClose={onClose} isTall>
-      <SearchInput value={typed} onChangeText={setTyped} />
-      {header?.(typed)}
+      <SearchInput value={searchText} onChangeText={setSearchText} />
+      {header?.(searchText)}
       {status !== 'ready' && <NotReady status={status} retry={retry} />}
       {status === 'ready' && rows.length === 0 && (
-        <Blank {...(typed ? noMatches() : {...empty, action: leaving})} />
+        <Blank {...(searchText ? noMatches() : {...empty, action: closingAction})} />
       )}
       <View role="radiogroup" aria-label={title}>
         {rows.map(row => (
-          <OptionRow key={row.id} {...describe(row)} onPress={() => pick(row)} />
+          <OptionRow key={row.id} {...describe(row)} onPress={() => pickRow(row)} />
         ))}
       </View>
       {hasMore && <ShowMoreButton onPress={loadMore} />}
