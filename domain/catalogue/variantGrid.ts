@@ -49,27 +49,44 @@ const acrossOthers = <Row extends Combination>(variants: Row[], option: number) 
 export const withoutOption = <Row extends Combination>(variants: Row[], option: number): Row[] =>
   acrossOthers(variants, option).map(variant => ({...variant, values: spliced(variant, option)}));
 
+/** Sorts by the first option, then the second and so on, each in the order of its `valueOrders` entry. */
+function sortByOptions<Row extends Combination>(variants: Row[], valueOrders: string[][]): Row[] {
+  const getRank = (variant: Row, optionIndex: number) =>
+    valueOrders[optionIndex]?.indexOf(variant.values?.[optionIndex] ?? '') ?? 0;
+  return [...variants].sort(
+    (a, b) =>
+      valueOrders.map((_, index) => getRank(a, index) - getRank(b, index)).find(Boolean) ?? 0,
+  );
+}
+
 /**
- * The variants once an option, old or new, has these values. Variants keep their identity, and so
- * their stock: they take a new option's first value, and follow a value that is retyped in place.
+ * The variants after setting the values of the option at `optionIndex`, which may be new. Existing
+ * variants keep their id and stock: they take a new option's first value, and follow a renamed one.
  */
 export function withOptionValues<Row extends Combination>(
   variants: Row[],
-  option: number,
+  optionIndex: number,
   values: string[],
 ): (Row | Required<Combination>)[] {
-  const before = valuesInUse(variants, option);
-  return values.flatMap((value, place) => {
-    const displaced = before[place];
-    const isRetyped =
-      before.length === values.length && displaced !== undefined && !values.includes(displaced);
-    const source = before.includes(value) || !isRetyped ? value : displaced;
+  const oldValues = valuesInUse(variants, optionIndex);
+  const updated = values.flatMap((value, valueIndex): (Row | Required<Combination>)[] => {
+    const oldValue = oldValues[valueIndex];
+    const isRenamed =
+      oldValues.length === values.length && oldValue !== undefined && !values.includes(oldValue);
+    const sourceValue =
+      oldValues.find(each => fold(each) === fold(value)) ?? (isRenamed ? oldValue : value);
     const kept =
-      before.length === 0 && place === 0
+      oldValues.length === 0 && valueIndex === 0
         ? variants
-        : variants.filter(variant => variant.values?.[option] === source);
+        : variants.filter(variant => variant.values?.[optionIndex] === sourceValue);
     return kept.length > 0
-      ? kept.map(variant => ({...variant, values: spliced(variant, option, value)}))
-      : acrossOthers(variants, option).map(variant => ({values: spliced(variant, option, value)}));
+      ? kept.map(variant => ({...variant, values: spliced(variant, optionIndex, value)}))
+      : acrossOthers(variants, optionIndex).map(variant => ({
+          values: spliced(variant, optionIndex, value),
+        }));
   });
+  const valueOrders = (updated[0]?.values ?? []).map((_, index) =>
+    index === optionIndex ? values : valuesInUse(variants, index),
+  );
+  return sortByOptions(updated, valueOrders);
 }

@@ -13,6 +13,8 @@ export interface Stage {
   id: string;
   name: string;
   order: number;
+  /** Sending a quote moves its deal forward to this stage. True for at most one stage. */
+  isQuoteStage?: boolean;
 }
 
 export const dealStatuses = ['open', 'won', 'lost'] as const;

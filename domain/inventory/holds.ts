@@ -1,5 +1,6 @@
 import type {Instant} from '../kernel/fields';
 import {groupBy, sum} from '../kernel/lists';
+import {levelId} from './stock';
 
 export const longestHoldDays = 90;
 
@@ -32,6 +33,13 @@ export const needsOf = (lines: readonly {variantId: string | null; qty: number}[
   [...groupBy(lines, line => line.variantId)].flatMap(([variantId, same]) =>
     variantId ? {variantId, qty: sum(same.map(({qty}) => qty))} : [],
   );
+
+/** Sums the lots that share a variant and a warehouse. */
+export const mergeLots = (lots: readonly Lot[]): Lot[] =>
+  [...groupBy(lots, lot => levelId(lot.variantId, lot.warehouseId)).values()].map(group => ({
+    ...group[0],
+    qty: sum(group.map(({qty}) => qty)),
+  }));
 
 /** Meets the needs from the lots, in their order, and says what is left of both. */
 export function drawFrom<Source extends Lot>(lots: readonly Source[], needs: readonly Need[]) {

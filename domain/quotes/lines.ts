@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {optionalText, recordId, wholeNumber} from '../kernel/fields';
+import {unique} from '../kernel/lists';
 import type {Decimal} from '../money/decimal';
 import {money, percentage} from '../money/fields';
 
@@ -16,6 +17,10 @@ export interface QuoteLine {
   unitPrice: Decimal;
   discountPct: Decimal;
 }
+
+/** The distinct variant ids, skipping free-text lines. */
+export const getVariantIds = (lines: readonly Pick<QuoteLine, 'variantId'>[]) =>
+  unique(lines.flatMap(({variantId}) => variantId ?? []));
 
 const lineDetails = z
   .object({

@@ -2,7 +2,7 @@
 import type {MessageContent} from '../inbox/message';
 import {unique} from '../kernel/lists';
 import {mostPerLine} from '../quotes/lines';
-import {wordsOf} from '../search/searchKeys';
+import {fold, wordsOf} from '../search/searchKeys';
 
 const numberWords = new Map([
   ...[
@@ -27,6 +27,8 @@ const smallTalk = setOf(
     'hola buenas buenos dias tardes por favor porfa gracias enviame mandame tienen de del el la los las en para con tambien y talla unidad unidades und piezas par pares',
 );
 
+const thousandsSeparator = /(\d)[.,](?=\d{3}\b)/g;
+
 const isFiller = (word: string) => smallTalk.has(word) || wishes.has(word) || articles.has(word);
 const countOf = (word: string) =>
   numberWords.get(word) ?? (Number(/^x?(\d{1,14})x?$/.exec(word)?.[1]) || undefined);
@@ -46,7 +48,7 @@ export const tokensOf = (clause: string) =>
 
 /** Null unless the words give exactly one quantity. */
 export function quantityIn(text: string): number | null {
-  const words = wordsOf(text.replace(/(\d)[.,](?=\d{3}\b)/g, '$1'));
+  const words = wordsOf(text.replace(thousandsSeparator, '$1'));
   const [count, otherCount] = words.flatMap(word => countOf(word) ?? []);
   const [groupSize] = words.flatMap(word => groupWords.get(word) ?? []);
   if (otherCount) {
@@ -66,15 +68,43 @@ export const describingWords = (text: string) =>
 export const productWords = (text: string) =>
   describingWords(text).filter(word => !isQuantity(word) && !/^0+$/.test(word));
 
-/** Whether a message is worth offering to quote. Any other can still be quoted from the menu. */
-export function mayBeOrder({order, attachments, text}: MessageContent): boolean {
-  const words = wordsOf(text);
-  const hasSign = words.some(
-    word => wishes.has(word) || groupWords.has(word) || (countOf(word) ?? Infinity) <= mostPerLine,
-  );
+/** A clause with one of these is about an earlier purchase. */
+const afterSaleWords = setOf(
+  'bought ordered paid charged arrived received refund return cancel tracking ' +
+    'compre pedi pague cobraron llego llegado llegaron recibi reembolso devolver cancelar',
+);
+/** After one of these, a number or "order" is a reference: "at 3", "my order". */
+const referenceWords = setOf('at on by until before after the my your number las el mi tu numero');
+/** What customers count or ask for that is never a product. */
+const nonProductWords = setOf(
+  'am pm minutes hour hours day days week weeks month months year years stars people times ' +
+    'question help information know see ask speak talk come pay change book appointment invoice receipt ' +
+    'minutos hora horas dia semana semanas mes meses ano anos estrellas personas veces pregunta consulta ' +
+    'ayuda informacion saber ver hablar pagar cambiar agendar cita factura boleta',
+);
+
+const isOrderSignal = (word: string) =>
+  wishes.has(word) || groupWords.has(word) || (countOf(word) ?? Infinity) <= mostPerLine;
+
+/** True when a quantity or a verb of ordering applies to something that could be a product. */
+function isOrderClause(clause: string): boolean {
+  const words = tokensOf(fold(clause).replace(thousandsSeparator, '$1'));
+  const isObject = (word: string) => !isFiller(word) && !isQuantity(word);
   return (
-    Boolean(order) ||
-    attachments?.[0]?.kind === 'audio' ||
-    (hasSign && productWords(text).length > 0)
+    !words.some(word => afterSaleWords.has(word)) &&
+    words.some((word, index) => {
+      const previous = words[index - 1] ?? '';
+      if (!isOrderSignal(word) || referenceWords.has(previous)) {
+        return false;
+      }
+      // As in "polo x2" and "AB-120 3".
+      const followsObject = word.startsWith('x') || previous === 'x' || previous.includes('-');
+      const object = (followsObject ? words : words.slice(index + 1)).find(isObject);
+      return object !== undefined && /\p{L}/u.test(object) && !nonProductWords.has(object);
+    })
   );
 }
+
+/** Whether to offer a quote under a message. Any other can still be quoted from the menu. */
+export const mayBeOrder = ({order, attachments, text}: MessageContent): boolean =>
+  Boolean(order) || attachments?.[0]?.kind === 'audio' || clausesOf(text).some(isOrderClause);

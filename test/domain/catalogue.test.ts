@@ -86,8 +86,8 @@ describe('editing options', () => {
   test('existing variants take the first value of a new option', () => {
     expect(withOptionValues(sizes, 1, ['Red', 'Blue'])).toEqual([
       {variantId: 's', values: ['S', 'Red']},
-      {variantId: 'm', values: ['M', 'Red']},
       {values: ['S', 'Blue']},
+      {variantId: 'm', values: ['M', 'Red']},
       {values: ['M', 'Blue']},
     ]);
   });
@@ -98,6 +98,10 @@ describe('editing options', () => {
       values: ['Small'],
     });
     expect(withOptionValues(sizes, 0, ['XS', 'S', 'M'])).toEqual([{values: ['XS']}, ...sizes]);
+  });
+
+  test('a value whose letter case changes keeps its variant while another is added', () => {
+    expect(withOptionValues(sizes, 0, ['s', 'M', 'L'])[0]).toEqual({variantId: 's', values: ['s']});
   });
 
   test('removing the last option leaves one variant', () => {

@@ -44,10 +44,36 @@ describe('matching words to variants', () => {
   });
 });
 
-test('only what could be an order is offered for quoting', () => {
-  expect(
-    ['2 black polos', 'Quiero la chalina gris', 'Good morning!', '5', 'RUC 20601234567'].filter(
-      text => mayBeOrder({text}),
-    ),
-  ).toEqual(['2 black polos', 'Quiero la chalina gris']);
+test.each([
+  '2 black polos',
+  'Quiero la chalina gris',
+  'Hi! A dozen AB-120, please',
+  'AB-120 3',
+  'polo negro x2',
+  '1,200 bolts',
+  'Quiero 2 polos con factura',
+  'I’d like to order the grey scarf for Friday at 3',
+  'We run a hotel in Cusco and need 40 throws for the rooms.',
+  'I bought a scarf last year. Now I want two beanies',
+])('%j is offered for quoting', text => {
+  expect(mayBeOrder({text})).toBe(true);
+});
+
+test.each([
+  'Good morning!',
+  '5',
+  '5, lovely service',
+  'RUC 20601234567',
+  'Has my order left yet?',
+  'Order 1234 has not arrived',
+  'Can I come at 3 tomorrow?',
+  'Is 10:30 free?',
+  'Llego en 10 minutos',
+  'Hola, necesito una factura por mi compra de ayer',
+  'Quiero hablar con una persona',
+  'I want to book an appointment',
+  'My card was charged twice for one poncho',
+  'How much is the mustard one?',
+])('%j is not offered for quoting', text => {
+  expect(mayBeOrder({text})).toBe(false);
 });

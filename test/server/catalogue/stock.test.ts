@@ -69,8 +69,10 @@ test('reaching the threshold notifies those who keep stock', async () => {
   const {backend, business, variantId, fromWh, toWh} = await stockedShop({stock: 5, lowStockAt: 2});
   await business.addMember(await backend.createPerson(), 'agent');
   await business.run(moveStock, {variantId, fromWh, toWh, qty: 4});
+  await backend.settle();
   expect(await business.list('notifications')).toEqual([]);
   await business.run(moveStock, {variantId, fromWh: toWh, qty: 3});
+  await backend.settle();
   expect(await business.list('notifications')).toMatchObject([
     {uid: business.uid, kind: 'lowStock', values: {name: 'Scarf', left: 2}},
   ]);

@@ -5,13 +5,16 @@ import {
   moveDeal,
   reopenDeal,
   reorderStages,
+  saveStage,
   winDeal,
 } from '@domain/deals/commands';
 import {deletePartner, exportStatement, readStatement, savePartner} from '@domain/deals/partners';
 import {boardTotalsId} from '@domain/deals/records';
+import {moveStock, placeHold, saveWarehouse} from '@domain/inventory/commands';
 import {saveTaxSettings} from '@domain/quotes/commands';
 import {addProduct} from '@test/support/catalogue';
-import {addDeal, consulting} from '@test/support/sales';
+import {addDeal, addSentQuote, consulting} from '@test/support/sales';
+import {onTuesday} from '@test/support/selling';
 import {refusalOf, testShop} from '@test/support/testBackend';
 
 const stageIdsOf = async business =>
@@ -99,6 +102,57 @@ test('winning takes the goods once, reopening puts them back, and a shortage cha
   await business.run(reopenDeal, deal);
   await business.run(reopenDeal, deal);
   expect(await onHand()).toBe(5);
+});
+
+describe('winning without a warehouse', () => {
+  /** Two units in each of two warehouses. */
+  async function createDealOverTwoWarehouses(qty) {
+    const {business} = await testShop();
+    const {variantId} = await addProduct(business, {stock: 2});
+    const {warehouseId} = await business.run(saveWarehouse, {name: 'Annex'});
+    await business.run(moveStock, {variantId, toWh: warehouseId, qty: 2});
+    const deal = await addDeal(business, {lines: [{variantId, qty, unitPrice: '10'}]});
+    return {business, variantId, deal};
+  }
+
+  test('takes the held units and the rest from every warehouse', async () => {
+    const {business, variantId, deal} = await createDealOverTwoWarehouses(4);
+    await business.run(placeHold, {...deal, variantId, qty: 1, until: onTuesday('12:00')});
+    await business.run(winDeal, deal);
+    expect(await business.get('variants', variantId)).toMatchObject({onHand: 0, held: 0});
+  });
+
+  test('refuses a shortage with the number of missing units', async () => {
+    const {business, deal} = await createDealOverTwoWarehouses(7);
+    expect(await refusalOf(business.run(winDeal, deal))).toMatchObject({
+      code: 'deal-short-of-stock',
+      values: {name: 'Scarf', count: 3},
+    });
+  });
+});
+
+describe('sending a quote', () => {
+  test('moves its deal forward to the quote stage', async () => {
+    const {business} = await testShop();
+    const {dealId} = await addSentQuote(business);
+    expect(await business.get('deals', dealId)).toMatchObject({
+      stageHistory: [{stageName: 'New'}, {stageName: 'Quoted'}],
+    });
+  });
+
+  test('never moves a deal back', async () => {
+    const {business} = await testShop();
+    const stageId = (await stageIdsOf(business)).at(-1);
+    const {dealId} = await addSentQuote(business, {}, {stageId});
+    expect(await business.get('deals', dealId)).toMatchObject({stageId});
+  });
+
+  test('uses only the stage that was marked last', async () => {
+    const {business} = await testShop();
+    const {stageId} = await business.run(saveStage, {name: 'Offer out', isQuoteStage: true});
+    const {dealId} = await addSentQuote(business);
+    expect(await business.get('deals', dealId)).toMatchObject({stageId});
+  });
 });
 
 test('a commission is fixed on the amount before tax, and goes when the deal is reopened', async () => {

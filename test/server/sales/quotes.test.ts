@@ -8,6 +8,7 @@ import {
 } from '@domain/quotes/commands';
 import {mostLines} from '@domain/quotes/lines';
 import {hours} from '@domain/time/durations';
+import {updateWorkspace} from '@domain/workspace/commands';
 import {pdfTextAt} from '@test/support/catalogue';
 import {rosa} from '@test/support/customers';
 import {addDeal, addSentQuote, answerAt, consulting} from '@test/support/sales';
@@ -64,6 +65,16 @@ test('a sent quote is frozen; a change makes a revision, which the deal follows'
   expect(await business.get('deals', sent.dealId)).toMatchObject({value: '360.00', quoteId});
   expect(await answerAt(sent.answerUrl, 'accepted')).toContain('was replaced');
   expect(await business.get('quotes', sent.quoteId)).toMatchObject({status: 'sent'});
+});
+
+test('a draft that is saved again takes the workspace’s new currency', async () => {
+  const {business} = await testShop();
+  const details = {for: await addDeal(business), lines: [consulting]};
+  const {quoteId} = await business.run(saveQuote, details);
+  const workspace = await business.get('workspaces', business.workspaceId);
+  await business.run(updateWorkspace, {...workspace, currency: 'USD'});
+  await business.run(saveQuote, details);
+  expect(await business.get('quotes', quoteId)).toMatchObject({currency: 'USD'});
 });
 
 test('opening the link changes nothing, the first answer stands, and the owner hears', async () => {

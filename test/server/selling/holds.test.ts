@@ -10,6 +10,7 @@ import {
 } from '@domain/inventory/commands';
 import {sum} from '@domain/kernel/lists';
 import {Refusal} from '@domain/kernel/Refusal';
+import {recordQuoteAnswer, saveQuote, shareQuote} from '@domain/quotes/commands';
 import {days, hours, minutes} from '@domain/time/durations';
 import {toLocalDateTime} from '@domain/time/zonedTime';
 import {searchCatalogue} from '@server/features/selling/searchCatalogue';
@@ -94,6 +95,26 @@ test('a quote accepted after its stock has gone alerts the agent and holds nothi
   ]);
   await business.run(loseDeal, {...first, reason: 'Price'});
   expect(await stock()).toMatchObject({held: 0});
+});
+
+test('declining a revision releases the hold of the accepted quote that it replaced', async () => {
+  const {business, linesOf, stock} = await holdingShop(3);
+  const sent = await addSentQuote(business, {lines: linesOf(2)});
+  await answerAt(sent.answerUrl, 'accepted');
+  const revision = await business.run(saveQuote, {for: sent, lines: linesOf(3)});
+  await business.run(shareQuote, revision);
+  await business.run(recordQuoteAnswer, {...revision, answer: 'rejected'});
+  expect(await stock()).toMatchObject({held: 0});
+});
+
+test('a quote’s hold lists a variant once for each warehouse', async () => {
+  const {business, contactId, hold, linesOf} = await holdingShop(3);
+  await hold(2);
+  const sent = await addSentQuote(business, {lines: linesOf(3)}, {contactId});
+  await answerAt(sent.answerUrl, 'accepted');
+  expect(await business.list('holds', {where: {status: 'active'}})).toMatchObject([
+    {lots: [{qty: 3}]},
+  ]);
 });
 
 test('deleting a contact frees what was held for them', async () => {

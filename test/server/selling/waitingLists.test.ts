@@ -1,5 +1,6 @@
 import {isPlanned} from '@domain/agenda/appointment';
 import {setAppointmentStatus} from '@domain/agenda/commands';
+import {setProductActive} from '@domain/catalogue/commands';
 import {moveStock} from '@domain/inventory/commands';
 import {unique} from '@domain/kernel/lists';
 import {waitForSlot, waitForStock} from '@domain/selling/commands';
@@ -10,7 +11,7 @@ import {approve} from '@test/support/campaigns';
 import {addProduct} from '@test/support/catalogue';
 import {hugo, rosa} from '@test/support/customers';
 import {bookOnTuesday, chatWith, lastTo, onTuesday} from '@test/support/selling';
-import {testShop} from '@test/support/testBackend';
+import {refusalOf, testShop} from '@test/support/testBackend';
 
 const ines = {name: 'Inés Carrasco', id: '51987000108'};
 
@@ -38,6 +39,16 @@ describe('back in stock', () => {
       name: 'Scarf',
       requests: 3,
       hundredths: 30000,
+    });
+  });
+
+  test('nobody can wait for an archived product', async () => {
+    const {business} = await testShop();
+    const {productId, variantId} = await addProduct(business);
+    const {id: contactId} = await addContact(business);
+    await business.run(setProductActive, {productId, active: false});
+    expect(await refusalOf(business.run(waitForStock, {contactId, variantId}))).toMatchObject({
+      code: 'product-archived',
     });
   });
 

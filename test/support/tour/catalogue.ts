@@ -26,6 +26,7 @@ async function stock(tour: Tour, variantId: string, contactId: string) {
   const hold = {contactId, variantId, warehouseId: null, qty: 3, until: onTuesday('19:00')};
   await tour.run(inventory.releaseHold, await tour.run(inventory.placeHold, hold));
   await business.run(inventory.placeHold, hold);
+  await tour.runJobs();
   await tour.runTimer('inventory.expireHold');
 }
 

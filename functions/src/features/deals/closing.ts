@@ -1,11 +1,11 @@
 import type {Deal, DealStatus} from '@domain/deals/records';
-import {needsOf, type Need} from '@domain/inventory/holds';
+import {drawFrom, needsOf, type Lot, type Need} from '@domain/inventory/holds';
 import {levelId} from '@domain/inventory/stock';
 import {Refusal} from '@domain/kernel/Refusal';
-import type {QuoteLine} from '@domain/quotes/lines';
+import {getVariantIds, type QuoteLine} from '@domain/quotes/lines';
 import type {Unit} from '@server/core/store/Unit';
 import {activeHoldsOf, takeFromHolds} from '@server/features/inventory/holds';
-import {moveStock, preloadStock} from '@server/features/inventory/stock';
+import {findAvailableLots, moveStock, preloadMovements} from '@server/features/inventory/stock';
 import {mainWarehouse} from '@server/features/inventory/warehouses';
 import {requireOpenDeal, stepTo} from './editing';
 import {variantsOfLines} from './pricing';
@@ -22,35 +22,55 @@ export async function goodsOf(unit: Unit, lines: readonly QuoteLine[]): Promise<
   return needsOf(lines).filter(({variantId}) => stocked.includes(variantId));
 }
 
-/** Held units leave from where they are held, and the rest from the chosen warehouse. */
+/** Splits the needs over all warehouses, largest lot first. Refuses a shortage. */
+async function allocateAcrossWarehouses(unit: Unit, needs: readonly Need[]): Promise<Lot[]> {
+  const {
+    drawn,
+    unmet: [shortage],
+  } = drawFrom(await findAvailableLots(unit, getVariantIds(needs)), needs);
+  if (shortage) {
+    const {name} = await unit.store.variants.require(shortage.variantId);
+    throw new Refusal('deal-short-of-stock', {values: {name, count: shortage.qty}});
+  }
+  return drawn;
+}
+
+async function sellLots(unit: Unit, dealId: string, lots: readonly Lot[]) {
+  await preloadMovements(unit, lots);
+  for (const lot of lots) {
+    await moveStock(unit, {...lot, fromWh: lot.warehouseId, reason: 'sale', dealId});
+  }
+}
+
+/** Held units leave from where they are held; the rest from `warehouseId`, or any if it is null. */
 export async function winDeal(
   unit: Unit,
   {dealId, warehouseId}: {dealId: string; warehouseId: string | null},
 ): Promise<void> {
   const deal = await requireOpenDeal(unit, dealId);
-  const places = warehouseId ? needsOf(deal.items).map(need => ({...need, warehouseId})) : [];
+  const levelKeys = warehouseId ? needsOf(deal.items).map(need => ({...need, warehouseId})) : [];
   const [goods, holds] = await Promise.all([
     goodsOf(unit, deal.items),
     activeHoldsOf(unit, deal.contactId),
-    preloadStock(unit, places),
-    // The commission will need it.
+    preloadMovements(unit, levelKeys),
+    // Preloaded for the commission reaction.
     deal.partnerId && unit.store.partners.get(deal.partnerId),
   ]);
-  const {taken: soldLots, missing} = await takeFromHolds(unit, holds, {
+  const {taken: heldLots, missing} = await takeFromHolds(unit, holds, {
     dealId,
     needs: goods,
     endAs: 'sold',
   });
-  for (const need of missing) {
-    if (!warehouseId) {
-      throw new Refusal('required', {field: 'warehouseId'});
-    }
-    soldLots.push({...need, warehouseId});
-  }
-  for (const lot of soldLots) {
-    await moveStock(unit, {...lot, fromWh: lot.warehouseId, reason: 'sale', dealId});
-  }
-  unit.store.deals.update(deal, {...closedAs(unit, deal, 'won'), soldLots});
+  // Sold first, because the units that the holds just freed would otherwise be allocated again.
+  await sellLots(unit, dealId, heldLots);
+  const otherLots = warehouseId
+    ? missing.map(need => ({...need, warehouseId}))
+    : await allocateAcrossWarehouses(unit, missing);
+  await sellLots(unit, dealId, otherLots);
+  unit.store.deals.update(deal, {
+    ...closedAs(unit, deal, 'won'),
+    soldLots: [...heldLots, ...otherLots],
+  });
 }
 
 export async function loseDeal(

@@ -115,3 +115,17 @@ export async function moveDeal(
     unit.store.deals.update(deal, stepTo(unit, deal.stageHistory, stage));
   }
 }
+
+/** Does nothing if the deal is closed or already at or past the quote stage, or there is none. */
+export async function advanceToQuoteStage(unit: Unit, dealId: string): Promise<void> {
+  const {store} = unit;
+  const [deal, stages] = await Promise.all([
+    store.deals.require(dealId),
+    store.stages.find({orderBy: 'order'}),
+  ]);
+  const laterStages = stages.slice(stages.findIndex(({id}) => id === deal.stageId) + 1);
+  const quoteStage = laterStages.find(({isQuoteStage}) => isQuoteStage);
+  if (deal.status === 'open' && quoteStage) {
+    store.deals.update(deal, stepTo(unit, deal.stageHistory, quoteStage));
+  }
+}

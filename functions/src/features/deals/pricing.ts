@@ -2,7 +2,7 @@ import type {Deal} from '@domain/deals/records';
 import {Refusal} from '@domain/kernel/Refusal';
 import type {Decimal} from '@domain/money/decimal';
 import {mostMoney} from '@domain/money/fields';
-import type {QuoteLine} from '@domain/quotes/lines';
+import {getVariantIds, type QuoteLine} from '@domain/quotes/lines';
 import {quoteTotals} from '@domain/quotes/quoteTotals';
 import {taxingOf, usualTaxSettings, type TaxSettings} from '@domain/quotes/records';
 import type {Unit} from '@server/core/store/Unit';
@@ -14,7 +14,7 @@ type Line = Omit<QuoteLine, 'sku'>;
 
 /** Call early, so that the variants come with a handler's other reads. */
 export const variantsOfLines = ({store}: Unit, lines: readonly Line[]) =>
-  store.variants.getMany(lines.flatMap(({variantId}) => variantId ?? []));
+  store.variants.getMany(getVariantIds(lines));
 
 /** Names each line after its variant. An archived one may stay on a deal, but cannot join it. */
 export const resolveLines = (

@@ -6,14 +6,18 @@ import {fold} from '@domain/search/searchKeys';
 import {handle} from '@server/core/commands/handle';
 import {react, type Unit} from '@server/core/store/Unit';
 
-const starterStages = {
-  en: ['New', 'Qualified', 'Quoted', 'Negotiating'],
-  es: ['Nuevo', 'Calificado', 'Cotizado', 'En negociación'],
-};
+const starterStages = [
+  {name: {en: 'New', es: 'Nuevo'}},
+  {name: {en: 'Qualified', es: 'Calificado'}},
+  {name: {en: 'Quoted', es: 'Cotizado'}, isQuoteStage: true},
+  {name: {en: 'Negotiating', es: 'En negociación'}},
+];
 
 export const addStarterStages = react('workspaces', ({before, after}, {store}) => {
   if (after && !before) {
-    starterStages[after.language].forEach((name, order) => store.stages.create({name, order}));
+    starterStages.forEach(({name, isQuoteStage = false}, order) =>
+      store.stages.create({name: name[after.language], order, isQuoteStage}),
+    );
   }
 });
 
@@ -25,17 +29,22 @@ export async function firstStage({store}: Unit): Promise<Stage> {
   return stage;
 }
 
-const saveStage = handle(commands.saveStage, async ({store}, {stageId, name}) => {
+const saveStage = handle(commands.saveStage, async ({store}, {stageId, ...details}) => {
   const others = (await store.stages.find({orderBy: 'order'})).filter(({id}) => id !== stageId);
-  if (others.some(other => fold(other.name) === fold(name))) {
+  if (others.some(other => fold(other.name) === fold(details.name))) {
     throw new Refusal('stage-name-taken', {field: 'name'});
   }
   if (others.length >= mostStages) {
     throw new Refusal('too-many', {values: {limit: mostStages}});
   }
+  if (details.isQuoteStage) {
+    others
+      .filter(other => other.isQuoteStage)
+      .forEach(other => store.stages.update(other, {isQuoteStage: false}));
+  }
   const {id} = stageId
-    ? store.stages.update(await store.stages.require(stageId), {name})
-    : store.stages.create({name, order: (others.at(-1)?.order ?? 0) + 1});
+    ? store.stages.update(await store.stages.require(stageId), details)
+    : store.stages.create({...details, order: (others.at(-1)?.order ?? 0) + 1});
   return {stageId: id};
 });
 

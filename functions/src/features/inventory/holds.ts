@@ -1,19 +1,17 @@
 import {contactLabel} from '@domain/contacts/records';
 import {type placeHold} from '@domain/inventory/commands';
 import {drawFrom, longestHoldDays, type Hold, type Lot, type Need} from '@domain/inventory/holds';
-import {availableAt, availableOf} from '@domain/inventory/stock';
+import {availableOf} from '@domain/inventory/stock';
 import type {ParsedInputOf} from '@domain/kernel/defineCommand';
-import {chunked} from '@domain/kernel/lists';
-import {mostValuesPerFilter} from '@domain/kernel/query';
 import {Refusal} from '@domain/kernel/Refusal';
 import {days} from '@domain/time/durations';
 import {toInstantOrLater} from '@domain/time/zonedTime';
 import {defineJob, schedule, unschedule, type JobDefinition} from '@server/core/jobs/defineJob';
 import {react, type Unit} from '@server/core/store/Unit';
-import {changeLevel, preloadStock} from './stock';
+import {changeLevel, findAvailableLots, preloadLevels} from './stock';
 
 async function unhold(unit: Unit, lots: readonly Lot[]) {
-  await preloadStock(unit, lots);
+  await preloadLevels(unit, lots);
   for (const {variantId, warehouseId, qty} of lots) {
     await changeLevel(unit, {variantId, warehouseId, held: -qty});
   }
@@ -43,31 +41,13 @@ export async function endHold(
   }
 }
 
-/** Where the needs can be met: the warehouse with the most of a variant gives first. */
-export async function findStock({store}: Unit, needs: readonly Need[]) {
-  const levels = await Promise.all(
-    chunked(needs, mostValuesPerFilter).map(some =>
-      store.stockLevels.find({where: {variantId: {in: some.map(({variantId}) => variantId)}}}),
-    ),
-  );
-  const lots = levels.flat().map(level => ({
-    variantId: level.variantId,
-    warehouseId: level.warehouseId,
-    qty: availableAt(level),
-  }));
-  return drawFrom(
-    lots.sort((a, b) => b.qty - a.qty),
-    needs,
-  );
-}
-
 export async function holdLots(
   unit: Unit,
   {lots, ...details}: Pick<Hold, 'contactId' | 'contactName' | 'dealId' | 'until'> & {lots: Lot[]},
 ): Promise<Hold> {
   const {store, actor, now} = unit;
   const named: Hold['lots'] = [];
-  await preloadStock(unit, lots);
+  await preloadLevels(unit, lots);
   for (const {variantId, warehouseId, qty} of lots) {
     await changeLevel(unit, {variantId, warehouseId, held: qty});
     named.push({variantId, warehouseId, qty, name: (await store.variants.require(variantId)).name});
@@ -95,11 +75,12 @@ export async function holdStock(
   if (until <= now || until > now + days(longestHoldDays)) {
     throw new Refusal('hold-period', {field: 'until', values: {days: longestHoldDays}});
   }
-  const [contact, variant, {drawn, unmet}] = await Promise.all([
+  const [contact, variant, availableLots] = await Promise.all([
     store.contacts.require(contactId, 'contactId'),
     store.variants.require(variantId, 'variantId'),
-    findStock(unit, [{variantId, qty}]),
+    findAvailableLots(unit, [variantId]),
   ]);
+  const {drawn, unmet} = drawFrom(availableLots, [{variantId, qty}]);
   if (unmet.length > 0) {
     throw new Refusal('not-enough-to-hold', {field: 'qty', values: {count: availableOf(variant)}});
   }

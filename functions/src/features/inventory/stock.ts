@@ -3,51 +3,79 @@ import type {Lot} from '@domain/inventory/holds';
 import type {StockMovement} from '@domain/inventory/records';
 import {availableAt, levelId} from '@domain/inventory/stock';
 import type {Command, ParsedInputOf, ResultOf} from '@domain/kernel/defineCommand';
-import {isPresent} from '@domain/kernel/lists';
+import {chunked, isPresent} from '@domain/kernel/lists';
+import {mostValuesPerFilter} from '@domain/kernel/query';
 import {Refusal} from '@domain/kernel/Refusal';
 import {handleInSteps} from '@server/core/commands/handle';
 import {inTurn} from '@server/core/store/conflicts';
 import type {Unit} from '@server/core/store/Unit';
 
-interface LevelChange {
-  variantId: string;
-  warehouseId: string;
+type LevelKey = Omit<Lot, 'qty'>;
+
+interface LevelChange extends LevelKey {
   onHand?: number;
   held?: number;
 }
 
-const readPlace = ({store}: Unit, {variantId, warehouseId}: Omit<Lot, 'qty'>) =>
+const readVariantAndLevel = ({store}: Unit, {variantId, warehouseId}: LevelKey) =>
   Promise.all([
     store.variants.require(variantId, 'variantId'),
-    store.warehouses.require(warehouseId),
     store.stockLevels.get(levelId(variantId, warehouseId)),
   ]);
 
-/** Reads in one request all that a run of changes will need. */
-export const preloadStock = (unit: Unit, places: readonly Omit<Lot, 'qty'>[]) =>
-  Promise.all(places.map(place => readPlace(unit, place)));
+/** Batches the reads of several `changeLevel` calls into one request. */
+export const preloadLevels = (unit: Unit, keys: readonly LevelKey[]) =>
+  Promise.all(keys.map(key => readVariantAndLevel(unit, key)));
 
-/** The one place where a level changes. Await each change before starting the next. */
+/** Batches the reads of several `moveStock` calls into one request. Refuses an unknown warehouse. */
+export const preloadMovements = (unit: Unit, keys: readonly LevelKey[]) =>
+  Promise.all([
+    preloadLevels(unit, keys),
+    ...keys.map(({warehouseId}) => unit.store.warehouses.require(warehouseId)),
+  ]);
+
+/** The available units of these variants in every warehouse, largest lot first. */
+export async function findAvailableLots(
+  {store}: Unit,
+  variantIds: readonly string[],
+): Promise<Lot[]> {
+  const levels = await Promise.all(
+    chunked(variantIds, mostValuesPerFilter).map(chunk =>
+      store.stockLevels.find({where: {variantId: {in: chunk}}}),
+    ),
+  );
+  return levels
+    .flat()
+    .map(level => ({
+      variantId: level.variantId,
+      warehouseId: level.warehouseId,
+      qty: availableAt(level),
+    }))
+    .sort((a, b) => b.qty - a.qty);
+}
+
+/** The only function that writes a stock level. Await each call before starting the next. */
 export async function changeLevel(
   unit: Unit,
-  {onHand = 0, held = 0, ...place}: LevelChange,
+  {onHand = 0, held = 0, ...key}: LevelChange,
 ): Promise<void> {
   const {store} = unit;
-  const [variant, warehouse, found] = await readPlace(unit, place);
+  const [variant, storedLevel] = await readVariantAndLevel(unit, key);
   if (!variant.isStocked) {
     throw new Refusal('service-has-no-stock', {field: 'variantId'});
   }
   const level =
-    found ??
+    storedLevel ??
     store.stockLevels.create({
-      ...place,
-      id: levelId(variant.id, warehouse.id),
+      ...key,
+      id: levelId(key.variantId, key.warehouseId),
       productId: variant.productId,
       qty: 0,
       held: 0,
     });
   if (availableAt(level) + onHand - held < 0) {
-    const more = {
+    const warehouse = await store.warehouses.require(key.warehouseId);
+    const details = {
       field: 'qty',
       values: {
         count: availableAt(level),
@@ -57,8 +85,8 @@ export async function changeLevel(
       },
     };
     throw level.held > 0
-      ? new Refusal('stock-is-held', more)
-      : new Refusal('not-enough-stock', more);
+      ? new Refusal('stock-is-held', details)
+      : new Refusal('not-enough-stock', details);
   }
   store.stockLevels.update(level, {qty: level.qty + onHand, held: level.held + held});
   store.variants.update(variant, {
@@ -76,7 +104,7 @@ export async function moveStock(
   {variantId, qty, reason, fromWh = null, toWh = null, note = '', dealId = null}: Move,
 ): Promise<void> {
   const {store, actor, now} = unit;
-  await preloadStock(
+  await preloadMovements(
     unit,
     [fromWh, toWh].filter(isPresent).map(warehouseId => ({variantId, warehouseId})),
   );
@@ -105,7 +133,8 @@ export async function countStock(
   unit: Unit,
   {variantId, warehouseId, qty, note}: Lot & {note: string},
 ) {
-  const [, , level] = await readPlace(unit, {variantId, warehouseId});
+  await preloadMovements(unit, [{variantId, warehouseId}]);
+  const level = await unit.store.stockLevels.get(levelId(variantId, warehouseId));
   if (level && qty < level.held) {
     throw new Refusal('count-below-held', {field: 'qty', values: {held: level.held}});
   }

@@ -4,6 +4,7 @@ import {toLocalDate} from '@domain/time/zonedTime';
 import {signedLinks} from '@server/core/http/signedLinks';
 import type {Scope, Unit} from '@server/core/store/Unit';
 import {notify} from '@server/core/team/notify';
+import {holdQuotedGoods, releaseDealHold} from './quoteHolds';
 
 export const quoteLinks = signedLinks<string>('quote');
 
@@ -24,7 +25,11 @@ export async function answerQuote(
   if (state !== 'sent') {
     return state;
   }
-  const deal = await store.deals.require(quote.dealId);
+  const [deal] = await Promise.all([
+    store.deals.require(quote.dealId),
+    // A declined revision must not leave the hold of an earlier, accepted one in place.
+    answer === 'accepted' ? holdQuotedGoods(unit, quote) : releaseDealHold(unit, quote.dealId),
+  ]);
   store.quotes.update(quote, {status: answer, decidedAt: now});
   notify(unit, deal.ownerUid, {
     topic: 'sales',

@@ -6,6 +6,7 @@ import type {Feature} from '@server/core/Feature';
 import {react} from '@server/core/store/Unit';
 import {quotePageRoutes} from './answerPage';
 import {answerQuote} from './answerQuote';
+import {releaseHoldWithDeal} from './quoteHolds';
 import {sendingCommands} from './sending';
 import {writeQuote} from './writeQuote';
 
@@ -37,6 +38,6 @@ const removeWithDeal = react('deals', async ({before, after}, {store}) => {
 export const quotesFeature: Feature = {
   name: 'quotes',
   commands: [saveQuote, recordQuoteAnswer, saveTaxSettings, ...sendingCommands],
-  reactions: [removeWithDeal],
+  reactions: [removeWithDeal, releaseHoldWithDeal],
   routes: quotePageRoutes,
 };

@@ -14,6 +14,7 @@ import {linkToFile} from '@server/core/files/fileLinks';
 import {latestConversation} from '@server/core/messaging/conversations';
 import {savePdf, sendPdf} from '@server/core/pdf/pdfFiles';
 import type {Scope, Unit} from '@server/core/store/Unit';
+import {advanceToQuoteStage} from '@server/features/deals/editing';
 import {readTaxSettings} from '@server/features/deals/pricing';
 import {quoteLinks, stateNow} from './answerQuote';
 import {renderQuote} from './renderQuote';
@@ -67,7 +68,7 @@ const fileOf = async (scope: Scope, quote: Quote) =>
   );
 
 /** The PDF is made first, and the commit checks that it still shows the quote as it is. */
-async function issue(
+async function issueQuote(
   steps: Steps,
   quoteId: string,
   deliver?: (unit: Unit, quote: Quote, file: StoredFile) => Promise<void>,
@@ -84,6 +85,9 @@ async function issue(
       throw new Refusal('quote-changed');
     }
     unit.store.quotes.update(stored, sent);
+    if (stored.status === 'draft') {
+      await advanceToQuoteStage(unit, stored.dealId);
+    }
     await deliver?.(unit, sent, file);
     return linkToFile(unit, file);
   });
@@ -94,7 +98,9 @@ const makeQuotePdf = handleInSteps(commands.makeQuotePdf, async (steps, {quoteId
   return linkToFile(steps, await fileOf(steps, printed));
 });
 
-const shareQuote = handleInSteps(commands.shareQuote, (steps, {quoteId}) => issue(steps, quoteId));
+const shareQuote = handleInSteps(commands.shareQuote, (steps, {quoteId}) =>
+  issueQuote(steps, quoteId),
+);
 
 async function conversationFor(unit: Unit, quoteId: string, conversationId: string) {
   const {quotes, conversations} = unit.store;
@@ -115,7 +121,7 @@ const sendQuote = handleInSteps(commands.sendQuote, async (steps, {quoteId, conv
   requirePermission(steps.actor, 'inbox.reply');
   // Asked first too, so that no PDF is made for nothing.
   await steps.batch(unit => conversationFor(unit, quoteId, conversationId));
-  await issue(
+  await issueQuote(
     steps,
     quoteId,
     async (unit, {currency, number, total, validUntil, answerUrl}, file) => {

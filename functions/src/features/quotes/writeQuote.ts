@@ -44,6 +44,7 @@ export async function writeQuote(unit: Unit, details: Details): Promise<Quote> {
   const today = toLocalDate(now, workspace.timeZone);
   const content = {
     lines: await resolveLines(unit, details.lines, deal.items),
+    currency: workspace.currency,
     taxRate: details.taxRate ?? settings.defaultRate,
     pricesIncludeTax: (current ?? settings).pricesIncludeTax,
     validUntil: details.validUntil ?? addDays(today, settings.validForDays),
@@ -54,7 +55,7 @@ export async function writeQuote(unit: Unit, details: Details): Promise<Quote> {
   }
   const worth = worthOf(content);
 
-  function nextVersion() {
+  function createRevision() {
     const sequence = current?.sequence ?? (counter?.count ?? 0) + 1;
     const next = store.quotes.create({
       ...content,
@@ -63,7 +64,6 @@ export async function writeQuote(unit: Unit, details: Details): Promise<Quote> {
       dealId: deal.id,
       contactId: deal.contactId,
       contactName: deal.contactName,
-      currency: workspace.currency,
       total: worth.value,
       status: 'draft',
       replacedById: null,
@@ -88,7 +88,7 @@ export async function writeQuote(unit: Unit, details: Details): Promise<Quote> {
   const quote =
     current && (current.status === 'draft' || isSameOffer)
       ? store.quotes.update(current, {...content, total: worth.value})
-      : nextVersion();
+      : createRevision();
   store.deals.update(deal, {...worth, items: content.lines, quoteId: quote.id});
   return quote;
 }

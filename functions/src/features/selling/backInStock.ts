@@ -19,6 +19,9 @@ export async function waitForStock(
   if (!variant.isStocked) {
     throw new Refusal('service-has-no-stock', {field: 'variantId'});
   }
+  if (!variant.active) {
+    throw new Refusal('product-archived', {field: 'variantId', values: {name: variant.name}});
+  }
   if (availableOf(variant) >= qty) {
     throw new Refusal('not-sold-out', {field: 'variantId', values: {count: availableOf(variant)}});
   }

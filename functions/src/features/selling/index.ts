@@ -6,7 +6,6 @@ import {claimAcceptance, settleAcceptanceJob} from './acceptSlot';
 import {announceStockJob, countMissedDemand, noticeRestock, waitForStock} from './backInStock';
 import {draftQuote} from './draftQuote';
 import {noticeSlotChange, reviewSlotsJob, waitForSlot} from './earlierSlots';
-import {holdAcceptedQuote, releaseWithDeal} from './quoteHolds';
 
 const endWait = handle(commands.endWait, async ({store, actor}, {waitId}) => {
   const wait = await store.waits.require(waitId);
@@ -29,12 +28,6 @@ export const sellingFeature: Feature = {
     endWait,
   ],
   jobs: [announceStockJob, reviewSlotsJob, settleAcceptanceJob],
-  reactions: [
-    holdAcceptedQuote,
-    releaseWithDeal,
-    noticeRestock,
-    countMissedDemand,
-    noticeSlotChange,
-  ],
+  reactions: [noticeRestock, countMissedDemand, noticeSlotChange],
   claimMessage: claimAcceptance,
 };

@@ -30,6 +30,7 @@ function WinSheet({deal, warehouseId, onClose}: Props & {warehouseId: string | u
           name="warehouseId"
           label={t('win.warehouse')}
           hint={t('win.hint')}
+          allowsAny
           variantId={needs.length === 1 ? needs[0]?.variantId : undefined}
         />
       ) : (

@@ -58,6 +58,7 @@ export const es: typeof en = {
     earlier: 'Subir {{name}}',
     later: 'Bajar {{name}}',
     hint: 'El tablero las muestra de izquierda a derecha. Las oportunidades nuevas empiezan en la primera.',
+    quoteStageHint: 'Al enviar una cotización, su oportunidad pasa aquí desde una etapa anterior.',
     delete: 'Eliminar etapa',
     deleteTitle: '¿Eliminar {{name}}?',
     deleteMessage: 'Las oportunidades ganadas y perdidas la conservan en su historial.',
@@ -70,11 +71,14 @@ export const es: typeof en = {
     stageId: 'Etapa',
     ownerUid: 'Responsable',
     partnerId: 'Socio',
+    isQuoteStage: 'Etapa al cotizar',
     lostReason: 'Motivo de la pérdida',
   },
   values: {deals: {open: 'Abierta', won: 'Ganada', lost: 'Perdida'}},
   refusals: {
     'deal-closed': 'Esta oportunidad ya está cerrada. Reábrela para cambiarla.',
+    'deal-short-of-stock':
+      'Sumando todos los almacenes, necesitas {{count, number}} más de {{name}}.',
     'stage-holds-deals': 'Esta etapa aún tiene oportunidades. Muévelas primero.',
     'stage-name-taken': 'Otra etapa tiene este nombre.',
     'last-stage': 'Conserva al menos una etapa.',

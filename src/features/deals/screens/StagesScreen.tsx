@@ -11,6 +11,7 @@ import {
   NotReady,
   Screen,
   ScrollBody,
+  SwitchField,
   TextField,
 } from '@shared/components';
 import {useCommandAction, useCommandForm} from '@shared/hooks';
@@ -18,9 +19,13 @@ import {commonText} from '@shared/locales';
 import {useStages, useStageTotals} from '../hooks/useStages';
 import {useDealsText} from '../locales';
 
-function StageSheet({stage: {id, name = ''}, onClose}: {stage: Partial<Stage>; onClose(): void}) {
+function StageSheet({stage, onClose}: {stage: Partial<Stage>; onClose(): void}) {
   const t = useDealsText();
-  const form = useCommandForm(saveStage, {defaults: {stageId: id, name}, onDone: onClose});
+  const {id, name = '', isQuoteStage = false} = stage;
+  const form = useCommandForm(saveStage, {
+    defaults: {stageId: id, name, isQuoteStage},
+    onDone: onClose,
+  });
   const remove = useCommandAction(deleteStage, {
     confirm: {
       title: t('stages.deleteTitle', {name}),
@@ -46,6 +51,12 @@ function StageSheet({stage: {id, name = ''}, onClose}: {stage: Partial<Stage>; o
         ) : null
       }>
       <TextField form={form} name="name" label={commonText('fields.name')} isLast />
+      <SwitchField
+        form={form}
+        name="isQuoteStage"
+        label={t('fields.isQuoteStage')}
+        hint={t('stages.quoteStageHint')}
+      />
     </FormSheet>
   );
 }
@@ -58,13 +69,15 @@ interface RowProps {
   onEdit(): void;
 }
 
-function StageRow({stage: {id, name}, onEarlier, onLater, onEdit}: RowProps) {
+function StageRow({stage: {id, name, isQuoteStage}, onEarlier, onLater, onEdit}: RowProps) {
   const t = useDealsText();
   const {count} = useStageTotals(id);
   return (
     <GroupRow
       label={name}
-      hint={t('count', {count})}
+      hint={[t('count', {count}), isQuoteStage && t('fields.isQuoteStage')]
+        .filter(Boolean)
+        .join('\n')}
       trailing={
         <Inline gap="none">
           <IconButton

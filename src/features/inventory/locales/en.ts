@@ -5,6 +5,7 @@ export const en = {
   from: 'From',
   to: 'To',
   byWarehouse: 'On hand by warehouse',
+  anyWarehouse: 'Wherever there is stock',
   deletedWarehouse: 'Deleted warehouse',
   available_one: '{{count, number}} available',
   available_other: '{{count, number}} available',

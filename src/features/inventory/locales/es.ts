@@ -7,6 +7,7 @@ export const es: typeof en = {
   from: 'Origen',
   to: 'Destino',
   byWarehouse: 'Existencias por almacén',
+  anyWarehouse: 'Donde haya stock',
   deletedWarehouse: 'Almacén eliminado',
   available_one: '{{count, number}} disponible',
   available_other: '{{count, number}} disponibles',

@@ -22,7 +22,6 @@ export const en = {
     title: 'Holds',
     new: 'Hold stock',
     submit: 'Hold',
-    anywhere: 'Wherever there is stock',
     none: 'Nothing is held',
     hint: 'Held units cannot be sold to anyone else. They are freed when the time is up.',
     openDeal: 'Open deal',

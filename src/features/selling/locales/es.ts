@@ -24,7 +24,6 @@ export const es: typeof en = {
     title: 'Reservas',
     new: 'Reservar stock',
     submit: 'Reservar',
-    anywhere: 'Donde haya stock',
     none: 'No hay nada reservado',
     hint: 'Las unidades reservadas no se pueden vender a nadie más. Se liberan al vencer el plazo.',
     openDeal: 'Abrir oportunidad',

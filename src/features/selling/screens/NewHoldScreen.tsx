@@ -4,10 +4,10 @@ import {placeHold} from '@domain/inventory/commands';
 import {addDays} from '@domain/time/zonedTime';
 import {VariantField} from '@features/catalogue/components/VariantPicker';
 import {ContactField} from '@features/contacts/components/ContactField';
-import {stockLabel} from '@features/inventory/components/StockBadge';
-import {useStockLevels} from '@features/inventory/hooks/useWarehouses';
+import {WarehouseField} from '@features/inventory/components/WarehouseField';
+import {useWarehouses} from '@features/inventory/hooks/useWarehouses';
 import {inventoryText} from '@features/inventory/locales';
-import {Card, DateTimeField, FormScreen, NumberField, SelectField} from '@shared/components';
+import {Card, DateTimeField, FormScreen, NumberField} from '@shared/components';
 import {useCommandForm, useFormat} from '@shared/hooks';
 import {commonText} from '@shared/locales';
 import {useSellingText} from '../locales';
@@ -26,24 +26,21 @@ export function NewHoldScreen({route, navigation}: ScreenProps<'NewHold'>) {
     },
     onDone: navigation.goBack,
   });
-  const levels = useStockLevels(useWatch({control: form.control, name: 'variantId'}));
-  const places = levels.map(level => ({
-    value: level.warehouse.id,
-    label: level.warehouse.name,
-    hint: stockLabel({onHand: level.qty, held: level.held}),
-  }));
+  const variantId = useWatch({control: form.control, name: 'variantId'});
+  const warehouseCount = useWarehouses().rows.length;
   return (
     <FormScreen form={form} title={t('holds.new')} submitLabel={t('holds.submit')}>
       <Card>
         <ContactField form={form} name="contactId" label={commonText('fields.contactId')} />
         <VariantField form={form} name="variantId" />
         <NumberField form={form} name="qty" label={inventoryText('fields.qty')} />
-        {places.length > 1 && (
-          <SelectField
+        {warehouseCount > 1 && (
+          <WarehouseField
             form={form}
             name="warehouseId"
             label={inventoryText('records.warehouses')}
-            options={[{value: null, label: t('holds.anywhere')}, ...places]}
+            variantId={variantId}
+            allowsAny
           />
         )}
         <DateTimeField form={form} name="until" label={t('fields.until')} hint={t('holds.hint')} />
