@@ -8,6 +8,4 @@ export interface Profile {
   language?: Language;
   appearance?: (typeof appearances)[number];
   hidesChecklist?: boolean;
-  /** A preference only: access comes from the membership. */
-  activeWorkspaceId?: string;
 }

@@ -49,12 +49,10 @@ service cloud.firestore {
 
     match /users/{uid} {
       function isValid(data) {
-        return data.keys().hasOnly(['language', 'appearance', 'hidesChecklist', 'activeWorkspaceId'])
+        return data.keys().hasOnly(['language', 'appearance', 'hidesChecklist'])
           && data.get('language', 'en') in ${list(languages)}
           && data.get('appearance', 'system') in ${list(appearances)}
-          && data.get('hidesChecklist', false) is bool
-          && data.get('activeWorkspaceId', '') is string
-          && data.get('activeWorkspaceId', '').size() <= 160;
+          && data.get('hidesChecklist', false) is bool;
       }
       allow get: if isSignedInAs(uid);
       allow create, update: if isSignedInAs(uid) && isValid(request.resource.data);

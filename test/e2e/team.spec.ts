@@ -61,22 +61,37 @@ test.describe('running the business', {tag: '@team'}, () => {
     await app.sees('Create your workspace');
   });
 
-  test('the open app follows a changed role, another workspace and lost access', async ({
+  test('the selected workspace persists across a restart', async ({
     app,
+    page,
     backend,
     business,
   }) => {
-    const own = await backend.createBusiness({name: 'Own Shop'});
-    await app.signIn(own, '/settings');
-    await app.sees('Own Shop');
-    await business.addMember(own, 'agent');
+    const member = await backend.createBusiness({name: 'Own Shop'});
+    await business.addMember(member, 'agent');
+    await app.signIn(member, '/settings');
     await app.press('Test Shop');
     await app.sees(/once an admin connects a channel/);
 
+    await page.goto('/more');
+    await app.sees('Agent · Test Shop');
+  });
+
+  test('a role change applies to the open app', async ({app, backend, business}) => {
+    await app.signIn(await business.addMember(await backend.createPerson(), 'agent'));
+    await expect(app.control('tab', 'Agenda')).toBeVisible();
+
     await business.run(saveRole, {roleId: 'agent', name: 'Agent', permissions: ['inbox.view']});
     await expect(app.control('tab', 'Agenda')).toHaveCount(0);
-    await business.run(setMemberStatus, {uid: own.uid, status: 'disabled'});
-    await expect(app.control('tab', 'Agenda')).toBeVisible();
+  });
+
+  test('a disabled member loses the open workspace', async ({app, backend, business}) => {
+    const member = await business.addMember(await backend.createPerson(), 'agent');
+    await app.signIn(member);
+    await app.sees(/once an admin connects a channel/);
+
+    await business.run(setMemberStatus, {uid: member.uid, status: 'disabled'});
+    await app.sees('Create your workspace');
   });
 
   test('an edited role shows in the audit log, in words', async ({app, page, business}) => {

@@ -195,7 +195,7 @@ test('a profile is read and written by its owner alone, and holds only preferenc
     true,
   );
   expect(await isAllowed(getDoc(profile('admin')))).toBe(true);
-  for (const invalid of [{language: 'xx'}, {role: 'admin'}, {activeWorkspaceId: 7}]) {
+  for (const invalid of [{language: 'xx'}, {role: 'admin'}, {hidesChecklist: 7}]) {
     expect(await isAllowed(setDoc(profile('admin'), invalid))).toBe(false);
   }
   for (const uid of ['stranger', 'signedOut']) {

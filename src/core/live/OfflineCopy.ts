@@ -1,6 +1,6 @@
 import {LRUCache} from 'lru-cache';
 import type {StoredRecord} from '@domain/kernel/defineCollection';
-import {Shelf, type StoredItems} from '../state/Shelf';
+import {PrefixedStorage, type StoredItems} from '../state/PrefixedStorage';
 
 const mostResults = 150;
 /** In characters. It leaves room for the reply queue within a browser's 5 MB. */
@@ -16,18 +16,18 @@ interface Copy {
 
 /** The latest results of recent queries, kept on the device: Firestore caches only in memory. */
 export class OfflineCopy {
-  private readonly shelf = new Shelf<Copy>('copy');
+  private readonly storage = new PrefixedStorage<Copy>('copy');
   private readonly copies = new LRUCache<string, Copy>({
     max: mostResults,
     maxSize: mostSize,
     maxEntrySize: mostSize / 5,
     sizeCalculation: copy => JSON.stringify(copy).length,
-    dispose: (_copy, key, reason) => reason !== 'set' && this.shelf.remove(key),
+    dispose: (_copy, key, reason) => reason !== 'set' && this.storage.remove(key),
   });
 
   constructor(stored: StoredItems) {
-    this.shelf
-      .entriesIn(stored)
+    this.storage
+      .getEntries(stored)
       .sort(([, a], [, b]) => a.savedAt - b.savedAt)
       .forEach(([key, copy]) => this.copies.set(key, copy));
   }
@@ -47,9 +47,9 @@ export class OfflineCopy {
   save(key: string, path: string, rows: readonly StoredRecord[]): void {
     const copy = {path, rows: rows.slice(0, mostRowsPerResult), savedAt: Date.now()};
     if (this.copies.set(key, copy).has(key)) {
-      this.shelf.put(key, copy);
+      this.storage.put(key, copy);
     } else {
-      this.shelf.remove(key);
+      this.storage.remove(key);
     }
   }
 

@@ -14,6 +14,8 @@ export interface Account {
   preferences: Preferences;
   setPreferences(changes: Preferences): void;
   memberships: readonly Member[];
+  /** Opens the workspace on this device, as soon as `memberships` includes it. */
+  selectWorkspace(workspaceId: string): void;
 }
 
 export const [AccountContext, useAccount] = requiredContext<Account>('Account');

@@ -8,7 +8,7 @@ import type {Workspace} from '@domain/workspace/records';
 import type {LiveStatus} from '../live/LiveSource';
 import {useSource} from '../live/useSource';
 import {useRuntime} from '../runtime/Runtime';
-import {unsent} from '../state/slices';
+import {selectedWorkspaceIds, unsent, useClientState} from '../state/slices';
 import type {Account} from './Account';
 import type {Membership} from './Membership';
 
@@ -73,13 +73,17 @@ function useAccountRecords() {
         isEmailVerified,
         preferences,
         memberships: members.rows,
+        selectWorkspace: workspaceId =>
+          store.dispatch(
+            selectedWorkspaceIds.actions.workspaceSelected({uid: user.uid, workspaceId}),
+          ),
         setPreferences: changes =>
           setDoc(doc(firestore, 'users', user.uid), {...preferences, ...changes}).catch(
             console.error,
           ),
       }
     );
-  }, [user, name, isEmailVerified, profile.rows, members.rows, firestore]);
+  }, [user, name, isEmailVerified, profile.rows, members.rows, firestore, store]);
   return {account, sources: [members, profile]};
 }
 
@@ -87,8 +91,11 @@ function useAccountRecords() {
 export function useSignInState(): SignInState {
   const {live} = useRuntime();
   const {account, sources} = useAccountRecords();
+  const selectedWorkspaceId = useClientState(
+    state => account && state.selectedWorkspaceIds[account.user.uid],
+  );
   const member =
-    account?.memberships.find(each => each.workspaceId === account.preferences.activeWorkspaceId) ??
+    account?.memberships.find(each => each.workspaceId === selectedWorkspaceId) ??
     [...(account?.memberships ?? [])].sort((a, b) => a.joinedAt - b.joinedAt)[0];
   const workspaces = useSource<Workspace>(
     member ? live.record(member.uid, 'workspaces', member.workspaceId) : null,

@@ -1,39 +1,48 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {Shelf, type StoredItems} from './Shelf';
+import {PrefixedStorage, type StoredItems} from './PrefixedStorage';
 import {rootReducer, type ClientStore, type Draft, type QueuedReply} from './slices';
 
-const replyShelf = new Shelf<QueuedReply>('replies');
-const draftShelf = new Shelf<Draft>('drafts');
+const replyStorage = new PrefixedStorage<QueuedReply>('replies');
+const draftStorage = new PrefixedStorage<Draft>('drafts');
+const selectedWorkspaceStorage = new PrefixedStorage<string>('selectedWorkspaceIds');
 
 function saveChanges<Value>(
-  shelf: Shelf<Value>,
+  storage: PrefixedStorage<Value>,
   before: Record<string, Value>,
   after: Record<string, Value>,
 ) {
   Object.entries(after)
     .filter(([id, value]) => before[id] !== value)
-    .forEach(([id, value]) => shelf.put(id, value));
+    .forEach(([id, value]) => storage.put(id, value));
   Object.keys(before)
     .filter(id => !(id in after))
-    .forEach(id => shelf.remove(id));
+    .forEach(id => storage.remove(id));
 }
 
-/** The Redux store as the last run left it. Each change is saved at once, to survive a force quit. */
+/** Rehydrates the Redux store from `stored`, and persists each change at once to survive a force quit. */
 export function restoreStore(stored: StoredItems): ClientStore {
-  let saved = {
-    replies: Object.fromEntries(replyShelf.entriesIn(stored)),
-    drafts: Object.fromEntries(draftShelf.entriesIn(stored)),
-  };
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState: {unsent: saved},
+    preloadedState: {
+      unsent: {
+        replies: Object.fromEntries(replyStorage.getEntries(stored)),
+        drafts: Object.fromEntries(draftStorage.getEntries(stored)),
+      },
+      selectedWorkspaceIds: Object.fromEntries(selectedWorkspaceStorage.getEntries(stored)),
+    },
     devTools: false,
   });
+  let savedState = store.getState();
   store.subscribe(() => {
-    const {unsent} = store.getState();
-    saveChanges(replyShelf, saved.replies, unsent.replies);
-    saveChanges(draftShelf, saved.drafts, unsent.drafts);
-    saved = unsent;
+    const state = store.getState();
+    saveChanges(replyStorage, savedState.unsent.replies, state.unsent.replies);
+    saveChanges(draftStorage, savedState.unsent.drafts, state.unsent.drafts);
+    saveChanges(
+      selectedWorkspaceStorage,
+      savedState.selectedWorkspaceIds,
+      state.selectedWorkspaceIds,
+    );
+    savedState = state;
   });
   return store;
 }

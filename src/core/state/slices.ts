@@ -93,7 +93,27 @@ export const connection = createSlice({
   },
 });
 
-export const rootReducer = combineSlices(unsent, connection);
+const noSelectedWorkspaceIds: Record<string, string> = {};
+
+/**
+ * The selected workspace id by uid. It is stored on the device, not in the profile, so that
+ * switching workspace on one device does not unmount a form that is open on another.
+ */
+export const selectedWorkspaceIds = createSlice({
+  name: 'selectedWorkspaceIds',
+  initialState: noSelectedWorkspaceIds,
+  reducers: {
+    workspaceSelected(state, {payload}: PayloadAction<{uid: string; workspaceId: string}>) {
+      state[payload.uid] = payload.workspaceId;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(unsent.actions.accessNarrowed, (state, {payload}) =>
+      payload.uid === null ? noSelectedWorkspaceIds : state,
+    ),
+});
+
+export const rootReducer = combineSlices(unsent, connection, selectedWorkspaceIds);
 
 export type ClientState = ReturnType<typeof rootReducer>;
 export type ClientStore = Store<ClientState>;

@@ -34,7 +34,7 @@ export function WorkspaceSwitcher() {
 function WorkspaceRow({workspaceId}: {workspaceId: string}) {
   const t = useSettingsText();
   const common = useCommonText();
-  const {setPreferences} = useAccount();
+  const {selectWorkspace} = useAccount();
   const label = useLiveRecord('workspaces', workspaceId).record?.name ?? common('loading');
   return useMembership().workspace.id === workspaceId ? (
     <GroupRow
@@ -43,10 +43,6 @@ function WorkspaceRow({workspaceId}: {workspaceId: string}) {
       trailing={<Badge tone="success" label={t('workspaces.current')} />}
     />
   ) : (
-    <GroupRow
-      icon="briefcase"
-      label={label}
-      onPress={() => setPreferences({activeWorkspaceId: workspaceId})}
-    />
+    <GroupRow icon="briefcase" label={label} onPress={() => selectWorkspace(workspaceId)} />
   );
 }

@@ -10,11 +10,11 @@ const codeOnly = joinWorkspace.input.pick({code: true});
 
 export function JoinWorkspaceScreen({route}: ScreenProps<'JoinWorkspace'>) {
   const t = useTeamText();
-  const {name: displayName, setPreferences} = useAccount();
+  const {name: displayName, selectWorkspace} = useAccount();
   const join = useCommand(joinWorkspace);
   const form = useForm(codeOnly, ({code}) => join({code, displayName}), {
     defaults: {code: route.params?.code ?? ''},
-    onDone: ({workspaceId}) => setPreferences({activeWorkspaceId: workspaceId}),
+    onDone: ({workspaceId}) => selectWorkspace(workspaceId),
   });
   return (
     <Screen title={t('join.title')}>

@@ -24,11 +24,11 @@ import {regionDefaults} from '../services/regions';
 
 export function CreateWorkspaceScreen({navigation}: ScreenProps<'CreateWorkspace'>) {
   const t = useWorkspaceText();
-  const {name: ownerName, memberships, setPreferences} = useAccount();
+  const {name: ownerName, memberships, selectWorkspace} = useAccount();
   const create = useCommand(createWorkspace);
   const form = useForm(workspaceDetails, details => create({...details, ownerName}), {
     defaults: {name: '', language: useLanguage(), ...regionDefaults(useDevice().region())},
-    onDone: ({workspaceId}) => setPreferences({activeWorkspaceId: workspaceId}),
+    onDone: ({workspaceId}) => selectWorkspace(workspaceId),
   });
 
   return (

@@ -4,14 +4,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 export type StoredItems = Record<string, string | null>;
 
 /** Values kept under one prefix, an item each, so that two portal tabs never overwrite each other. */
-export class Shelf<Value> {
+export class PrefixedStorage<Value> {
   private readonly prefix: string;
 
   constructor(name: string) {
     this.prefix = `hilanda.1.${name}.`;
   }
 
-  entriesIn(stored: StoredItems): [string, Value][] {
+  getEntries(stored: StoredItems): [string, Value][] {
     return Object.entries(stored).flatMap(([key, json]): [string, Value][] =>
       key.startsWith(this.prefix) && json
         ? [[key.slice(this.prefix.length), JSON.parse(json)]]
