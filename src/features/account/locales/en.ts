@@ -6,6 +6,7 @@ export const en = {
   signIn: 'Sign in',
   signOut: 'Sign out',
   forgot: 'Forgot your password?',
+  privacy: 'Privacy',
   newHere: 'New here? Create an account',
   continueWith: {apple: 'Continue with Apple', google: 'Continue with Google'},
   create: {

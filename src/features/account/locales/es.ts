@@ -8,6 +8,7 @@ export const es: typeof en = {
   signIn: 'Iniciar sesión',
   signOut: 'Cerrar sesión',
   forgot: '¿Olvidaste tu contraseña?',
+  privacy: 'Privacidad',
   newHere: '¿Primera vez? Crea una cuenta',
   continueWith: {apple: 'Continuar con Apple', google: 'Continuar con Google'},
   create: {title: 'Crea tu cuenta', passwordHint: 'Al menos 8 caracteres.', submit: 'Crear cuenta'},

@@ -2,6 +2,7 @@ import {useRuntime} from '@core/runtime/Runtime';
 import {newAccount} from '@domain/account/credentials';
 import {Card, Screen, ScrollBody, Submit, TextField} from '@shared/components';
 import {useForm} from '@shared/hooks';
+import {EmailField} from '../components/EmailField';
 import {useAccountText} from '../locales';
 import {createAccount} from '../services/signIn';
 
@@ -22,13 +23,7 @@ export function CreateAccountScreen() {
             kind="name"
             autoComplete="name"
           />
-          <TextField
-            form={form}
-            name="email"
-            label={t('email')}
-            kind="email"
-            autoComplete="email"
-          />
+          <EmailField form={form} name="email" />
           <TextField
             form={form}
             name="password"

@@ -2,8 +2,9 @@ import {useState} from 'react';
 import type {ScreenProps} from '@core/features/screens';
 import {useRuntime} from '@core/runtime/Runtime';
 import {passwordReset} from '@domain/account/credentials';
-import {Blank, Card, Screen, ScrollBody, Submit, Text, TextField} from '@shared/components';
+import {Blank, Card, Screen, ScrollBody, Submit, Text} from '@shared/components';
 import {useForm} from '@shared/hooks';
+import {EmailField} from '../components/EmailField';
 import {useAccountText} from '../locales';
 import {sendResetLink} from '../services/signIn';
 
@@ -28,14 +29,7 @@ export function ResetPasswordScreen({navigation}: ScreenProps<'ResetPassword'>) 
         <ScrollBody>
           <Card>
             <Text color="secondary">{t('reset.hint')}</Text>
-            <TextField
-              form={form}
-              name="email"
-              label={t('email')}
-              kind="email"
-              autoComplete="email"
-              isLast
-            />
+            <EmailField form={form} name="email" isLast />
             <Submit form={form} submitLabel={t('reset.submit')} />
           </Card>
         </ScrollBody>

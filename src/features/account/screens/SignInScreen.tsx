@@ -7,6 +7,7 @@ import {passwordSignIn} from '@domain/account/credentials';
 import {Button, Card, Logo, ScrollBody, Stack, Submit, Text, TextField} from '@shared/components';
 import {radius} from '@shared/constants';
 import {useForm} from '@shared/hooks';
+import {EmailField} from '../components/EmailField';
 import {ProviderButton} from '../components/ProviderButton';
 import {useAccountText} from '../locales';
 import {signInWithPassword} from '../services/signIn';
@@ -32,13 +33,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
             </Text>
           </Stack>
           <Card style={styles.card}>
-            <TextField
-              form={form}
-              name="email"
-              label={t('email')}
-              kind="email"
-              autoComplete="email"
-            />
+            <EmailField form={form} name="email" />
             <TextField
               form={form}
               name="password"
@@ -62,6 +57,11 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
               variant="plain"
               label={t('newHere')}
               onPress={() => navigation.navigate('CreateAccount')}
+            />
+            <Button
+              variant="plain"
+              label={t('privacy')}
+              onPress={() => navigation.navigate('Privacy')}
             />
           </Stack>
         </Stack>

@@ -1,5 +1,4 @@
 import {updateProfile} from 'firebase/auth';
-import {useState} from 'react';
 import type {ScreenProps} from '@core/features/screens';
 import {useLanguage} from '@core/i18n/defineTexts';
 import {useAccount} from '@core/session/Account';
@@ -11,12 +10,12 @@ import {
   FormSheet,
   Group,
   GroupRow,
-  PickerSheet,
+  PickerRow,
   Screen,
   ScrollBody,
   TextField,
 } from '@shared/components';
-import {useCommandForm} from '@shared/hooks';
+import {useCommandForm, useDisclosure} from '@shared/hooks';
 import {languageOptions, useCommonText} from '@shared/locales';
 import {WorkspaceSwitcher} from '../components/WorkspaceSwitcher';
 import {useSettingsText} from '../locales';
@@ -31,8 +30,7 @@ export function PreferencesScreen({navigation}: ScreenProps<'Preferences'>) {
     preferences: {appearance = 'system'},
     setPreferences,
   } = useAccount();
-  const [sheet, setSheet] = useState<'name' | 'language' | 'appearance' | null>(null);
-  const close = () => setSheet(null);
+  const nameSheet = useDisclosure();
 
   return (
     <Screen title={t('title')}>
@@ -42,20 +40,22 @@ export function PreferencesScreen({navigation}: ScreenProps<'Preferences'>) {
             icon="user"
             label={common('fields.name')}
             value={member.displayName}
-            onPress={() => setSheet('name')}
+            onPress={nameSheet.open}
           />
           <GroupRow icon="mail" label={common('fields.email')} value={user.email ?? undefined} />
-          <GroupRow
+          <PickerRow
             icon="globe"
             label={t('language')}
-            value={languageOptions.find(({value}) => value === language)?.label}
-            onPress={() => setSheet('language')}
+            options={languageOptions}
+            selected={language}
+            onPick={picked => setPreferences({language: picked})}
           />
-          <GroupRow
+          <PickerRow
             icon="moon"
             label={t('appearance')}
-            value={t(`appearances.${appearance}`)}
-            onPress={() => setSheet('appearance')}
+            options={appearances.map(value => ({value, label: t(`appearances.${value}`)}))}
+            selected={appearance}
+            onPick={picked => setPreferences({appearance: picked})}
           />
         </Group>
         <WorkspaceSwitcher />
@@ -73,25 +73,7 @@ export function PreferencesScreen({navigation}: ScreenProps<'Preferences'>) {
         </Group>
         <SignOutRow />
       </ScrollBody>
-      {sheet === 'name' && <NameSheet onClose={close} />}
-      {sheet === 'language' && (
-        <PickerSheet
-          title={t('language')}
-          options={languageOptions}
-          selected={language}
-          onPick={picked => setPreferences({language: picked})}
-          onClose={close}
-        />
-      )}
-      {sheet === 'appearance' && (
-        <PickerSheet
-          title={t('appearance')}
-          options={appearances.map(value => ({value, label: t(`appearances.${value}`)}))}
-          selected={appearance}
-          onPick={picked => setPreferences({appearance: picked})}
-          onClose={close}
-        />
-      )}
+      {nameSheet.isOpen && <NameSheet onClose={nameSheet.close} />}
     </Screen>
   );
 }
