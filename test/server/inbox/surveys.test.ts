@@ -1,4 +1,4 @@
-import {closeConversation, reopenConversation} from '@domain/inbox/commands';
+import {closeConversation, reopenConversation, sendReply} from '@domain/inbox/commands';
 import {hours} from '@domain/time/durations';
 import {rosa} from '@test/support/customers';
 import {refusalOf, testShop} from '@test/support/testBackend';
@@ -45,6 +45,19 @@ test('another message within 24 hours reopens, and closing then sends no second 
   expect(await business.list('conversations')).toMatchObject([{status: 'open', unread: 1}]);
   await business.run(closeConversation, {conversationId});
   expect(await whatsapp.received()).toHaveLength(1);
+});
+
+test('a reply in a superseded conversation goes to the newest one', async () => {
+  const {backend, business, whatsapp, conversationId} = await closedAfter();
+  backend.clock.advance(hours(25));
+  await whatsapp.write(rosa, 'Hello again');
+
+  await business.run(sendReply, {conversationId, messageId: 'reply-1', text: 'Welcome back'});
+
+  expect(await business.list('conversations', {orderBy: 'createdAt'})).toMatchObject([
+    {status: 'closed'},
+    {status: 'open', preview: {text: 'Welcome back'}},
+  ]);
 });
 
 test('a later message starts a new conversation, and the old one stays closed', async () => {
