@@ -41,3 +41,8 @@ body,
   scrollbar-width: thin;
   scrollbar-color: #8892a4 transparent;
 }
+
+/* A multiline TextInput grows with its content on a phone. */
+textarea {
+  field-sizing: content;
+}

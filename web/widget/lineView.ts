@@ -1,14 +1,15 @@
 import type {ChatLine} from '@domain/channels/webchat';
 import type {Choice} from '@domain/inbox/message';
+import {splitByUrls} from '@domain/text/splitByUrls';
 import {element} from './dom';
 import type {Texts} from './texts';
 
 const inNewTab = {target: '_blank', rel: 'noopener noreferrer'};
 
-const withLinks = (text: string) =>
-  text
-    .split(/(https?:\/\/\S*[^\s.,;:!?)])/)
-    .map((part, index) => (index % 2 ? element('a', {...inNewTab, href: part}, part) : part));
+const createTextNodes = (text: string) =>
+  splitByUrls(text).map(segment =>
+    segment.isUrl ? element('a', {...inNewTab, href: segment.text}, segment.text) : segment.text,
+  );
 
 export function lineView(
   {isMine, isFromAssistant, text, files, choices, at}: ChatLine,
@@ -26,7 +27,7 @@ export function lineView(
         isPhoto ? element('img', {src: `${url}?size=thumbnail`, alt: name}) : name,
       ),
     ),
-    ...withLinks(text),
+    ...createTextNodes(text),
     ...choices.map(choice =>
       Object.assign(element('button', {class: 'choice'}, choice.label), {
         onclick: () => onChoice(choice),

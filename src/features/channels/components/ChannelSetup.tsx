@@ -1,4 +1,4 @@
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useRuntime} from '@core/runtime/Runtime';
 import {useMembership} from '@core/session/Membership';
 import {readWebhookSetup} from '@domain/channels/commands';
@@ -7,7 +7,7 @@ import {chatPageUrl, widgetTag} from '@domain/channels/webchat';
 import {webhookFields} from '@domain/channels/webhookFields';
 import {CopyRow, Group, GroupRow, Notice, WithRecord} from '@shared/components';
 import {space} from '@shared/constants';
-import {useCommandResult} from '@shared/hooks';
+import {useCommandResult, useOpenLink} from '@shared/hooks';
 import {useChannelsText} from '../locales';
 import {QrCode} from './QrCode';
 
@@ -53,6 +53,7 @@ function MetaSetup({channel}: {channel: Channel}) {
 
 function ChatSetup({chatId}: {chatId: string}) {
   const t = useChannelsText();
+  const openLink = useOpenLink();
   const pageUrl = chatPageUrl(useRuntime().publicUrl, useMembership().workspace.id, chatId);
   return (
     <>
@@ -67,7 +68,7 @@ function ChatSetup({chatId}: {chatId: string}) {
         <GroupRow
           icon="external-link"
           label={t('webchat.open')}
-          onPress={() => Linking.openURL(pageUrl)}
+          onPress={() => openLink(pageUrl)}
         />
       </Group>
     </>

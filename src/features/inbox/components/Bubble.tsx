@@ -6,6 +6,7 @@ import {elevation, radius, space} from '@shared/constants';
 import {useFormat} from '@shared/hooks';
 import {themedStyles} from '@shared/theme/theme';
 import {useInboxText} from '../locales';
+import {MessageText} from './message/MessageText';
 
 const progressIcons = {
   pending: 'clock',
@@ -31,28 +32,24 @@ export function Bubble({text, at, progress, author, remarks = [], below, childre
   const t = useInboxText();
   const styles = useStyles();
   const format = useFormat();
-  const quiet = progress ? 'onFill' : 'secondary';
+  const secondaryColor = progress ? 'onFill' : 'secondary';
   return (
-    <Stack gap="xs" style={progress ? styles.ours : styles.theirs}>
+    <Stack gap="xs" style={progress ? styles.outgoingRow : styles.incomingRow}>
       <View style={[styles.bubble, progress ? styles.outgoing : styles.incoming]}>
         {author ? (
-          <Text variant="tag" color={quiet}>
+          <Text variant="tag" color={secondaryColor}>
             {author}
           </Text>
         ) : null}
         {children}
-        {text ? (
-          <Text selectable color={progress ? 'onFill' : 'text'}>
-            {text}
-          </Text>
-        ) : null}
-        <Inline gap="xs" style={styles.stamp}>
-          <Text variant="meta" color={quiet}>
+        {text ? <MessageText text={text} color={progress ? 'onFill' : 'text'} /> : null}
+        <Inline gap="xs" style={styles.timestamp}>
+          <Text variant="meta" color={secondaryColor}>
             {[...remarks, format.time(at)].join(' · ')}
           </Text>
-          {progress && <Icon name={progressIcons[progress]} size={12} color={quiet} />}
+          {progress && <Icon name={progressIcons[progress]} size={12} color={secondaryColor} />}
           {progress && (
-            <Text variant="meta" color={quiet}>
+            <Text variant="meta" color={secondaryColor}>
               {t(`progress.${progress}`)}
             </Text>
           )}
@@ -66,8 +63,8 @@ export function Bubble({text, at, progress, author, remarks = [], below, childre
 const tail = 4;
 
 const useStyles = themedStyles(palette => ({
-  ours: {alignItems: 'flex-end'},
-  theirs: {alignItems: 'flex-start'},
+  outgoingRow: {alignItems: 'flex-end'},
+  incomingRow: {alignItems: 'flex-start'},
   bubble: {
     maxWidth: '80%',
     gap: 2,
@@ -77,5 +74,5 @@ const useStyles = themedStyles(palette => ({
   },
   outgoing: {borderBottomRightRadius: tail, backgroundColor: palette.primary},
   incoming: {borderBottomLeftRadius: tail, backgroundColor: palette.card, boxShadow: elevation.low},
-  stamp: {alignSelf: 'flex-end'},
+  timestamp: {alignSelf: 'flex-end'},
 }));

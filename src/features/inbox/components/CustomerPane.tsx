@@ -1,5 +1,6 @@
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {channelTypes} from '@domain/channels/channelTypes';
+import {spacedPhone} from '@domain/contacts/readPhone';
 import {contactLabel, type Contact} from '@domain/contacts/records';
 import {
   Avatar,
@@ -43,7 +44,7 @@ function Summary({contact}: {contact: Contact}) {
   const {names, company, phones, emails, address, tags, handles} = contact;
   const details: [Glyph, string[]][] = [
     ['briefcase', [company]],
-    ['phone', phones],
+    ['phone', phones.map(spacedPhone)],
     ['mail', emails],
     ['map-pin', [address]],
   ];

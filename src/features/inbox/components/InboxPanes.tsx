@@ -1,12 +1,15 @@
 import type {ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {deferred} from '@core/features/deferred';
 import {useMembership} from '@core/session/Membership';
 import {Blank, Header} from '@shared/components';
 import {themedStyles} from '@shared/theme/theme';
 import {useConversation} from '../hooks/useConversation';
 import {useInboxText} from '../locales';
 import {ConversationBody} from './ConversationBody';
-import {CustomerPane} from './CustomerPane';
+
+// Lazy-loaded to keep the phone number metadata out of the portal's initial bundle.
+const CustomerPane = deferred(async () => (await import('./CustomerPane')).CustomerPane);
 
 /** In points: below this, a third pane would leave the conversation narrower than a phone. */
 const threePaneWidth = 1240;

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import type {TextInputKeyPressEvent} from 'react-native';
+import {StyleSheet, type TextInputKeyPressEvent} from 'react-native';
 import {refusalText} from '@core/i18n/pooledText';
 import {canReplyPrivately, carrierOf} from '@domain/inbox/comments';
 import type {Conversation} from '@domain/inbox/conversation';
@@ -13,15 +13,12 @@ import {useTypingSignal} from '../hooks/usePresence';
 import {useInboxText} from '../locales';
 import {ToolsMenu} from './ComposerTools';
 
-const tallestInput = 132;
-
 export function ReplyInput({conversation, now}: {conversation: Conversation; now: Instant}) {
   const t = useInboxText();
   const draft = useDraft(conversation.id);
   const typing = useTypingSignal(conversation.id);
   const hasKeyboard = useIsWide();
-  const [contentHeight, setContentHeight] = useState(0);
-  // Only the agent changes this, so that words meant for one person never turn public by themselves.
+  // Never reset automatically: a draft written as a private reply must not be sent publicly.
   const [isPrivate, setIsPrivate] = useState(false);
   const refusal =
     isPrivate && !canReplyPrivately(conversation, now)
@@ -29,12 +26,12 @@ export function ReplyInput({conversation, now}: {conversation: Conversation; now
       : textTooLong(carrierOf(conversation, isPrivate), draft.text)?.details;
   const canSend = draft.text.trim() !== '' && !refusal;
 
-  function type(text: string) {
+  function updateDraft(text: string) {
     draft.setText(text);
     typing.set(text !== '');
   }
 
-  function send() {
+  function sendDraft() {
     draft.send(isPrivate ? {isPrivateReply: true} : {});
     typing.set(false);
   }
@@ -44,7 +41,7 @@ export function ReplyInput({conversation, now}: {conversation: Conversation; now
     if (hasKeyboard && key === 'Enter' && shiftKey === false && !isComposing) {
       event.preventDefault();
       if (canSend) {
-        send();
+        sendDraft();
       }
     }
   }
@@ -81,12 +78,9 @@ export function ReplyInput({conversation, now}: {conversation: Conversation; now
             aria-label={t('composer.label')}
             placeholder={t('composer.label')}
             value={draft.text}
-            onChangeText={type}
+            onChangeText={updateDraft}
             onKeyPress={sendOnEnter}
-            onContentSizeChange={event => setContentHeight(event.nativeEvent.contentSize.height)}
-            style={{
-              height: Math.min(tallestInput, Math.max(touchTarget, draft.text ? contentHeight : 0)),
-            }}
+            style={styles.input}
           />
         </Stack>
         <IconButton
@@ -94,9 +88,14 @@ export function ReplyInput({conversation, now}: {conversation: Conversation; now
           icon="send"
           label={t('composer.send')}
           disabled={!canSend}
-          onPress={send}
+          onPress={sendDraft}
         />
       </Inline>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // No fixed height: a multiline input grows with its content up to `maxHeight`.
+  input: {minHeight: touchTarget, maxHeight: 132},
+});

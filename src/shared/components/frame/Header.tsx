@@ -6,6 +6,7 @@ import {themedStyles, useIsWide} from '../../theme/theme';
 import {IconButton} from '../basics/IconButton';
 import {Inline, Stack} from '../basics/Stack';
 import {Text} from '../basics/Text';
+import {Touchable} from '../basics/Touchable';
 
 export interface HeaderProps {
   title: string;
@@ -14,6 +15,8 @@ export interface HeaderProps {
   leading?: ReactNode;
   /** Icon buttons at the end. */
   actions?: ReactNode;
+  /** Makes `leading` and the titles one button. */
+  onTitlePress?(): void;
 }
 
 export function Header({
@@ -21,15 +24,15 @@ export function Header({
   subtitle,
   leading,
   actions,
+  onTitlePress,
   onBack,
 }: HeaderProps & {onBack?(): void}) {
   const t = useCommonText();
   const styles = useStyles();
   const isCentred = !useIsWide() && !onBack && !leading;
-  return (
-    <Inline style={[styles.header, !onBack && !isCentred && styles.withoutBack]}>
-      {onBack && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
-      {isCentred ? <View style={styles.side} /> : leading}
+  const titleContent = (
+    <>
+      {leading}
       <Stack grow={!isCentred} gap="none" style={styles.titles}>
         <Text variant={subtitle ? 'cardTitle' : 'header'} role="heading" numberOfLines={1}>
           {title}
@@ -40,6 +43,19 @@ export function Header({
           </Text>
         ) : null}
       </Stack>
+    </>
+  );
+  return (
+    <Inline style={[styles.header, !onBack && !isCentred && styles.withoutBack]}>
+      {onBack && <IconButton icon="arrow-left" label={t('back')} onPress={onBack} />}
+      {isCentred && <View style={styles.side} />}
+      {onTitlePress ? (
+        <Touchable onPress={onTitlePress} style={styles.titleButton}>
+          {titleContent}
+        </Touchable>
+      ) : (
+        titleContent
+      )}
       <View style={[styles.actions, isCentred && styles.side]}>{actions}</View>
     </Inline>
   );
@@ -54,6 +70,13 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   side: {flex: 1, justifyContent: 'flex-end'},
+  titleButton: {
+    flex: 1,
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   titles: {flexShrink: 1},
   withoutBack: {paddingLeft: space.lg},
   actions: {minHeight: touchTarget, flexDirection: 'row', alignItems: 'center'},

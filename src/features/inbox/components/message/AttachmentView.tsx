@@ -1,10 +1,9 @@
-import {Linking} from 'react-native';
 import {useFileUrl} from '@core/files/useFileUrl';
 import {useDevice} from '@core/runtime/Runtime';
 import {filePurposes} from '@domain/files/records';
 import {retryMessage} from '@domain/inbox/commands';
 import type {Attachment} from '@domain/inbox/message';
-import {useAction, useCommandAction} from '@shared/hooks';
+import {useAction, useCommandAction, useOpenLink} from '@shared/hooks';
 import {useInboxText} from '../../locales';
 import {AudioPlayer} from './AudioPlayer';
 import {MessagePhoto} from './MessagePhoto';
@@ -29,13 +28,14 @@ export function AttachmentView({
   const {kind, fileId, name, mimeType, problem} = attachment;
   const url = useFileUrl(fileId) ?? attachment.url;
   const save = useAction(useDevice().shareFile);
+  const openLink = useOpenLink();
   const retry = useCommandAction(retryMessage);
-  const look = {icon: icons[kind], title: (kind === 'document' && name) || t(`kind.${kind}`)};
+  const panelProps = {icon: icons[kind], title: (kind === 'document' && name) || t(`kind.${kind}`)};
 
   if (!fileId && !url) {
     return (
       <Panel
-        {...look}
+        {...panelProps}
         lines={[
           t(`media.${problem ?? 'downloading'}`, {limit: filePurposes.received.mostMegabytes}),
         ]}
@@ -56,11 +56,9 @@ export function AttachmentView({
   const isSaved = kind === 'document' && fileId;
   return (
     <Panel
-      {...look}
+      {...panelProps}
       lines={isSaved ? [t('media.save')] : []}
-      onPress={
-        url ? () => (isSaved ? save.run({url, name, mimeType}) : Linking.openURL(url)) : undefined
-      }
+      onPress={url ? () => (isSaved ? save.run({url, name, mimeType}) : openLink(url)) : undefined}
     />
   );
 }

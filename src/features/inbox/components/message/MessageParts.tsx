@@ -1,10 +1,9 @@
-import {Linking} from 'react-native';
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {previewOf, type Message, type Place} from '@domain/inbox/message';
 import {Text} from '@shared/components';
 import {useInboxText} from '../../locales';
 import {AttachmentView} from './AttachmentView';
-import {Panel} from './Panel';
+import {LinkPanel, Panel} from './Panel';
 
 const publicationIcons = {
   post: 'message-square',
@@ -13,7 +12,7 @@ const publicationIcons = {
   link: 'link',
 } as const;
 
-const mapUrl = ({lat, lng}: Place) =>
+const getMapUrl = ({lat, lng}: Place) =>
   `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;
 
 /** Everything in a message but its text. */
@@ -31,27 +30,27 @@ export function MessageParts({message}: {message: Message}) {
     unsupported,
     deletedAt,
   } = message;
-  const quiet = direction === 'in' ? 'secondary' : 'onFill';
+  const secondaryColor = direction === 'in' ? 'secondary' : 'onFill';
   return (
     <>
       {quotedId ? <Quoted messageId={quotedId} /> : null}
       {about && (
-        <Panel
+        <LinkPanel
           icon={publicationIcons[about.kind]}
           title={t(`kind.${about.kind}`)}
           lines={[about.text || (about.kind === 'link' ? about.url : '')]}
-          onPress={about.url ? () => Linking.openURL(about.url) : undefined}
+          url={about.url}
         />
       )}
       {attachments?.map((attachment, index) => (
         <AttachmentView key={index} messageId={id} attachment={attachment} />
       ))}
       {place && (
-        <Panel
+        <LinkPanel
           icon="map-pin"
           title={place.name || t('kind.place')}
           lines={[place.address || `${place.lat}, ${place.lng}`]}
-          onPress={() => Linking.openURL(mapUrl(place))}
+          url={getMapUrl(place)}
         />
       )}
       {contactCards?.map(({name, phones}, index) => (
@@ -65,9 +64,11 @@ export function MessageParts({message}: {message: Message}) {
         />
       )}
       {unsupported && (
-        <Text color={quiet}>{t(direction === 'in' ? 'unsupportedHint' : 'kind.unsupported')}</Text>
+        <Text color={secondaryColor}>
+          {t(direction === 'in' ? 'unsupportedHint' : 'kind.unsupported')}
+        </Text>
       )}
-      {deletedAt !== undefined && <Text color={quiet}>{t('kind.deleted')}</Text>}
+      {deletedAt !== undefined && <Text color={secondaryColor}>{t('kind.deleted')}</Text>}
     </>
   );
 }

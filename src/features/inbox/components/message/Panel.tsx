@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {Icon, Inline, Stack, Text, Touchable, type Glyph} from '@shared/components';
 import {radius, space, touchTarget} from '@shared/constants';
+import {useOpenLink} from '@shared/hooks';
 import {themedStyles} from '@shared/theme/theme';
 
 /** In points: the width of whatever sits inside a bubble beside its text. */
@@ -47,6 +48,12 @@ export function Panel({icon, title, lines = [], onPress}: Props) {
       </Inline>
     </Inset>
   );
+}
+
+/** A `Panel` that opens `url`. With an empty `url` it is not pressable. */
+export function LinkPanel({url, ...panelProps}: Omit<Props, 'onPress'> & {url: string}) {
+  const openLink = useOpenLink();
+  return <Panel {...panelProps} onPress={url ? () => openLink(url) : undefined} />;
 }
 
 const useStyles = themedStyles(palette => ({
