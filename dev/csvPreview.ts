@@ -7,7 +7,7 @@ import {isSupportedCountry} from 'libphonenumber-js';
 import {previewProducts} from '@domain/catalogue/productImport';
 import {contactFormat} from '@domain/contacts/csv/contactFormat';
 import type {ContactContext} from '@domain/contacts/csv/readDetails';
-import {fieldIdFor, fieldTypes, type CustomField} from '@domain/contacts/customFields';
+import {createFieldId, fieldTypes, type CustomField} from '@domain/contacts/customFields';
 import {previewFile} from '@domain/imports/ImportFormat';
 import {Refusal} from '@domain/kernel/Refusal';
 import {prospectFormat} from '@domain/prospects/prospectFormat';
@@ -28,13 +28,13 @@ const previews = new Map<string, (bytes: Buffer, context: ContactContext) => Pro
 
 const usage = `Usage: npm run -s csv:preview -- ${[...previews.keys()].join('|')} FILE [--country PE] [--field NAME:text|number|date]…`;
 
-function customField(option: string): CustomField {
+function parseFieldOption(option: string): CustomField {
   const [name = '', typeName = 'text'] = option.split(':');
   const type = fieldTypes.find(each => each === typeName);
   if (!type) {
     throw new Error(usage);
   }
-  return {id: fieldIdFor(name, []), name, type, choices: []};
+  return {id: createFieldId(name, []), name, type, choices: []};
 }
 
 async function preview() {
@@ -54,7 +54,7 @@ async function preview() {
   // npm runs scripts from the project's root, and says in INIT_CWD where it was called.
   return read(readFileSync(resolve(process.env.INIT_CWD ?? '', file)), {
     country,
-    fields: values.field.map(customField),
+    fields: values.field.map(parseFieldOption),
   });
 }
 

@@ -29,13 +29,13 @@ export const builtInVariables = [
 /** `constructor` is the one lower-case key that every object inherits. */
 const reservedIds = [...builtInVariables, 'constructor'];
 
-/** `Talla de poncho` becomes `talla_de_poncho`, with a number if that is taken. */
-export function fieldIdFor(name: string, existing: readonly CustomField[]): string {
+/** `Talla de poncho` becomes `talla_de_poncho`, with a numeric suffix if that is in `usedIds`. */
+export function createFieldId(name: string, usedIds: readonly string[]): string {
   const base = (fold(name).match(/[a-z][a-z0-9]*/g) ?? ['field']).join('_');
-  const taken = [...reservedIds, ...existing.map(field => field.id)];
+  const unavailableIds = [...reservedIds, ...usedIds];
   let id = base;
-  for (let count = 2; taken.includes(id); count++) {
-    id = `${base}_${count}`;
+  for (let suffix = 2; unavailableIds.includes(id); suffix++) {
+    id = `${base}_${suffix}`;
   }
   return id;
 }

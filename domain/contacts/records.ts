@@ -33,6 +33,8 @@ export interface Contact extends Identifiers {
   lng: number | null;
   /** The place is only the centre of their city. */
   isApproximate?: boolean;
+  /** Set from its deletion until a job has removed its records, and then the contact itself. */
+  isDeleting?: boolean;
   createdAt: Instant;
   sortName: string;
   matchKeys: string[];
@@ -69,12 +71,42 @@ export const blankContact = (
   createdAt,
 });
 
-/** Empty for someone known only by a handle. */
+/** Empty for a contact that has only a handle. */
 export const contactLabel = ({
   names,
+  company,
   phones,
   emails,
-}: Pick<Contact, 'names' | 'phones' | 'emails'>) => names || phones[0] || emails[0] || '';
+}: Pick<Contact, 'names' | 'company' | 'phones' | 'emails'>) =>
+  names || company || phones[0] || emails[0] || '';
+
+/** Up to 20 characters without a space, at least one of them a digit. */
+const codePattern = /^(?=.*\d)\S{1,20}$/;
+const isoDatePattern = /^\d{4}-\d\d-\d\d$/;
+
+/** Custom values such as a tax id or a customer code. Sorted, because a map has no stable order. */
+const getCustomCodes = ({customFields}: Contact) =>
+  Object.values(customFields)
+    .filter(value => typeof value === 'string')
+    .filter(text => codePattern.test(text) && !isoDatePattern.test(text))
+    .sort();
+
+function deriveKeys(contact: Contact): Partial<Contact> {
+  if (contact.isDeleting) {
+    // Without these fields, no list, search, segment or incoming message finds the contact.
+    return {sortName: undefined, matchKeys: [], searchKeys: [], segmentIds: []};
+  }
+  const {names, emails, company, tags, phones} = contact;
+  return {
+    sortName: fold(contactLabel(contact)),
+    matchKeys: matchKeysOf(contact),
+    searchKeys: searchKeysOf({
+      texts: [names, ...emails, company, ...tags],
+      codes: getCustomCodes(contact),
+      phones,
+    }),
+  };
+}
 
 export const contactCollections = {
   contacts: defineCollection<Contact, Derived>({
@@ -91,18 +123,12 @@ export const contactCollections = {
         'segmentIds',
         'distinctFrom',
         'isApproximate',
+        'isDeleting',
         'bouncedEmails',
         'createdAt',
       ],
     },
-    derive: contact => ({
-      sortName: fold(contactLabel(contact)),
-      matchKeys: matchKeysOf(contact),
-      searchKeys: searchKeysOf({
-        texts: [contact.names, ...contact.emails, contact.company, ...contact.tags],
-        phones: contact.phones,
-      }),
-    }),
+    derive: deriveKeys,
     indexes: [
       ['[]searchKeys', 'sortName'],
       ['[]segmentIds', 'sortName'],

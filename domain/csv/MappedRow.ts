@@ -44,6 +44,8 @@ const dates: Notation<DateOrder> = {
   ambiguous: cellReasons.ambiguousDate,
 };
 
+const getIndexKey = (columnIndex: number) => `#${columnIndex}`;
+
 /** A table whose cells are asked for by column key. It collects what is wrong with its rows. */
 export class MappedTable {
   readonly problems: RowProblem[] = [];
@@ -58,6 +60,7 @@ export class MappedTable {
   ) {
     this.headers = headers;
     this.positions = groupBy(headers.keys(), index => choices.mapping[index]);
+    headers.forEach((_, index) => this.positions.set(getIndexKey(index), [index]));
     for (const source of rows) {
       const row = new MappedRow(this, source);
       if (source.cells.slice(headers.length).some(Boolean)) {
@@ -98,6 +101,11 @@ export class MappedRow {
         text: this.source.cells[index] ?? '',
       }))
       .filter(({text}) => text !== '');
+  }
+
+  /** For each column that is mapped to `key`, a key that selects that column alone. */
+  getColumnKeys(key: string): string[] {
+    return (this.table.positions.get(key) ?? []).map(getIndexKey);
   }
 
   texts(key: string): string[] {

@@ -59,6 +59,28 @@ test('an ambiguous date is settled by its column or by a choice, and otherwise n
   ).toEqual({birthday: '1990-03-04'});
 });
 
+test('an ambiguous date is reported for a field that the import will create', () => {
+  const {problems} = readItems(Buffer.from('Name,First,Last\nAna,25/04/2026,03/04/2026'), format, {
+    mapping: ['names', 'newDateField', 'newDateField'],
+  });
+  expect(problems).toMatchObject([{row: 2, reason: {asks: 'dateOrder'}}]);
+});
+
+test('the headers of a business customer list are recognised', () => {
+  expect(read('Persona de contacto;Dirección fiscal\nAna Ruiz;Av. Iquitos 100').rows).toMatchObject(
+    [{names: 'Ana Ruiz', address: 'Av. Iquitos 100'}],
+  );
+});
+
+test('a custom field named like a built-in column does not replace it', () => {
+  const phoneField = {id: 'phone', name: 'Phone', type: 'text', choices: []};
+  const {rows} = previewFile(
+    Buffer.from('Name,Phone,Phone (custom)\nAna,987000201,Android'),
+    contactFormat({country: 'PE', fields: [phoneField]}),
+  );
+  expect(rows).toMatchObject([{phones: ['+51987000201'], customFields: {phone: 'Android'}}]);
+});
+
 test('rows that share a phone become one contact, and the later row is reported', () => {
   expect(
     read('Name,Phone,Email,Opt-in\nAna,987000201,,yes\nAnita,+51 987 000 201,ana@example.com,no'),

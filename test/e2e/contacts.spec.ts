@@ -75,7 +75,7 @@ test.describe('contacts', {tag: '@contacts'}, () => {
     await app.sees(/Save As › CSV UTF-8/);
     await pickFile(app, Buffer.from(file));
     await app.row('Talla').click();
-    await app.choose('New custom field');
+    await app.choose('New text field');
     await app.press('Import 1 record');
     await app.sees('Finished');
     await app.sees('This row has no name, phone or email.');

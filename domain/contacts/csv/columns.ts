@@ -1,5 +1,5 @@
 import {headersLike, plainHeader, type Column} from '../../csv/columns';
-import type {CustomField} from '../customFields';
+import type {CustomField, FieldType} from '../customFields';
 
 const numbered = '( \\d+)?';
 const phoneWords =
@@ -30,8 +30,12 @@ const repeating = (...definition: Parameters<typeof column>): Column => ({
   repeats: true,
 });
 
-/** A column that becomes a text field, named after its header, when the import starts. */
-export const newFieldKey = 'newField';
+/** Each becomes a custom field of its `type`, named after its header, when the import starts. */
+export const newFieldColumns: readonly (Column & {type: FieldType})[] = [
+  {...repeating('newField', 'New text field', 'Nuevo campo de texto', '.+\\scustom'), type: 'text'},
+  {...repeating('newNumberField', 'New number field', 'Nuevo campo numérico'), type: 'number'},
+  {...repeating('newDateField', 'New date field', 'Nuevo campo de fecha'), type: 'date'},
+];
 
 /** Exports end a custom field's header with this, so that another workspace is offered to add it. */
 export const customMark = ' (custom)';
@@ -42,7 +46,7 @@ export const builtInColumns: readonly Column[] = [
     'Name',
     'Nombre',
     '((full|display|contact|customer|client) )?names?',
-    'contact|customer|client|contac?to|cliente',
+    'contact( person)?|customer|client|((persona|pessoa) de )?contac?to|cliente',
     '(nombres?|nome)( completos?| (de|del|do) (contac?to|cliente)| y apellidos?| e sobrenome)?',
     'apellidos? y nombres?',
   ),
@@ -86,7 +90,7 @@ export const builtInColumns: readonly Column[] = [
     'Address',
     'Dirección',
     `${whose}(address \\d )?(${addressParts})( (address|line|code|region))?${numbered}`,
-    `(direccion|domicilio|calle|endereco|rua|logradouro)${numbered}`,
+    `(direccion|domicilio|calle|endereco|rua|logradouro)( (fiscal|legal|comercial|principal|de (entrega|envio)))?${numbered}`,
     'ciudad|cidade|distrito|barrio|bairro|colonia|comuna|localidad|municipio|provincia|uf|codigo postal|cep|pais',
   ),
   repeating(
@@ -128,14 +132,21 @@ export const builtInColumns: readonly Column[] = [
   column('leadScore', 'Lead score', 'Puntaje'),
   column('handles', 'Channel IDs', 'ID en canales'),
   column('id', 'Hilanda ID', 'ID de Hilanda'),
-  repeating(newFieldKey, 'New custom field', 'Nuevo campo personalizado', '.+\\scustom'),
 ];
 
 export const columnKeyOf = ({id}: CustomField) => `custom.${id}`;
 
+const builtInLabels = builtInColumns.flatMap(({label}) => Object.values(label).map(plainHeader));
+
+/** A field named like a built-in column is labelled with `customMark`, so that it does not replace it. */
+function createFieldColumn(field: CustomField): Column {
+  const markedName = field.name + customMark;
+  const label = builtInLabels.includes(plainHeader(field.name)) ? markedName : field.name;
+  return column(columnKeyOf(field), label, label, plainHeader(markedName));
+}
+
 export const contactColumns = (fields: readonly CustomField[]): Column[] => [
-  ...fields.map(field =>
-    column(columnKeyOf(field), field.name, field.name, plainHeader(field.name + customMark)),
-  ),
+  ...fields.map(createFieldColumn),
+  ...newFieldColumns,
   ...builtInColumns,
 ];

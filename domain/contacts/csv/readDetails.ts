@@ -6,7 +6,7 @@ import {choiceNamed, type CustomField} from '../customFields';
 import {distinctPhones, handlesFrom, tagsIn, type ContactDetails} from '../details';
 import * as limits from '../limits';
 import {readPhone} from '../readPhone';
-import {columnKeyOf} from './columns';
+import {columnKeyOf, newFieldColumns} from './columns';
 import {readOptOuts} from './readConsent';
 import {contactReasons} from './reasons';
 
@@ -114,8 +114,11 @@ function readPlace(row: MappedRow) {
   return {lat: null, lng: null};
 }
 
-function readCustomValue(row: MappedRow, field: CustomField): string | number | null {
-  const key = columnKeyOf(field);
+function readCustomValue(
+  row: MappedRow,
+  key: string,
+  field: Omit<CustomField, 'id'>,
+): string | number | null {
   const text = row.text(key);
   switch (field.type) {
     case 'text':
@@ -136,13 +139,22 @@ function readCustomValue(row: MappedRow, field: CustomField): string | number | 
   }
 }
 
+/** Fields that the import will create are validated too, so that the preview reports their problems. */
+function validateNewFields(row: MappedRow) {
+  for (const {key, type} of newFieldColumns) {
+    for (const columnKey of row.getColumnKeys(key)) {
+      readCustomValue(row, columnKey, {name: '', type, choices: []});
+    }
+  }
+}
+
 function readScore(row: MappedRow) {
   return Math.min(100, Math.max(0, Math.round(Number(row.decimal('leadScore')))));
 }
 
 /**
- * A value that cannot be read is reported and left out. When that leaves no phone or email, the
- * row gives null: stored by name alone, it would be doubled once the file was mended.
+ * Reports and omits invalid values. Returns null when that leaves no phone or email: a contact stored
+ * by name alone would be duplicated by an import of the corrected file.
  */
 export function readDetails(
   row: MappedRow,
@@ -153,6 +165,7 @@ export function readDetails(
   if (row.hasProblems && phones.length + emails.length === 0) {
     return null;
   }
+  validateNewFields(row);
   // Google marks its own groups, such as "* myContacts", with an asterisk.
   const tags = tagsIn(row.texts('tags')).filter(
     tag => !tag.startsWith('* ') && row.within(tag, limits.longestTag),
@@ -167,7 +180,7 @@ export function readDetails(
     optOuts: readOptOuts(row),
     customFields: Object.fromEntries(
       fields.flatMap(field => {
-        const value = readCustomValue(row, field);
+        const value = readCustomValue(row, columnKeyOf(field), field);
         return value === null ? [] : [[field.id, value]];
       }),
     ),

@@ -63,7 +63,7 @@ test('a new name and a corrected number reach the conversation', async () => {
 });
 
 test('merging keeps every identity, record and opt-out, and later messages follow', async () => {
-  const {business, whatsapp, contactId: mergedId} = await shopWithLongChat();
+  const {backend, business, whatsapp, contactId: mergedId} = await shopWithLongChat();
   await whatsapp.write(rosa, 'STOP');
   const kept = await addContact(business, {
     names: 'rosa.quispe',
@@ -76,6 +76,7 @@ test('merging keeps every identity, record and opt-out, and later messages follo
 
   await business.run(mergeContacts, {keptId: kept.id, mergedId, prefersMerged: true});
   await whatsapp.write(rosa, 'Still me');
+  await backend.settle();
   expect(await business.list('contacts')).toMatchObject([
     {
       id: kept.id,
@@ -97,12 +98,65 @@ test('namesakes who are kept apart are not suggested again', async () => {
 });
 
 test("deleting takes all of the contact's records and nobody else's", async () => {
-  const {business, whatsapp, contactId} = await shopWithLongChat();
+  const {backend, business, whatsapp, contactId} = await shopWithLongChat();
   await whatsapp.write(hugo, 'Hi');
   await business.run(deleteContact, {contactId});
+  await backend.settle();
   expect(await business.list('contacts')).toMatchObject([{names: hugo.name}]);
   expect(await business.list('conversations')).toMatchObject([{contactName: hugo.name}]);
   expect(await business.list('messages')).toMatchObject([{text: 'Hi'}]);
+});
+
+describe('before the deletion job has run', () => {
+  async function startDeletion() {
+    const shop = await testShop();
+    await shop.whatsapp.write(rosa, 'Hello');
+    const [{id: contactId}] = await shop.business.list('contacts');
+    await shop.business.run(deleteContact, {contactId});
+    return {...shop, contactId};
+  }
+
+  test('the contact and its conversation are no longer listed', async () => {
+    const {business} = await startDeletion();
+    expect(await business.list('contacts', {orderBy: 'sortName'})).toEqual([]);
+    expect(await business.list('conversations')).toEqual([]);
+  });
+
+  test('a new message from the customer creates a contact that survives the job', async () => {
+    const {backend, business, whatsapp} = await startDeletion();
+    await whatsapp.write(rosa, 'Hello again');
+    await backend.settle();
+    expect(await business.list('contacts')).toMatchObject([{names: rosa.name}]);
+    expect(await business.list('messages')).toMatchObject([{text: 'Hello again'}]);
+  });
+
+  test('a merge into the contact is refused', async () => {
+    const {business, contactId} = await startDeletion();
+    const {id: mergedId} = await addContact(business);
+    const refusal = await refusalOf(business.run(mergeContacts, {keptId: contactId, mergedId}));
+    expect(refusal.code).toBe('not-found');
+  });
+});
+
+test('the audit log attributes a deletion to the member who requested it', async () => {
+  const {backend, business} = await testShop();
+  const {id: contactId} = await addContact(business);
+  await business.run(deleteContact, {contactId});
+  await backend.settle();
+  const entries = await business.list('auditEntries', {where: {entity: 'contacts'}});
+  expect(entries.filter(({action}) => action !== 'create')).toMatchObject([
+    {action: 'delete', uid: business.uid},
+  ]);
+});
+
+test('a field that is recreated right after its deletion inherits no values', async () => {
+  const {backend, business} = await testShop();
+  const {fieldId} = await business.run(saveCustomField, {name: 'Last order', type: 'text'});
+  const {id} = await addContact(business, {customFields: {[fieldId]: 'in May'}});
+  await business.run(deleteCustomField, {fieldId});
+  await business.run(saveCustomField, {name: 'Last order', type: 'date'});
+  await backend.settle();
+  expect((await business.get('contacts', id)).customFields).toEqual({});
 });
 
 test('a segment follows its rules and its contacts, and guards the field that it uses', async () => {

@@ -50,6 +50,32 @@ test('a matching row fills in without erasing, and the same file again changes n
   ).toBe('not-found');
 });
 
+test('columns become number and date fields', async () => {
+  const shop = await testShop();
+  await imported(shop, 'Name;Credit;Last order\nAna;S/ 1,500.00;25/03/2026', {
+    mapping: ['names', 'newNumberField', 'newDateField'],
+  });
+  expect(await shop.business.list('contacts')).toMatchObject([
+    {customFields: {credit: 1500, last_order: '2026-03-25'}},
+  ]);
+});
+
+test('two columns with the same header become two fields', async () => {
+  const shop = await testShop();
+  await imported(shop, 'Name,Note,Note\nAna,first,second', {
+    mapping: ['names', 'newField', 'newField'],
+  });
+  const [{customFields}] = await shop.business.list('contacts');
+  expect(Object.values(customFields).sort()).toEqual(['first', 'second']);
+});
+
+test('a mobile number is stored before a landline, because WhatsApp uses the first', async () => {
+  const shop = await testShop();
+  await imported(shop, 'Nombre,Teléfono fijo,Celular\nAna,01 3240000,987000201');
+  const [{phones}] = await shop.business.list('contacts');
+  expect(phones).toEqual(['+51987000201', '+5113240000']);
+});
+
 test('an interrupted import goes on where it stopped', async () => {
   const shop = await testShop();
   const rows = Array.from({length: 300}, (_, index) => `Person ${index},${987000000 + index}`);

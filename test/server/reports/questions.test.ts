@@ -49,6 +49,21 @@ test('a question, its follow-ups and the export agree', async () => {
   expect(await (await fetch(url)).text()).toContain('Revenue,,150.35,,PEN,2027-03-01,2027-03-31');
 });
 
+test('a follow-up builds on the last question that had an answer', async () => {
+  const {ask} = await selling();
+  await ask('How much did we sell this month?');
+  await ask('Will it rain?');
+  expect((await ask('And by Diego?')).figure).toMatchObject({metric: 'revenue', value: 5025});
+});
+
+test('a name does not select an agent whose name only contains its letters', async () => {
+  const {ask} = await selling();
+  expect((await ask('How much did Azar sell this month?')).figure).toMatchObject({
+    value: null,
+    filter: {label: 'Azar'},
+  });
+});
+
 test('suggested questions work without a model, and typed ones say that it is missing', async () => {
   const {ask} = await selling({settings: {AI_URL: ''}});
   expect((await ask('Sales?', 'revenue')).figure.value).toBe(15035);

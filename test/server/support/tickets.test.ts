@@ -145,3 +145,16 @@ test("an incident's update reaches each customer once, says whom it missed, and 
     'forbidden',
   );
 });
+
+test("an incident's update skips an email address that has bounced", async () => {
+  const {backend, business} = await testShop();
+  const {id: contactId} = await addContact(business, {
+    emails: ['old@example.test', 'new@example.test'],
+    bouncedEmails: ['old@example.test'],
+  });
+  const {ticketId} = await business.run(createTicket, {contactId, subject: 'Late'});
+  const {incidentId} = await business.run(createIncident, {name: 'Courier delay', ticketId});
+  await business.run(sendIncidentUpdate, {incidentId, text: 'It arrives tomorrow'});
+  await backend.settle();
+  expect(await backend.standIns.mailTo('new@example.test')).toHaveLength(1);
+});

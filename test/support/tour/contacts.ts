@@ -1,13 +1,11 @@
 import * as commands from '@domain/contacts/commands';
 import * as prospects from '@domain/prospects/commands';
 import {countMatches, countSegment, deleteSegment, saveSegment} from '@domain/segments/commands';
-import {enqueue} from '@server/core/jobs/defineJob';
-import {deleteContactJob} from '@server/features/contacts/deleteContact';
 import {tourImport} from './imports';
 import type {Tour} from './Tour';
 
-async function records(tour: Tour) {
-  const {business, whatsapp} = tour.sample;
+async function tourContactRecords(tour: Tour) {
+  const {whatsapp} = tour.sample;
   const {fieldId} = await tour.run(commands.saveCustomField, {
     name: 'Fibre',
     type: 'choice',
@@ -47,8 +45,7 @@ async function records(tour: Tour) {
   await tour.run(commands.deleteCustomField, {fieldId});
   await tour.runFirstSlice();
   await tour.run(commands.deleteContact, {contactId});
-  // As when a deletion's worker has died.
-  await business.write(unit => enqueue(unit, deleteContactJob, {contactId: stranger.contactId}));
+  await tour.runJobs();
 }
 
 async function segments(tour: Tour) {
@@ -76,7 +73,7 @@ async function prospector(tour: Tour) {
 }
 
 export async function tourContacts(tour: Tour) {
-  await records(tour);
+  await tourContactRecords(tour);
   await tourImport(
     tour,
     commands.contactImport,

@@ -14,14 +14,7 @@ export const contactCommands = [
 
   handle(commands.deleteContact, (unit, {contactId}) => deleteContact(unit, contactId)),
 
-  handle(commands.mergeContacts, async (unit, {keptId, mergedId, prefersMerged}) => {
-    const {contacts} = unit.store;
-    const [kept, merged] = await Promise.all([
-      contacts.require(keptId),
-      contacts.require(mergedId),
-    ]);
-    await mergeContacts(unit, kept, merged, prefersMerged);
-  }),
+  handle(commands.mergeContacts, mergeContacts),
 
   handle(commands.setMarketingConsent, async (unit, {contactId, channel, isAllowed}) =>
     setConsent(unit, await unit.store.contacts.require(contactId), channel, isAllowed),

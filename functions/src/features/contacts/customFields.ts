@@ -1,6 +1,6 @@
 import * as commands from '@domain/contacts/commands';
-import {columnKeyOf, customMark, newFieldKey} from '@domain/contacts/csv/columns';
-import {fieldIdFor, type CustomField} from '@domain/contacts/customFields';
+import {columnKeyOf, customMark, newFieldColumns} from '@domain/contacts/csv/columns';
+import {createFieldId, type CustomField, type FieldType} from '@domain/contacts/customFields';
 import {longestFieldName, mostCustomFields} from '@domain/contacts/limits';
 import type {Mapping} from '@domain/csv/columns';
 import {Refusal} from '@domain/kernel/Refusal';
@@ -8,45 +8,66 @@ import {fold} from '@domain/search/searchKeys';
 import {handle} from '@server/core/commands/handle';
 import {enqueue} from '@server/core/jobs/defineJob';
 import type {Unit} from '@server/core/store/Unit';
+import {setInUse} from '@server/core/store/workspaceUses';
 import {contactSweep} from './contactSweep';
 
 const fieldNamed = (fields: readonly CustomField[], name: string) =>
   fields.find(field => fold(field.name) === fold(name));
 
+/**
+ * Prefixes a deleted field's id in `workspace.uses` until its values are cleared. A new field that
+ * took the id before then would inherit them, whatever their type.
+ */
+const clearingPrefix = 'clearing-field:';
+
 function createField(
-  {store}: Unit,
+  {store, workspace}: Unit,
   existing: readonly CustomField[],
   field: Omit<CustomField, 'id'>,
 ) {
   if (existing.length >= mostCustomFields) {
     throw new Refusal('too-many-fields', {values: {limit: mostCustomFields}});
   }
-  return store.contactFields.create({...field, id: fieldIdFor(field.name, existing)});
+  const clearingIds = workspace.uses
+    .filter(entry => entry.startsWith(clearingPrefix))
+    .map(entry => entry.slice(clearingPrefix.length));
+  const usedIds = [...existing.map(({id}) => id), ...clearingIds];
+  return store.contactFields.create({...field, id: createFieldId(field.name, usedIds)});
 }
 
-/** The field with this name, which is made as a text field if there is none. */
-export const ensureField = (unit: Unit, existing: readonly CustomField[], name: string) =>
-  fieldNamed(existing, name) ?? createField(unit, existing, {name, type: 'text', choices: []});
+/** Returns the field named `name`, and creates it with `type` if there is none. */
+export const ensureField = (
+  unit: Unit,
+  existing: readonly CustomField[],
+  name: string,
+  type: FieldType,
+) => fieldNamed(existing, name) ?? createField(unit, existing, {name, type, choices: []});
 
-/** Gives each column that was mapped to a new field a real one. */
+/** Creates a field for each column that is mapped to a new one, and returns the final mapping. */
 export async function createMappedFields(
   unit: Unit,
   headers: readonly string[],
   mapping: Mapping,
 ): Promise<Mapping> {
-  const fields = new Set(
-    mapping.includes(newFieldKey) ? await unit.store.contactFields.find() : [],
-  );
+  const fields = new Set(await unit.store.contactFields.find());
+  const names = headers.map(header => header.replace(customMark, '').slice(0, longestFieldName));
   return mapping.map((key, index) => {
-    if (key !== newFieldKey) {
+    const type = newFieldColumns.find(column => column.key === key)?.type;
+    if (!type) {
       return key;
     }
-    const name =
-      headers[index]?.replace(customMark, '').slice(0, longestFieldName) || `#${index + 1}`;
-    const field = ensureField(unit, [...fields], name);
+    const field = ensureField(unit, [...fields], getUniqueName(names, index), type);
     fields.add(field);
     return columnKeyOf(field);
   });
+}
+
+/** An empty or repeated name gets its column number, so that no two columns share a field. */
+function getUniqueName(names: readonly string[], index: number): string {
+  const name = names[index] ?? '';
+  const isUsable = name !== '' && names.map(fold).indexOf(fold(name)) === index;
+  const suffix = ` #${index + 1}`;
+  return isUsable ? name : (name.slice(0, longestFieldName - suffix.length) + suffix).trim();
 }
 
 export const saveCustomField = handle(
@@ -80,10 +101,15 @@ export const clearFieldJob = contactSweep<string>({
       store.contacts.update(contact, {customFields});
     }
   },
+  finish: (unit, fieldId) => setInUse(unit, clearingPrefix + fieldId, false),
 });
 
 export const deleteCustomField = handle(commands.deleteCustomField, async (unit, {fieldId}) => {
   const {contactFields} = unit.store;
-  contactFields.remove(await contactFields.require(fieldId));
+  const [field] = await Promise.all([
+    contactFields.require(fieldId),
+    setInUse(unit, clearingPrefix + fieldId, true),
+  ]);
+  contactFields.remove(field);
   enqueue(unit, clearFieldJob, {subject: fieldId});
 });

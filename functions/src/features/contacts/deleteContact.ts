@@ -1,35 +1,51 @@
-import {minutes} from '@domain/time/durations';
-import {defineJob, schedule, unschedule, type JobDefinition} from '@server/core/jobs/defineJob';
-import type {Scope, Unit} from '@server/core/store/Unit';
-import {firstSlices} from './belongings';
+import {defineJob, enqueue, type JobDefinition} from '@server/core/jobs/defineJob';
+import type {Unit} from '@server/core/store/Unit';
+import {
+  allCollections,
+  attributeToMember,
+  messagingCollections,
+  readFirstPages,
+  type RecordPage,
+} from './contactRecords';
 
-const goOn = (scope: Scope, contactId: string) =>
-  scope.transact(unit => deleteContact(unit, contactId));
-
-export const deleteContactJob: JobDefinition<{contactId: string}> = defineJob({
-  kind: 'contacts.delete',
-  run: (scope, {contactId}) => goOn(scope, contactId),
-});
+function removeRecords(pages: RecordPage[]) {
+  pages.forEach(({table, rows}) => rows.forEach(row => table.remove(row)));
+}
 
 /**
- * Deletes a slice of the contact's records, and goes on after the commit. The contact goes last:
- * a customer who writes again gets the same id, and must find nothing left under it.
+ * Removes one page of each collection per run, and the contact last: a customer who writes again
+ * afterwards gets the same id, which must have no records left.
  */
+export const deleteContactJob: JobDefinition<{contactId: string; uid?: string}> = defineJob({
+  kind: 'contacts.delete',
+  run: (scope, {contactId, uid}) =>
+    attributeToMember(scope, uid).transact(async unit => {
+      const [contact, pages] = await Promise.all([
+        unit.store.contacts.get(contactId),
+        readFirstPages(unit, allCollections, contactId),
+      ]);
+      // A repeated run may find a new contact under the id. Jobs without `uid` predate `isDeleting`.
+      if (!contact || (uid && !contact.isDeleting)) {
+        return;
+      }
+      removeRecords(pages);
+      if (pages.some(({hasMore}) => hasMore)) {
+        enqueue(unit, deleteContactJob, {contactId, uid});
+      } else {
+        unit.store.contacts.remove(contact);
+      }
+    }),
+});
+
+/** Hides the contact and stops all messages to it. `deleteContactJob` removes the rest. */
 export async function deleteContact(unit: Unit, contactId: string): Promise<void> {
-  const {store, now} = unit;
-  const [contact, slices] = await Promise.all([
-    store.contacts.get(contactId),
-    firstSlices(unit, contactId),
+  const [contact, pages] = await Promise.all([
+    unit.store.contacts.get(contactId),
+    readFirstPages(unit, messagingCollections, contactId),
   ]);
-  if (!contact) {
-    return;
-  }
-  slices.forEach(({table, rows}) => rows.forEach(row => table.remove(row)));
-  if (slices.some(({hasMore}) => hasMore)) {
-    schedule(unit, deleteContactJob, {contactId}, {key: contactId, at: now + minutes(1)});
-    unit.afterCommit(scope => goOn(scope, contactId));
-  } else {
-    store.contacts.remove(contact);
-    unschedule(unit, deleteContactJob, contactId);
+  if (contact && !contact.isDeleting) {
+    removeRecords(pages);
+    unit.store.contacts.update(contact, {isDeleting: true});
+    enqueue(unit, deleteContactJob, {contactId, uid: unit.actor.uid});
   }
 }

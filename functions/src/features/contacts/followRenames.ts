@@ -2,11 +2,11 @@ import type {CollectionName} from '@domain/collections';
 import {contactLabel} from '@domain/contacts/records';
 import {defineJob, enqueue, type JobDefinition} from '@server/core/jobs/defineJob';
 import {react} from '@server/core/store/Unit';
-import {collectionsOfContact, copiesName, sliceOf} from './belongings';
+import {allCollections, copiesName, readRecordPage} from './contactRecords';
 
 interface Renaming {
   contactId: string;
-  /** Where to go on, in a collection that one slice did not finish. */
+  /** The cursor into a collection that has more pages. */
   rest?: {name: CollectionName; afterId?: string};
 }
 
@@ -14,15 +14,15 @@ export const renameJob: JobDefinition<Renaming> = defineJob({
   kind: 'contacts.rename',
   run: (scope, {contactId, rest}) =>
     scope.transact(async unit => {
-      const names = rest ? [rest.name] : collectionsOfContact.filter(copiesName);
-      const [contact, ...slices] = await Promise.all([
+      const names = rest ? [rest.name] : allCollections.filter(copiesName);
+      const [contact, ...pages] = await Promise.all([
         unit.store.contacts.get(contactId),
-        ...names.map(name => sliceOf(unit, name, contactId, rest?.afterId)),
+        ...names.map(name => readRecordPage(unit, name, contactId, rest?.afterId)),
       ]);
       if (!contact) {
         return;
       }
-      for (const {name, table, rows, hasMore} of slices) {
+      for (const {name, table, rows, hasMore} of pages) {
         rows.forEach(row => table.update(row, {contactName: contactLabel(contact)}));
         if (hasMore) {
           enqueue(unit, renameJob, {contactId, rest: {name, afterId: rows.at(-1)?.id}});

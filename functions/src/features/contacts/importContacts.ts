@@ -13,6 +13,7 @@ import {importFlow} from '../imports/importFlow';
 import type {Stored} from '../imports/ImportKind';
 import {createMappedFields} from './customFields';
 import {contactOrHeir, contactsHolding} from './lookUp';
+import {sortMobileFirst} from './sortMobileFirst';
 
 const keysAtOnce = 300;
 
@@ -57,17 +58,16 @@ async function placeByKeys(unit: Unit, keys: string[], holders: Map<string, stri
 }
 
 async function storeContact({store, now}: Unit, id: string, item: ContactItem): Promise<Stored> {
-  const known = await store.contacts.get(id);
-  if (known) {
-    return {
-      outcome: isEqual(store.contacts.update(known, filledIn(known, item)), known)
-        ? 'unchanged'
-        : 'updated',
-    };
+  const {row, exportedId, phones, ...fields} = item;
+  // One of our own exports has the phones in the order that the business chose.
+  const details = {...fields, phones: exportedId ? phones : sortMobileFirst(phones)};
+  const existing = await store.contacts.get(id);
+  if (!existing) {
+    store.contacts.create({...blankContact('csv', now), ...details, id});
+    return {outcome: 'added'};
   }
-  const {row, exportedId, ...details} = item;
-  store.contacts.create({...blankContact('csv', now), ...details, id});
-  return {outcome: 'added'};
+  const updated = store.contacts.update(existing, filledIn(existing, details));
+  return {outcome: isEqual(updated, existing) ? 'unchanged' : 'updated'};
 }
 
 export const importContacts = importFlow<ContactItem>({

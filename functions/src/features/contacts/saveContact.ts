@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type * as commands from '@domain/contacts/commands';
 import {typedValue} from '@domain/contacts/customFields';
 import {distinctPhones} from '@domain/contacts/details';
@@ -5,10 +6,12 @@ import {matchKeysOf, type Identifiers} from '@domain/contacts/matching';
 import {phoneKey} from '@domain/contacts/phones';
 import {readPhone} from '@domain/contacts/readPhone';
 import {blankContact, contactLabel, type Contact} from '@domain/contacts/records';
+import type {Conversation} from '@domain/inbox/conversation';
 import type {ParsedInputOf} from '@domain/kernel/defineCommand';
 import {unique} from '@domain/kernel/lists';
 import {Refusal} from '@domain/kernel/Refusal';
 import type {Unit} from '@server/core/store/Unit';
+import {prefetchSegments} from '../segments/membership';
 import {contactsHolding} from './lookUp';
 
 type Input = ParsedInputOf<typeof commands.saveContact>;
@@ -75,9 +78,9 @@ async function readCustomFields(
   return values;
 }
 
-/** Conversations remember where to write, and a number that was corrected must get nothing more. */
-async function readdress({store}: Unit, {id: contactId, phones}: Contact) {
-  for (const conversation of await store.conversations.find({where: {contactId}})) {
+/** A conversation stores its recipient, which must not remain a number that the contact has lost. */
+function updateRecipients({store}: Unit, conversations: Conversation[], phones: string[]) {
+  for (const conversation of conversations) {
     const {phone, handle} = conversation.recipient;
     const isOutdated = phone ? !phones.map(phoneKey).includes(phoneKey(phone)) : !handle;
     if (conversation.channelType === 'whatsapp' && isOutdated) {
@@ -89,34 +92,43 @@ async function readdress({store}: Unit, {id: contactId, phones}: Contact) {
   }
 }
 
-export async function saveContact(unit: Unit, {contactId, ...typed}: Input): Promise<Contact> {
+export async function saveContact(unit: Unit, {contactId, ...input}: Input): Promise<Contact> {
   const {store, now} = unit;
-  const existing = contactId ? await store.contacts.require(contactId) : null;
-  const known = existing ?? blankContact('manual', now);
-  const phones = readPhones(unit, typed.phones, known.phones);
+  const [existing] = await Promise.all([
+    contactId ? store.contacts.require(contactId) : null,
+    // Prefetched for `readCustomFields`, in the same request as the contact.
+    store.contactFields.getMany(Object.keys(input.customFields)),
+  ]);
+  const base = existing ?? blankContact('manual', now);
+  const phoneEntries = readPhones(unit, input.phones, base.phones);
+  const phones = distinctPhones(phoneEntries.filter(Boolean));
   const handles = Object.fromEntries(
-    Object.entries(typed.handles ?? known.handles).filter(([, handle]) => handle),
+    Object.entries(input.handles ?? base.handles).filter(([, handle]) => handle),
   );
-  const [customFields] = await Promise.all([
-    readCustomFields(unit, typed.customFields, known.customFields),
-    requireUnclaimed(unit, {phones, emails: typed.emails, handles}, existing?.matchKeys ?? []),
+  const [customFields, conversations] = await Promise.all([
+    readCustomFields(unit, input.customFields, base.customFields),
+    existing && !isEqual(phones, existing.phones)
+      ? store.conversations.find({where: {contactId: existing.id}})
+      : [],
+    requireUnclaimed(
+      unit,
+      {phones: phoneEntries, emails: input.emails, handles},
+      existing?.matchKeys ?? [],
+    ),
+    prefetchSegments(unit),
   ]);
   const details = {
-    ...typed,
+    ...input,
     handles,
     customFields,
-    phones: distinctPhones(phones.filter(Boolean)),
-    emails: unique(typed.emails.filter(Boolean)),
+    phones,
+    emails: unique(input.emails.filter(Boolean)),
   };
   if (!details.names && matchKeysOf(details).length === 0) {
     throw new Refusal('contact-blank', {field: 'names'});
   }
-  if (!existing) {
-    return store.contacts.create({...known, ...details});
-  }
-  const contact = store.contacts.update(existing, details);
-  if (String(contact.phones) !== String(existing.phones)) {
-    await readdress(unit, contact);
-  }
-  return contact;
+  updateRecipients(unit, conversations, phones);
+  return existing
+    ? store.contacts.update(existing, details)
+    : store.contacts.create({...base, ...details});
 }

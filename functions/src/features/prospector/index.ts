@@ -38,7 +38,7 @@ export const prospectorFeature: Feature = {
       batch(unit => searchNearby(unit, search)),
     ),
     handle(commands.addAsLead, async (unit, {prospectId}) => ({
-      contactId: (await addAsLead(unit, await unit.store.prospects.require(prospectId))).id,
+      contactId: (await addAsLead(unit, prospectId)).id,
     })),
     handle(commands.deleteProspect, async ({store: {prospects}}, {prospectId}) =>
       prospects.remove(await prospects.require(prospectId)),

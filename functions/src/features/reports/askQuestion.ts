@@ -4,7 +4,7 @@ import * as commands from '@domain/reports/commands';
 import type {FigureRequest} from '@domain/reports/figures';
 import {metrics, type MetricName} from '@domain/reports/metrics';
 import {suggestedQuestions, type ReportQuestion} from '@domain/reports/questions';
-import {fold} from '@domain/search/searchKeys';
+import {wordsOf} from '@domain/search/searchKeys';
 import {namedRanges} from '@domain/time/dateRanges';
 import {toLocalDate} from '@domain/time/zonedTime';
 import {askForJson} from '@server/core/ai/askModel';
@@ -17,33 +17,45 @@ import {partsOnScreen, readFigures, type Reading} from './readFigures';
 const todayIn = ({services, workspace}: Pick<Scope, 'services' | 'workspace'>) =>
   toLocalDate(services.clock(), workspace.timeZone);
 
+/** How many recent questions are searched for the answer that a follow-up refers to. */
+const maxLookbackCount = 5;
+
 async function planWithModel(scope: Scope, text: string): Promise<QuestionPlan> {
-  const earlier = await scope.batch(({store}) =>
-    store.reportQuestions.first({where: {uid: scope.actor.uid}, orderBy: '-at'}),
+  const recentQuestions = await scope.batch(({store}) =>
+    store.reportQuestions.find({
+      where: {uid: scope.actor.uid},
+      orderBy: '-at',
+      limit: maxLookbackCount,
+    }),
   );
+  const previousAnswer = recentQuestions.find(({answer}) => answer)?.answer;
   return askForJson(
     scope,
     'report_question',
     questionPlan,
-    questionTurns(text, earlier?.answer, todayIn(scope)),
+    questionTurns(text, previousAnswer, todayIn(scope)),
   );
 }
 
-/** A name that fits one part filters by it. One that fits several shows them all, rather than guess. */
-async function narrow(
+/** Whole words only, so that `Ana` does not select Mariana, nor `Luis` Luisa. */
+const containsWords = (label: string, name: string) =>
+  wordsOf(name).every(word => wordsOf(label).includes(word));
+
+/** Filters by the one part that `name` matches. If it matches several, groups by `dimension`. */
+async function resolveFilter(
   unit: Unit,
   metric: MetricName,
   {dimension, name}: NonNullable<QuestionPlan['filter']>,
   reading: Reading,
 ): Promise<Partial<FigureRequest>> {
-  const [whole] = await readFigures(unit, [{metric, groupBy: dimension}], reading);
+  const [grouped] = await readFigures(unit, [{metric, groupBy: dimension}], reading);
   const matches =
-    whole?.parts.filter(({key, label}) => key === name || fold(label).includes(fold(name))) ?? [];
+    grouped?.parts.filter(({key, label}) => key === name || containsWords(label, name)) ?? [];
   const [{key, label} = {key: '', label: name.slice(0, 60)}] = matches;
   return matches.length > 1 ? {groupBy: dimension} : {filter: {dimension, key, label}};
 }
 
-async function answerOf(
+async function computeAnswer(
   unit: Unit,
   {metric, groupBy, filter, ...plan}: QuestionPlan,
   language: Language,
@@ -62,7 +74,7 @@ async function answerOf(
   const request: FigureRequest = {
     metric,
     groupBy: metric === 'funnel' ? 'stage' : groupBy,
-    ...(filter && (await narrow(unit, metric, filter, {range, language}))),
+    ...(filter && (await resolveFilter(unit, metric, filter, {range, language}))),
   };
   const [figure] = await readFigures(unit, [request], {range, language, mostParts: partsOnScreen});
   return figure ? {range, figure} : null;
@@ -74,7 +86,7 @@ export const askQuestion = handleInSteps(
     const plan = suggestion
       ? {...suggestedQuestions[suggestion], filter: null}
       : await planWithModel(steps, text);
-    const answer = await steps.batch(unit => answerOf(unit, plan, language));
+    const answer = await steps.batch(unit => computeAnswer(unit, plan, language));
     await steps.commit(
       ({store, actor, now}) =>
         store.reportQuestions.create({uid: actor.uid, text, answer, at: now}).id,

@@ -41,12 +41,9 @@ const saveSegment = handle(commands.saveSegment, async (unit, {segmentId, name, 
   return {segmentId: id};
 });
 
-const deleteSegment = handle(commands.deleteSegment, async (unit, {segmentId}) => {
-  const {segments} = unit.store;
-  const [segment, count] = await Promise.all([segments.require(segmentId), segments.count()]);
-  segments.remove(segment);
-  await setInUse(unit, segmentsInUse, count > 1);
-});
+const deleteSegment = handle(commands.deleteSegment, async ({store: {segments}}, {segmentId}) =>
+  segments.remove(await segments.require(segmentId)),
+);
 
 const countMatches = handleInSteps(commands.countMatches, ({batch}, {rules: typed}) =>
   batch(async ({store, workspace}) => {

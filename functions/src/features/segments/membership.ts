@@ -8,12 +8,21 @@ import {oncePerUnit} from '@server/core/store/reading';
 import {react, type Unit} from '@server/core/store/Unit';
 import {contactSweep} from '../contacts/contactSweep';
 
-/** In `workspace.uses`. */
+/** In `workspace.uses` from the workspace's first segment on. */
 export const segmentsInUse = 'segments';
 
 const readSegments = oncePerUnit(({store}) => store.segments.find());
 
-async function placeContact(unit: Unit, contact: Contact) {
+const hasSegments = ({workspace}: Unit) => workspace.uses.includes(segmentsInUse);
+
+/** Starts the query that a write to a contact needs, in parallel with the handler's own reads. */
+export async function prefetchSegments(unit: Unit): Promise<void> {
+  if (hasSegments(unit)) {
+    await readSegments(unit);
+  }
+}
+
+async function updateSegmentIds(unit: Unit, contact: Contact) {
   const segmentIds = (await readSegments(unit))
     .filter(({rules}) => meetsRules(contact, rules, unit.workspace.timeZone))
     .map(({id}) => id);
@@ -27,7 +36,7 @@ export const settleSegmentJob = contactSweep<{id: string; changedAt?: Instant}>(
   kind: 'segments.settle',
   isWanted: async ({store}, {id, changedAt}) =>
     (await store.segments.get(id))?.changedAt === changedAt,
-  visit: placeContact,
+  visit: updateSegmentIds,
   async finish({store}, {id}) {
     const segment = await store.segments.get(id);
     if (segment) {
@@ -38,8 +47,8 @@ export const settleSegmentJob = contactSweep<{id: string; changedAt?: Instant}>(
 
 export const membershipReactions = [
   react('contacts', async ({after}, unit) => {
-    if (after && unit.workspace.uses.includes(segmentsInUse)) {
-      await placeContact(unit, after);
+    if (after && !after.isDeleting && hasSegments(unit)) {
+      await updateSegmentIds(unit, after);
     }
   }),
 

@@ -56,7 +56,7 @@ export const sendUpdateJob: JobDefinition<{updateId: string}> = defineJob({
       for (const ticket of await tickets.getMany(
         update.waitingTicketIds.slice(0, customersPerSlice),
       )) {
-        await tellCustomer(unit, ticket, update.text);
+        await sendToCustomer(unit, ticket, update.text);
       }
       incidentUpdates.update(update, {waitingTicketIds: rest});
       if (rest.length > 0) {
@@ -91,10 +91,12 @@ async function findOpenLine(unit: Unit, {conversationId}: Ticket, contact: Conta
   return null;
 }
 
-async function tellCustomer(unit: Unit, ticket: Ticket, text: string) {
+async function sendToCustomer(unit: Unit, ticket: Ticket, text: string) {
   const contact = await unit.store.contacts.get(ticket.contactId);
   const conversation = contact && (await findOpenLine(unit, ticket, contact, text));
-  const email = unit.services.mailer && contact?.emails[0];
+  const email =
+    unit.services.mailer &&
+    contact?.emails.find(address => !contact.bouncedEmails?.includes(address));
   const origin = {kind: originKind, id: ticket.id};
   if (conversation) {
     await queueMessage(unit, conversation, {content: {text}, purpose: 'notice', origin});
