@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {defineCommand, returns} from '../kernel/defineCommand';
 import {optionalText, recordId, requiredText, shortName} from '../kernel/fields';
-import {templateChannels} from './records';
+import {standardUses, templateChannels} from './records';
 import {templateCategories} from './WhatsappBusiness';
 
 const mostVariables = 120;
@@ -53,6 +53,16 @@ export const submitTemplate = defineCommand({
   name: 'templates.submit',
   permission: 'templates.edit',
   input: ofTemplate.extend({channelId: recordId}),
+});
+
+/** Submits the standard templates of `uses`, skipping those that Meta already has. */
+export const submitStandardTemplates = defineCommand({
+  name: 'templates.submitStandard',
+  permission: 'templates.edit',
+  input: z.object({
+    uses: z.array(z.enum(standardUses)).min(1).max(standardUses.length),
+    channelId: recordId,
+  }),
 });
 
 /** Brings in the templates of every connected WhatsApp account, and refreshes those already here. */

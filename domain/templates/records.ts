@@ -9,6 +9,7 @@ export type TemplateChannel = (typeof templateChannels)[number];
 export const standardUses = [
   'confirmation',
   'reminder',
+  'cancellation',
   'survey',
   'backInStock',
   'slotOffer',
@@ -59,9 +60,19 @@ export const unsubmitted: Pick<
 export const canSendOn = ({approved, channel, channelIds}: Template, channelId: string | null) =>
   approved && (channel === 'email' ? channelId === null : channelIds.some(id => id === channelId));
 
+/** True for a WhatsApp draft, and for a template whose account has no connected number any more. */
+export const isSubmittable = (
+  {channel, status, channelIds}: Template,
+  connectedChannelIds: readonly string[],
+) =>
+  channel === 'whatsapp' &&
+  (status === 'draft' || !channelIds.some(id => connectedChannelIds.includes(id)));
+
+export const templateReaders = ['templates.edit', 'campaigns.view', 'inbox.reply'] as const;
+
 export const templateCollections = {
   templates: defineCollection<Template, Derived>({
-    readers: ['templates.edit', 'campaigns.view', 'inbox.reply'],
+    readers: templateReaders,
     audit: {
       label: template => template.name,
       bookkeeping: [

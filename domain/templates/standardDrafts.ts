@@ -21,6 +21,11 @@ const wording: Record<Language, Wording> = {
       body: 'This is a reminder of your appointment for {{service}} on {{date}} at {{time}}. Please let us know below whether you can come.',
       buttons: ['Confirm', 'Cancel'],
     },
+    cancellation: {
+      name: 'Appointment cancellation',
+      body: 'Your appointment for {{service}} on {{date}} at {{time}} has been cancelled. Reply here if you would like another time.',
+      buttons: [],
+    },
     survey: {
       name: 'Satisfaction survey',
       body: 'How was your conversation with {{business}} on {{date}}? Answer from 1 (poor) to 5 (excellent).',
@@ -47,6 +52,11 @@ const wording: Record<Language, Wording> = {
       name: 'Recordatorio de cita',
       body: 'Te recordamos que tienes una cita de {{service}} el {{date}} a las {{time}}. Dinos aquí abajo si podrás asistir.',
       buttons: ['Confirmar', 'Cancelar'],
+    },
+    cancellation: {
+      name: 'Cancelación de cita',
+      body: 'Tu cita de {{service}} del {{date}} a las {{time}} fue cancelada. Responde aquí si quieres otro horario.',
+      buttons: [],
     },
     survey: {
       name: 'Encuesta de satisfacción',

@@ -14,6 +14,7 @@ const contactVariables = ['first_name', 'name', 'company'] as const;
 const valuesOfUse: Record<StandardUse, readonly string[]> = {
   confirmation: ['service', 'date', 'time'],
   reminder: ['service', 'date', 'time'],
+  cancellation: ['service', 'date', 'time'],
   survey: ['date'],
   backInStock: ['product'],
   slotOffer: ['service', 'date', 'time'],

@@ -3,6 +3,7 @@ import {asksToStop} from '@domain/campaigns/audience';
 import {checkedRecord, recordsToPublish} from '@domain/campaigns/emailDomain';
 import {spendFromTier} from '@domain/campaigns/pacing';
 import {sum} from '@domain/kernel/lists';
+import {getReadiness} from '@domain/templates/readiness';
 import {standardDrafts} from '@domain/templates/standardDrafts';
 import {fillText, knownVariables, valuesFor} from '@domain/templates/variables';
 import {lackingFallback, requireSoundWording, variablesOf} from '@domain/templates/wording';
@@ -76,4 +77,22 @@ test('an existing SPF record is extended, not doubled', () => {
   expect(check('v=spf1 mx +include:mail.test -all').state).toBe('found');
   expect(check('v=spf1 -all include:mail.test').state).toBe('different');
   expect(check('v=spf1 mx -all', spf.value).state).toBe('repeated');
+});
+
+test.each([
+  [['approved', 'approved'], 'ready'],
+  [['approved', 'pending'], 'pending'],
+  [['rejected', 'pending'], 'blocked'],
+  [['rejected', 'draft'], 'unsubmitted'],
+  [['approved'], 'unsubmitted'],
+])('getReadiness of two uses with statuses %j is %s', (statuses, expected) => {
+  const uses = ['confirmation', 'reminder'];
+  const channelIds = ['whatsapp-1'];
+  const templates = statuses.map((status, index) => ({
+    use: uses[index],
+    channel: 'whatsapp',
+    status,
+    channelIds,
+  }));
+  expect(getReadiness(uses, templates, channelIds).state).toBe(expected);
 });

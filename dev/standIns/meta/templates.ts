@@ -88,6 +88,11 @@ export function templatesStandIn(): Router {
       });
       return response.json({success: true});
     })
+    .get('/:templateId', ({params: {templateId: id}, query}, response, next) =>
+      query.fields === 'components'
+        ? response.json({id, components: templates.get(id)?.components ?? [{type: 'BODY'}]})
+        : next(),
+    )
     .get('/:phoneNumberId', ({params: {phoneNumberId: id}, query}, response, next) =>
       query.fields === 'whatsapp_business_manager_messaging_limit'
         ? response.json({id, [query.fields]: tiers.get(id) ?? 'TIER_2K'})

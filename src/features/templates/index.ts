@@ -1,11 +1,12 @@
 import type {AppFeature} from '@core/features/AppFeature';
 import {deferred} from '@core/features/deferred';
+import type {TemplateChannel} from '@domain/templates/records';
 import {templatesText} from './locales';
 
 declare module '@core/features/screens' {
   interface ScreenParams {
     Templates: undefined;
-    NewTemplate: undefined;
+    NewTemplate: {channel?: TemplateChannel} | undefined;
     Template: {templateId: string};
     EditTemplate: {templateId: string};
   }

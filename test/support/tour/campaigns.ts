@@ -29,6 +29,10 @@ async function approvedTemplate(tour: Tour) {
     language: 'en',
   });
   await tour.run(templates.submitTemplate, {templateId, channelId: whatsapp.channel.id});
+  await tour.run(templates.submitStandardTemplates, {
+    uses: ['reminder'],
+    channelId: whatsapp.channel.id,
+  });
   await tour.runTimer('templates.refresh');
   await reviewAsMeta(backend, whatsapp, await business.get('templates', templateId), 'APPROVED');
   await tour.run(templates.pullTemplates, {});

@@ -3,12 +3,16 @@ import * as commands from '@domain/templates/commands';
 import {canSendOn} from '@domain/templates/records';
 import type {WhatsappBusiness} from '@domain/templates/WhatsappBusiness';
 import {whatsappContent} from '@domain/templates/wording';
-import {handle} from '@server/core/commands/handle';
+import {handle, handleInSteps} from '@server/core/commands/handle';
 import type {Feature} from '@server/core/Feature';
 import {reply} from '@server/core/messaging/reply';
+import type {Unit} from '@server/core/store/Unit';
+import {connectedAccounts} from './accounts';
 import {deleteTemplate, saveTemplate} from './editing';
-import {templateReview} from './review';
-import {draftStandardTemplates} from './standardTemplates';
+import {applyReviewWebhook} from './review';
+import {createMissingDrafts, draftStandardTemplates} from './standardTemplates';
+import {submitTemplates} from './submission';
+import {createReviewPollJob, syncTemplates} from './sync';
 
 const sendTemplate = handle(
   commands.sendTemplate,
@@ -31,16 +35,34 @@ const sendTemplate = handle(
   },
 );
 
+const createMetaCommands = (meta: WhatsappBusiness) => [
+  handleInSteps(commands.submitTemplate, (scope, {templateId, channelId}) =>
+    submitTemplates(scope, meta, [templateId], channelId),
+  ),
+  handleInSteps(commands.submitStandardTemplates, async (scope, {uses, channelId}) => {
+    await scope.batch(createMissingDrafts);
+    await submitTemplates(scope, meta, uses, channelId);
+  }),
+  handleInSteps(commands.pullTemplates, async scope => {
+    const accounts = await scope.batch(connectedAccounts);
+    if (accounts.length === 0) {
+      throw new Refusal('whatsapp-not-connected');
+    }
+    return syncTemplates(scope, meta, accounts, {importsNew: true});
+  }),
+];
+
 export function templatesFeature(meta: WhatsappBusiness): Feature {
-  const review = templateReview(meta);
+  const handleReviewWebhook = (unit: Unit, payload: unknown) =>
+    applyReviewWebhook(unit, meta.readReview(payload));
   return {
     name: 'templates',
-    commands: [saveTemplate, deleteTemplate, sendTemplate, ...review.commands],
-    jobs: review.jobs,
+    commands: [saveTemplate, deleteTemplate, sendTemplate, ...createMetaCommands(meta)],
+    jobs: [createReviewPollJob(meta)],
     reactions: [draftStandardTemplates],
     accountNotices: {
-      message_template_status_update: review.onNotice,
-      template_category_update: review.onNotice,
+      message_template_status_update: handleReviewWebhook,
+      template_category_update: handleReviewWebhook,
     },
   };
 }

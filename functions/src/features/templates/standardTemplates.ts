@@ -1,7 +1,7 @@
 import type {Channel} from '@domain/channels/records';
 import type {Contact} from '@domain/contacts/records';
 import type {MessageContent} from '@domain/inbox/message';
-import {canSendOn, type StandardUse} from '@domain/templates/records';
+import {canSendOn, standardUses, type StandardUse} from '@domain/templates/records';
 import {standardDrafts} from '@domain/templates/standardDrafts';
 import {lackingFallback, whatsappContent} from '@domain/templates/wording';
 import {react, type Unit} from '@server/core/store/Unit';
@@ -29,3 +29,11 @@ export const draftStandardTemplates = react('workspaces', ({before, after}, {sto
     standardDrafts(after.language).forEach(draft => store.templates.create(draft));
   }
 });
+
+/** A workspace has no record for a standard use that was introduced after its creation. */
+export async function createMissingDrafts({store, workspace}: Unit): Promise<void> {
+  const existingIds = (await store.templates.getMany(standardUses)).map(({id}) => id);
+  standardDrafts(workspace.language)
+    .filter(({id}) => !existingIds.includes(id))
+    .forEach(draft => store.templates.create(draft));
+}

@@ -11,41 +11,53 @@ import {creation, messagingLimit, preferenceNotice, reviewNotice, templatePage} 
 
 const listedFields = 'id,name,language,status,category,rejected_reason,components';
 
-function componentsOf({body, examples, buttons}: Submission) {
+const storedComponents = z.object({components: z.array(z.looseObject({type: z.string()}))});
+
+function buildBodyComponent({body, examples}: Submission) {
   const example = {
     body_text_named_params: examples.map(each => ({param_name: each.name, example: each.example})),
   };
-  return [
-    {type: 'BODY', text: body, example: examples.length > 0 ? example : undefined},
-    ...(buttons.length > 0
-      ? [{type: 'BUTTONS', buttons: buttons.map(text => ({type: 'QUICK_REPLY', text}))}]
-      : []),
-  ];
+  return {type: 'BODY', text: body, example: examples.length > 0 ? example : undefined};
 }
+
+const buildButtonComponents = ({buttons}: Submission) =>
+  buttons.length > 0
+    ? [{type: 'BUTTONS', buttons: buttons.map(text => ({type: 'QUICK_REPLY', text}))}]
+    : [];
 
 export function createWhatsappBusiness(settings: Settings): WhatsappBusiness {
   const graph = new GraphApi(settings.META_GRAPH_URL);
   return {
     async submitTemplate({businessAccountId, accessToken: token}, submission) {
       const {providerId, name, language, category, lifetime} = submission;
-      const wording = {
+      const bodyComponent = buildBodyComponent(submission);
+      const options = {
         parameter_format: 'NAMED',
-        components: componentsOf(submission),
         message_send_ttl_seconds: lifetime && lifetime / seconds(1),
       };
       if (providerId) {
+        // An edit replaces all components, and the header, footer and URL buttons exist only at Meta.
+        const stored = await graph.callOrRefuse({
+          path: `${providerId}?fields=components`,
+          token,
+          expect: storedComponents,
+        });
+        const components = stored.components.map(component =>
+          component.type === 'BODY' ? bodyComponent : component,
+        );
         await graph.callOrRefuse({
           path: providerId,
           token,
-          body: wording,
+          body: {...options, components},
           expect: z.object({success: z.literal(true)}),
         });
         return {providerId, status: 'pending'};
       }
+      const components = [bodyComponent, ...buildButtonComponents(submission)];
       return graph.callOrRefuse({
         path: `${businessAccountId}/message_templates`,
         token,
-        body: {...wording, name, language, category: category.toUpperCase()},
+        body: {...options, components, name, language, category: category.toUpperCase()},
         expect: creation,
       });
     },

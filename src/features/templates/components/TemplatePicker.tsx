@@ -1,22 +1,27 @@
 import {useAppNavigation} from '@core/features/screens';
 import {useMembership} from '@core/session/Membership';
-import type {Where} from '@domain/kernel/query';
-import type {Template} from '@domain/templates/records';
-import {SearchSheet} from '@shared/components';
+import type {Template, TemplateChannel} from '@domain/templates/records';
+import {Button, SearchSheet} from '@shared/components';
 import {useTemplatesText} from '../locales';
 
 interface Props {
   title: string;
-  where: Pick<Where<Template>, 'channel' | 'approved'>;
+  where: {channel: TemplateChannel; approved?: true};
   onPick(template: Template): void;
   onClose(): void;
 }
 
-/** Leaves out the standard templates, which Hilanda sends by itself. */
+/** Excludes the standard templates, which are only sent automatically. */
 export function TemplatePicker({where, ...sheet}: Props) {
   const t = useTemplatesText();
   const navigation = useAppNavigation();
-  const {can} = useMembership();
+  const canEdit = useMembership().can('templates.edit');
+
+  function createTemplate() {
+    sheet.onClose();
+    navigation.navigate('NewTemplate', {channel: where.channel});
+  }
+
   return (
     <SearchSheet
       {...sheet}
@@ -26,14 +31,13 @@ export function TemplatePicker({where, ...sheet}: Props) {
         label: approved ? name : `${name} · ${t(`values.templates.${status}`)}`,
         hint: body,
       })}
+      header={() =>
+        canEdit && <Button variant="tinted" icon="plus" label={t('new')} onPress={createTemplate} />
+      }
       empty={{
         icon: 'layout',
         title: t(where.approved ? 'empty.noneApproved' : 'empty.title'),
-        hint: t('empty.whereToAdd'),
-        action: can('templates.edit') && {
-          label: t('open'),
-          onPress: () => navigation.navigate('Templates'),
-        },
+        hint: t(canEdit ? 'empty.hint' : 'empty.askAdmin'),
       }}
     />
   );

@@ -2,7 +2,7 @@ import {useEffect, useRef} from 'react';
 import type {TextInputSelectionChangeEvent} from 'react-native';
 import {useMembership} from '@core/session/Membership';
 import {saveTemplate} from '@domain/templates/commands';
-import type {Template} from '@domain/templates/records';
+import type {Template, TemplateChannel} from '@domain/templates/records';
 import {knownVariables} from '@domain/templates/variables';
 import {variablesOf} from '@domain/templates/wording';
 import {useCustomFields} from '@features/contacts/hooks/useCustomFields';
@@ -10,12 +10,13 @@ import {useCommandForm} from '@shared/hooks';
 
 export function useTemplateForm(
   template: Template | undefined,
+  defaultChannel: TemplateChannel,
   onSaved: (templateId: string) => void,
 ) {
   const {workspace} = useMembership();
   const {
     name = '',
-    channel = 'whatsapp',
+    channel = defaultChannel,
     subject = '',
     body = '',
     category = 'marketing',

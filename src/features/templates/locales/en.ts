@@ -1,7 +1,8 @@
 export const en = {
   title: 'Templates',
   new: 'New template',
-  open: 'Open templates',
+  open: 'Open the template',
+  openChannels: 'Open channels',
   edit: 'Edit template',
   submit: 'Submit to Meta',
   number: 'WhatsApp number',
@@ -10,11 +11,19 @@ export const en = {
   automatic: 'Automatic',
   standardHint:
     'Once it is approved, Hilanda sends this by itself to customers who have not written in the last 24 hours.',
+  readiness: {
+    title: 'Automatic messages need approval',
+    unsubmitted:
+      'Until Meta approves their templates, they only reach customers who wrote in the last 24 hours.',
+    pending: 'Meta is reviewing their templates, which can take up to 24 hours.',
+    blocked: 'Meta rejected or paused one of their templates.',
+    askAdmin: 'Ask an admin to see to it.',
+  },
   empty: {
     title: 'No templates yet',
     noneApproved: 'No approved templates',
     hint: 'Write a message once, with gaps for each contact’s details.',
-    whereToAdd: 'They are written under More › Templates.',
+    askAdmin: 'Ask an admin to write one.',
   },
   send: {title: 'Send a template', action: 'Send'},
   pull: {
@@ -54,6 +63,7 @@ export const en = {
     product: 'Product',
   },
   review: {
+    otherAccount: 'It belongs to a WhatsApp number that is no longer connected. Submit it again.',
     draft: 'Meta must approve this template before it can be sent.',
     pending: 'Meta is reviewing it, which can take up to 24 hours. You will be notified.',
     rejected: 'Meta rejected it. Change the message and submit it again.',

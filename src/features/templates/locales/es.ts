@@ -3,7 +3,8 @@ import type {en} from './en';
 export const es: typeof en = {
   title: 'Plantillas',
   new: 'Nueva plantilla',
-  open: 'Abrir plantillas',
+  open: 'Abrir la plantilla',
+  openChannels: 'Abrir canales',
   edit: 'Editar plantilla',
   submit: 'Enviar a Meta',
   number: 'Número de WhatsApp',
@@ -12,11 +13,19 @@ export const es: typeof en = {
   automatic: 'Automática',
   standardHint:
     'Una vez aprobada, Hilanda la envía sola a los clientes que no han escrito en las últimas 24 horas.',
+  readiness: {
+    title: 'Falta aprobar los mensajes automáticos',
+    unsubmitted:
+      'Hasta que Meta apruebe sus plantillas, solo llegan a quien escribió en las últimas 24 horas.',
+    pending: 'Meta está revisando sus plantillas; puede tardar hasta 24 horas.',
+    blocked: 'Meta rechazó o pausó una de sus plantillas.',
+    askAdmin: 'Pide a un administrador que lo resuelva.',
+  },
   empty: {
     title: 'Aún no hay plantillas',
     noneApproved: 'No hay plantillas aprobadas',
     hint: 'Escribe un mensaje una vez, con espacios para los datos de cada contacto.',
-    whereToAdd: 'Se escriben en Más › Plantillas.',
+    askAdmin: 'Pide a un administrador que escriba una.',
   },
   send: {title: 'Enviar una plantilla', action: 'Enviar'},
   pull: {
@@ -56,6 +65,7 @@ export const es: typeof en = {
     product: 'Producto',
   },
   review: {
+    otherAccount: 'Pertenece a un número de WhatsApp que ya no está conectado. Envíala de nuevo.',
     draft: 'Meta debe aprobar esta plantilla antes de que puedas enviarla.',
     pending: 'Meta la está revisando; puede tardar hasta 24 horas. Te avisaremos.',
     rejected: 'Meta la rechazó. Cambia el mensaje y envíala de nuevo.',

@@ -1,6 +1,6 @@
 import {useAppNavigation, type ScreenProps} from '@core/features/screens';
 import {useLiveRecord} from '@core/live/useLiveRecord';
-import {templateChannels, type Template} from '@domain/templates/records';
+import {templateChannels, type Template, type TemplateChannel} from '@domain/templates/records';
 import {templateCategories} from '@domain/templates/WhatsappBusiness';
 import {
   Captioned,
@@ -20,7 +20,9 @@ import {useTemplateForm} from '../hooks/useTemplateForm';
 import {useVariableLabel} from '../hooks/useVariableLabel';
 import {useTemplatesText} from '../locales';
 
-export const NewTemplateScreen = () => <TemplateForm />;
+export const NewTemplateScreen = ({route}: ScreenProps<'NewTemplate'>) => (
+  <TemplateForm defaultChannel={route.params?.channel} />
+);
 
 export function EditTemplateScreen({route}: ScreenProps<'EditTemplate'>) {
   const t = useTemplatesText();
@@ -34,11 +36,17 @@ export function EditTemplateScreen({route}: ScreenProps<'EditTemplate'>) {
 
 const languages = [...languageOptions, {value: 'pt_BR', label: 'Português'}];
 
-function TemplateForm({template}: {template?: Template}) {
+function TemplateForm({
+  template,
+  defaultChannel = 'whatsapp',
+}: {
+  template?: Template;
+  defaultChannel?: TemplateChannel;
+}) {
   const t = useTemplatesText();
   const navigation = useAppNavigation();
-  const labelOf = useVariableLabel();
-  const editor = useTemplateForm(template, templateId =>
+  const getVariableLabel = useVariableLabel();
+  const editor = useTemplateForm(template, defaultChannel, templateId =>
     template ? navigation.goBack() : navigation.replace('Template', {templateId}),
   );
   const {form, draft} = editor;
@@ -77,7 +85,7 @@ function TemplateForm({template}: {template?: Template}) {
                 key={name}
                 kind="button"
                 icon="plus"
-                label={labelOf(name)}
+                label={getVariableLabel(name)}
                 onPress={() => editor.insert(name)}
               />
             ))}

@@ -1,20 +1,19 @@
 import type {ScreenProps} from '@core/features/screens';
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {deleteTemplate, submitTemplate} from '@domain/templates/commands';
-import type {Template} from '@domain/templates/records';
+import {isSubmittable, type Template} from '@domain/templates/records';
 import {
   ActionMenu,
-  Button,
   IconButton,
   Notice,
-  PickerSheet,
   RecordRow,
   Screen,
   ScrollBody,
   WithRecord,
 } from '@shared/components';
-import {useCommandAction, useDisclosure} from '@shared/hooks';
+import {useCommandAction} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
+import {SubmitButton} from '../components/SubmitButton';
 import {MediumTile, ReviewBadge} from '../components/TemplateParts';
 import {TemplatePreview} from '../components/TemplatePreview';
 import {useWhatsappNumbers} from '../hooks/useWhatsappNumbers';
@@ -30,6 +29,13 @@ export function TemplateScreen({
   const common = useCommonText();
   const live = useLiveRecord('templates', templateId);
   const {record} = live;
+  const channelIds = useWhatsappNumbers().map(({value}) => value);
+  const isOrphaned =
+    record &&
+    record.status !== 'draft' &&
+    channelIds.length > 0 &&
+    isSubmittable(record, channelIds);
+  const submission = useCommandAction(submitTemplate);
   const deletion = useCommandAction(deleteTemplate, {
     confirm: {
       title: t('delete.title'),
@@ -64,7 +70,14 @@ export function TemplateScreen({
     <Screen
       title={t('records.templates')}
       actions={actions}
-      footer={record?.status === 'draft' && <SubmitButton templateId={templateId} />}>
+      footer={
+        (record?.status === 'draft' || isOrphaned) && (
+          <SubmitButton
+            isBusy={submission.isBusy}
+            onSubmit={channelId => submission.run({templateId, channelId})}
+          />
+        )
+      }>
       <WithRecord live={live}>
         {template => {
           const {channel, name, category, status, use} = template;
@@ -77,7 +90,11 @@ export function TemplateScreen({
                 subtitle={t(`values.templates.${isWhatsapp ? category : channel}`)}
                 trailing={isWhatsapp && <ReviewBadge status={status} />}
               />
-              <ReviewNotice template={template} />
+              {isOrphaned ? (
+                <Notice tone="warning" text={t('review.otherAccount')} />
+              ) : (
+                <ReviewNotice template={template} />
+              )}
               <TemplatePreview template={template} />
               {use && <Notice tone="secondary" text={t('standardHint')} />}
             </ScrollBody>
@@ -114,29 +131,5 @@ function ReviewNotice({template: {status, reviewNote}}: {template: Template}) {
         text={t(`review.${status}`)}
       />
     )
-  );
-}
-
-function SubmitButton({templateId}: {templateId: string}) {
-  const t = useTemplatesText();
-  const numbers = useWhatsappNumbers();
-  const picker = useDisclosure();
-  const {run, isBusy} = useCommandAction(submitTemplate);
-  const submit = (channelId: string) => run({templateId, channelId});
-  const [first, second] = numbers;
-  if (!first) {
-    return <Notice tone="warning" text={t('refusals.whatsapp-not-connected')} />;
-  }
-  return (
-    <>
-      <Button
-        label={t('submit')}
-        isBusy={isBusy}
-        onPress={second ? picker.open : () => submit(first.value)}
-      />
-      {picker.isOpen && (
-        <PickerSheet title={t('number')} options={numbers} onPick={submit} onClose={picker.close} />
-      )}
-    </>
   );
 }

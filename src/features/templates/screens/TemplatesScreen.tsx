@@ -2,7 +2,12 @@ import {useCallback, useState} from 'react';
 import type {ScreenProps} from '@core/features/screens';
 import {useLiveList} from '@core/live/useLiveList';
 import {pullTemplates} from '@domain/templates/commands';
-import {templateChannels, type Template, type TemplateChannel} from '@domain/templates/records';
+import {
+  standardUses,
+  templateChannels,
+  type Template,
+  type TemplateChannel,
+} from '@domain/templates/records';
 import {
   ActionMenu,
   Badge,
@@ -16,6 +21,7 @@ import {
 } from '@shared/components';
 import {useCommandAction} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
+import {StandardTemplatesNotice} from '../components/StandardTemplatesNotice';
 import {MediumTile, ReviewBadge} from '../components/TemplateParts';
 import {useTemplatesText} from '../locales';
 
@@ -25,6 +31,7 @@ export function TemplatesScreen({navigation}: ScreenProps<'Templates'>) {
   const toast = useToast();
   const [filter, setFilter] = useState<TemplateChannel>();
   const templates = useLiveList('templates', {where: {channel: filter}, orderBy: 'sortName'});
+  const hasStandardDrafts = templates.rows.some(({use, status}) => use && status === 'draft');
   const pulling = useCommandAction(pullTemplates, {
     onDone: ({added, unsupported}) =>
       toast(
@@ -78,9 +85,17 @@ export function TemplatesScreen({navigation}: ScreenProps<'Templates'>) {
       <PagedList
         list={templates}
         renderRow={renderRow}
+        header={
+          hasStandardDrafts && (
+            <StandardTemplatesNotice uses={standardUses} title={t('readiness.title')} />
+          )
+        }
         empty={{icon: 'layout', title: t('empty.title'), hint: t('empty.hint')}}
       />
-      <FloatingButton label={t('new')} onPress={() => navigation.navigate('NewTemplate')} />
+      <FloatingButton
+        label={t('new')}
+        onPress={() => navigation.navigate('NewTemplate', {channel: filter})}
+      />
     </Screen>
   );
 }
