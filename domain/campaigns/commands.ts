@@ -9,7 +9,8 @@ const ofCampaign = z.object({campaignId: recordId});
 const audience = z.object({
   channel: z.enum(templateChannels),
   channelId: recordId.nullish(),
-  segmentId: recordId,
+  /** Null selects all contacts. It has no default, so that this is always an explicit choice. */
+  segmentId: recordId.nullable(),
 });
 const onCampaign = (action: string) =>
   defineCommand({name: `campaigns.${action}`, permission: 'campaigns.send', input: ofCampaign});

@@ -45,7 +45,8 @@ export interface Campaign extends Figures {
   /** The WhatsApp number that sends it. */
   channelId: string | null;
   templateId: string;
-  segmentId: string;
+  /** Null for all contacts. */
+  segmentId: string | null;
   /** Null to send as soon as it is launched. */
   scheduledAt: Instant | null;
   status: CampaignStatus;

@@ -211,3 +211,28 @@ test('an empty audience or an unapproved template cannot be launched', async () 
     'template-not-approved',
   );
 });
+
+test('a campaign with a null segmentId goes to all contacts', async () => {
+  const shop = await testShop();
+  const [member, nonMember] = people(2);
+  const {campaign} = await launched(shop, 'whatsapp', [member, {...nonMember, tags: []}], {
+    segmentId: null,
+  });
+  await shop.backend.settle();
+  expect(await campaign()).toMatchObject({status: 'sent', sent: 2});
+});
+
+test('a recipient that is requeued after the cancellation is skipped', async () => {
+  const shop = await testShop();
+  const {backend, business} = shop;
+  const {ofCampaign} = await launched(shop, 'email', people(1));
+  jest.spyOn(backend.services.mailer, 'send').mockImplementationOnce(async () => {
+    await business.run(cancelCampaign, ofCampaign);
+    await backend.settle();
+    return {result: 'busy', reason: 'SMTP 421'};
+  });
+  await backend.settle();
+  expect(await business.list('campaignRecipients')).toMatchObject([
+    {status: 'skipped', reason: 'cancelled'},
+  ]);
+});

@@ -10,21 +10,22 @@ type Audience = Pick<Campaign, 'channel' | 'segmentId'>;
 /** Nearly always, one of the first few can be written to. */
 const glanceSize = 40;
 
-async function* sieved(scope: Scope, {channel, segmentId}: Audience, pageSize?: number) {
-  const sieve = audienceSieve(channel);
-  const segment = await scope.batch(({store}) => store.segments.require(segmentId, 'segmentId'));
-  for await (const contacts of membersOf(
-    scope,
-    segment,
-    segment.isSettled ? pageSize : undefined,
-  )) {
-    yield contacts.map(contact => ({contact, exclusion: sieve(contact)}));
+/** Yields the audience in pages, each contact with the reason for its exclusion, if any. */
+async function* readAudiencePages(scope: Scope, {channel, segmentId}: Audience, pageSize?: number) {
+  const getExclusion = audienceSieve(channel);
+  const segment = segmentId
+    ? await scope.batch(({store}) => store.segments.require(segmentId, 'segmentId'))
+    : null;
+  // An unsettled segment is filtered from a full scan, where small pages only add round trips.
+  const needsFullScan = segment !== null && !segment.isSettled;
+  for await (const contacts of membersOf(scope, segment, needsFullScan ? undefined : pageSize)) {
+    yield contacts.map(contact => ({contact, exclusion: getExclusion(contact)}));
   }
 }
 
 export async function countAudience(scope: Scope, audience: Audience) {
   const counts = {recipients: 0, 'no-address': 0, 'opted-out': 0, duplicate: 0};
-  for await (const page of sieved(scope, audience)) {
+  for await (const page of readAudiencePages(scope, audience)) {
     page.forEach(({exclusion}) => (counts[exclusion ?? 'recipients'] += 1));
   }
   const {recipients, ...leftOut} = counts;
@@ -32,7 +33,7 @@ export async function countAudience(scope: Scope, audience: Audience) {
 }
 
 export async function reachesAnyone(scope: Scope, audience: Audience): Promise<boolean> {
-  for await (const page of sieved(scope, audience, glanceSize)) {
+  for await (const page of readAudiencePages(scope, audience, glanceSize)) {
     if (page.some(({exclusion}) => !exclusion)) {
       return true;
     }
@@ -42,7 +43,7 @@ export async function reachesAnyone(scope: Scope, audience: Audience): Promise<b
 
 /** Writes down everyone in the segment, those left out too. A second run adds only what is missing. */
 export async function listRecipients(scope: Scope, campaign: Campaign): Promise<void> {
-  for await (const page of sieved(scope, campaign)) {
+  for await (const page of readAudiencePages(scope, campaign)) {
     let attempts = 0;
     await scope.batch(({store: {campaignRecipients}}) => {
       // They are looked for only after a conflict has shown that some are there.

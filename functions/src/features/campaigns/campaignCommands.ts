@@ -55,7 +55,7 @@ const save = handle(
       campaignId ? requireCampaign(unit, campaignId, 'draft') : null,
       store.templates.require(details.templateId, 'templateId'),
       isWhatsapp && channelId ? store.channels.get(channelId) : null,
-      store.segments.require(details.segmentId, 'segmentId'),
+      details.segmentId && store.segments.require(details.segmentId, 'segmentId'),
     ]);
     if (isWhatsapp && number?.type !== 'whatsapp') {
       throw new Refusal('whatsapp-not-connected', {field: 'channelId'});

@@ -1,6 +1,7 @@
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import type {saveCampaign} from '@domain/campaigns/commands';
 import type {InputOf} from '@domain/kernel/defineCommand';
+import type {Template} from '@domain/templates/records';
 import {TemplatePicker} from '@features/templates/components/TemplatePicker';
 import {PickerButton} from '@shared/components';
 import {useDisclosure, useField, type Form} from '@shared/hooks';
@@ -14,6 +15,14 @@ export function TemplateField({form}: {form: Form<Values>}) {
   const field = useField<string, Values>(form, 'templateId');
   const {record} = useLiveRecord('templates', field.value);
   const label = t('fields.templateId');
+
+  function selectTemplate({id, name}: Template) {
+    field.onChange(id);
+    if (!form.getValues('name')) {
+      form.setValue('name', name, {shouldDirty: true, shouldValidate: true});
+    }
+  }
+
   return (
     <>
       <PickerButton
@@ -27,7 +36,7 @@ export function TemplateField({form}: {form: Form<Values>}) {
         <TemplatePicker
           title={label}
           where={{channel: form.watch('channel')}}
-          onPick={({id}) => field.onChange(id)}
+          onPick={selectTemplate}
           onClose={picker.close}
         />
       )}

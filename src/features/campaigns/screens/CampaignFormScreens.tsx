@@ -7,6 +7,7 @@ import type {Campaign} from '@domain/campaigns/records';
 import {templateChannels} from '@domain/templates/records';
 import {addDays, toLocalDate, toLocalDateTime} from '@domain/time/zonedTime';
 import {useSegments} from '@features/contacts/hooks/useSegments';
+import {WhatsappMissingNotice} from '@features/templates/components/WhatsappMissingNotice';
 import {useWhatsappNumbers} from '@features/templates/hooks/useWhatsappNumbers';
 import {
   Button,
@@ -65,7 +66,7 @@ function CampaignForm({campaign}: {campaign?: Campaign}) {
   const {channel, channelId, segmentId, sendAt} = form.watch();
   const audience = useCommandResult(
     countAudience,
-    segmentId ? {channel, channelId, segmentId} : null,
+    segmentId === '' ? null : {channel, channelId, segmentId},
   );
 
   const onlyNumber = numbers.length === 1 ? numbers[0]?.value : undefined;
@@ -75,7 +76,7 @@ function CampaignForm({campaign}: {campaign?: Campaign}) {
     [onlyNumber, setValue],
   );
 
-  const schedule = (isLater: boolean) =>
+  const toggleSchedule = (isLater: boolean) =>
     setValue('sendAt', isLater ? `${addDays(toLocalDate(Date.now(), timeZone), 1)}T10:00` : null, {
       shouldDirty: true,
     });
@@ -91,6 +92,7 @@ function CampaignForm({campaign}: {campaign?: Campaign}) {
           options={templateChannels.map(value => ({value, label: t(`values.campaigns.${value}`)}))}
           onPicked={() => setValue('templateId', '')}
         />
+        {channel === 'whatsapp' && <WhatsappMissingNotice />}
         {channel === 'whatsapp' && numbers.length > 1 && (
           <SelectField form={form} name="channelId" label={t('form.number')} options={numbers} />
         )}
@@ -99,17 +101,22 @@ function CampaignForm({campaign}: {campaign?: Campaign}) {
           form={form}
           name="segmentId"
           label={t('fields.segmentId')}
-          options={segments}
+          options={[{value: null, label: t('allContacts')}, ...segments]}
         />
-        {segments.length === 0 && can('contacts.segments') && (
+        {can('contacts.segments') && (
           <Button
-            variant="tinted"
+            variant="plain"
             icon="plus"
             label={t('form.newSegment')}
             onPress={() => navigation.navigate('NewSegment')}
           />
         )}
-        <SwitchRow isFlush label={t('form.later')} isOn={Boolean(sendAt)} onChange={schedule} />
+        <SwitchRow
+          isFlush
+          label={t('form.later')}
+          isOn={Boolean(sendAt)}
+          onChange={toggleSchedule}
+        />
         {sendAt ? <DateTimeField form={form} name="sendAt" label={t('form.date')} /> : null}
       </Card>
       {segmentId !== '' && <Audience count={audience} />}

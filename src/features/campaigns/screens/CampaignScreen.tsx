@@ -26,14 +26,17 @@ export function CampaignScreen({route}: ScreenProps<'Campaign'>) {
 function CampaignDetail({campaign}: {campaign: Campaign}) {
   const t = useCampaignsText();
   const {status, channel, channelId, segmentId, templateId, startedAt, pauseReason} = campaign;
-  const canSend = useMembership().can('campaigns.send');
-  const isAhead = status === 'draft' || status === 'scheduled';
+  const navigation = useAppNavigation();
+  const {can} = useMembership();
+  const canSend = can('campaigns.send');
+  const isUnstarted = status === 'draft' || status === 'scheduled';
   const audience = useCommandResult(
     countAudience,
-    isAhead ? {channel, channelId, segmentId} : null,
+    isUnstarted ? {channel, channelId, segmentId} : null,
   );
   const template = useLiveRecord('templates', templateId).record;
   const segment = useLiveRecord('segments', segmentId).record;
+  const segmentName = segmentId ? segment?.name : t('allContacts');
   const footer =
     status === 'draft' ? (
       <DraftButtons campaign={campaign} recipients={audience.record?.recipients} />
@@ -51,13 +54,21 @@ function CampaignDetail({campaign}: {campaign: Campaign}) {
         {status === 'paused' && pauseReason && (
           <Notice tone="error" text={t(`paused.${pauseReason}`)} />
         )}
-        {isAhead && template?.approved === false && (
-          <Notice tone="warning" text={t('awaitsApproval')} />
+        {isUnstarted && template?.approved === false && (
+          <Notice tone="warning" text={t('awaitsApproval')}>
+            {can('templates.edit') && (
+              <Button
+                variant="outline"
+                label={t('openTemplate')}
+                onPress={() => navigation.navigate('Template', {templateId})}
+              />
+            )}
+          </Notice>
         )}
-        {isAhead && <Audience count={audience} segmentName={segment?.name} />}
-        {startedAt !== null && <Results campaign={campaign} segmentName={segment?.name} />}
+        {isUnstarted && <Audience count={audience} segmentName={segmentName} />}
+        {startedAt !== null && <Results campaign={campaign} segmentName={segmentName} />}
         {template && <TemplatePreview template={template} />}
-        {isAhead && channel === 'email' && <SenderNotice />}
+        {isUnstarted && channel === 'email' && <SenderNotice />}
       </ScrollBody>
     </Screen>
   );

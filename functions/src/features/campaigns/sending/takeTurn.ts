@@ -35,15 +35,20 @@ const firstWith = (
   limit = recipientsPerTurn,
 ) => store.campaignRecipients.find({where: {campaignId, status}, orderBy: 'dueAt', limit});
 
-/** Does nothing if the campaign was paused, cancelled or given to another run meanwhile. */
-const whileSending = (
+/** Runs `work` only if the campaign is still sending under the same `run`. */
+const finishTurn = (
   scope: Scope,
   {id, run}: Campaign,
   work: (unit: Unit, current: Campaign) => unknown,
 ) =>
   scope.batch(async unit => {
     const current = await unit.store.campaigns.get(id);
-    await (current?.status === 'sending' && current.run === run && work(unit, current));
+    if (current?.status === 'sending' && current.run === run) {
+      await work(unit, current);
+    } else if (current?.status === 'cancelled') {
+      // This turn may have queued recipients after the cancellation's own turn drained the queue.
+      takeTurnNow(unit, current);
+    }
   });
 
 /** Nobody is left to write to: waits for the sends that are under way, then closes the campaign. */
@@ -87,7 +92,7 @@ async function sendSome(scope: Scope, meta: WhatsappBusiness, campaign: Campaign
   const {granted, room} = await scope.transact(unit => reserve(unit, campaign, perDay, due.length));
   await senders[channel](scope, campaign, template, due.slice(0, granted));
 
-  await whileSending(scope, campaign, async (unit, current) => {
+  await finishTurn(scope, campaign, async (unit, current) => {
     const {store, now} = unit;
     const [next] = await firstWith(unit, id, 'waiting', 1);
     if (!next) {
@@ -135,7 +140,7 @@ async function advance(scope: Scope, meta: WhatsappBusiness, campaign: Campaign)
     await sendSome(scope, meta, campaign);
   } else if (campaign.status === 'sending') {
     await listRecipients(scope, campaign);
-    await whileSending(scope, campaign, (unit, current) =>
+    await finishTurn(scope, campaign, (unit, current) =>
       takeTurnNow(unit, unit.store.campaigns.update(current, {isListed: true})),
     );
   }
@@ -154,7 +159,7 @@ export const takeTurnJob = (meta: WhatsappBusiness) =>
       } catch (error) {
         const reason = error instanceof Refusal ? pauseReasons[error.code] : undefined;
         if (error instanceof Refusal || scope.isLastAttempt) {
-          await whileSending(scope, campaign, (unit, current) =>
+          await finishTurn(scope, campaign, (unit, current) =>
             halt(unit, current, reason ?? 'interrupted'),
           );
         }
