@@ -117,10 +117,17 @@ function* products({latest, say}: Chat): Script {
   return found.length > 0 ? reply(lines.join('\n'), found) : null;
 }
 
-function* articles({latest}: Chat): Script {
+const maxQuotedLines = 3;
+
+function* answerFromArticle({latest}: Chat): Script {
   const [article] = yield call('search_articles', {query: latest});
-  const opening = article?.text?.replace(/[*#]/g, '').split(/\n+/).slice(0, 3).join('\n');
-  return article ? reply(`${opening}\n${article.url}`, [article]) : null;
+  if (!article?.text) {
+    return null;
+  }
+  const lines = article.text.replace(/[*#]/g, '').trim().split(/\n+/);
+  const isTruncated = lines.length > maxQuotedLines;
+  const replyLines = isTruncated ? [...lines.slice(0, maxQuotedLines), article.url] : lines;
+  return reply(replyLines.join('\n'), [article]);
 }
 
 const scripts: [RegExp, (chat: Chat) => Script][] = [
@@ -130,7 +137,7 @@ const scripts: [RegExp, (chat: Chat) => Script][] = [
   [/let me know|avisame/, waitingForStock],
   [/budget|presupuesto/, qualifying],
   [/\b(have|sell|much|price|stock|buy|tienen|venden|cuanto|precio|comprar)\b/, products],
-  [/./, articles],
+  [/./, answerFromArticle],
   [/./, products],
 ];
 

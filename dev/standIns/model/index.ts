@@ -42,6 +42,10 @@ const invalid = (message: string) => ({error: {type: 'invalid_request_error', me
 export const modelStandIn = () =>
   Router()
     .post('/chat/completions', ({body}: {body: ChatRequest}, response) => {
+      // Mirrors reasoning models, which accept only their default temperature.
+      if ('temperature' in body) {
+        return response.status(400).json(invalid("Unsupported parameter: 'temperature'"));
+      }
       const skill = skills[body.response_format?.json_schema.name ?? ''];
       return skill
         ? response.json(completionBody(skill(body)))

@@ -127,3 +127,12 @@ test('a suggestion and a rehearsal change nothing', async () => {
     await texts(),
   ]).toEqual([before, [], []]);
 });
+
+test('search_articles returns a working URL without the title slug', async () => {
+  const {ask, prompts} = await assistedShop();
+  await ask('Can I return a gift?');
+  const toolTurn = prompts()[1].turns.find(({role}) => role === 'tool');
+  const [{sourceId, url}] = JSON.parse(toolTurn.content).results;
+  expect(url).toMatch(new RegExp(`/articles/${sourceId}$`));
+  expect((await fetch(url)).status).toBe(200);
+});

@@ -91,8 +91,8 @@ export function createOpenAiCompatible(settings: Settings, log: Logger): Languag
       call(api =>
         api.chat.completions
           .create({
+            // No `temperature`: reasoning models answer 400 to any value but their default.
             model,
-            temperature: 0,
             messages: turns.map(messageOf),
             tools: tools?.length
               ? tools.map(tool => ({type: 'function', function: tool}))

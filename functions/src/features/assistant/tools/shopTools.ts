@@ -15,17 +15,20 @@ const search = z.object({query: z.string().max(knowledgeLimits.question)});
 const detail = z.string().max(200).nullable();
 const longestDescription = 400;
 
+/** An article's URL resolves by id alone, and is much shorter in a chat without its last segment. */
+const removeTitleSlug = (articleUrl: string) => articleUrl.slice(0, articleUrl.lastIndexOf('/'));
+
 export const shopTools = [
   defineTool({
     name: 'search_articles',
     description:
-      'Searches the help articles: hours, delivery, payment, returns and the like. Search in the language of the business.',
+      'Searches the help articles: hours, delivery, payment, returns and the like. Search in the language of the business. Give an article’s url only when the customer asks for it, or when the answer is too long for one reply.',
     source: 'articles',
     input: search,
     read: async (scope, {query}) =>
       (await searchPublicArticles(scope, query)).map(({id, title, body, url}) => ({
         citation: {kind: 'article', id, label: title},
-        facts: {title, text: passagesAbout(query, body), url},
+        facts: {title, text: passagesAbout(query, body), url: removeTitleSlug(url)},
       })),
   }),
 
