@@ -55,17 +55,15 @@ export const reminderLeadTimes = [
   ['hourBefore', hours(1)],
 ] as const;
 
-export function isNoticeDue(
+type NoticeKey = Pick<AppointmentNotice, 'kind' | 'revision'>;
+
+/** False once the appointment has started, moved, or left the status that `kind` is sent in. */
+export function isNoticeCurrent(
   appointment: Appointment,
-  kind: NoticeKind,
-  revision: number,
+  {kind, revision}: NoticeKey,
   now: Instant,
 ): boolean {
-  const isStale = appointment.revision !== revision || appointment.start <= now;
-  if (
-    isStale ||
-    appointment.notices.some(notice => notice.kind === kind && notice.revision === revision)
-  ) {
+  if (appointment.revision !== revision || appointment.start <= now) {
     return false;
   }
   switch (kind) {
@@ -76,6 +74,34 @@ export function isNoticeDue(
     default:
       return isPlanned(appointment);
   }
+}
+
+/** The attempts to deliver one notice: at most one per channel. */
+export const getAttempts = ({notices}: Appointment, {kind, revision}: NoticeKey) =>
+  notices.filter(notice => notice.kind === kind && notice.revision === revision);
+
+/** Whether the notice is sent, or still pending, on a channel that goes to the customer. */
+export const isCustomerReached = (appointment: Appointment, key: NoticeKey) =>
+  getAttempts(appointment, key).some(
+    ({channel, status}) => channel !== 'push' && status !== 'failed',
+  );
+
+/**
+ * The failed attempts of the latest notice, when it is current and reached the customer on no
+ * channel. An attempt with an unknown outcome is excluded, because it may have been delivered.
+ */
+export function getRetryableAttempts(appointment: Appointment, now: Instant): AppointmentNotice[] {
+  const latest = appointment.notices.at(-1);
+  if (
+    !latest ||
+    !isNoticeCurrent(appointment, latest, now) ||
+    isCustomerReached(appointment, latest)
+  ) {
+    return [];
+  }
+  return getAttempts(appointment, latest).filter(
+    ({status, reason}) => status === 'failed' && reason !== 'outcome-unknown',
+  );
 }
 
 export type Standing = 'booked' | 'confirmed' | 'cancelled' | 'moved' | 'past';

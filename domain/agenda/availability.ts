@@ -22,6 +22,26 @@ export const usualShifts: Shift[] = [1, 2, 3, 4, 5].map(weekday => ({
   to: '18:00',
 }));
 
+const defaultBreak = {from: '13:00', to: '15:00'};
+
+/** Adds a shift to `weekday`. A shift that spans `defaultBreak` is split around it. */
+export function addShift(shifts: readonly Shift[], weekday: number): Shift[] {
+  const dayShifts = shifts.filter(shift => shift.weekday === weekday);
+  const spanning = dayShifts.find(({from, to}) => from < defaultBreak.from && to > defaultBreak.to);
+  if (spanning) {
+    return [
+      ...shifts.filter(shift => shift !== spanning),
+      {...spanning, to: defaultBreak.from},
+      {...spanning, from: defaultBreak.to},
+    ];
+  }
+  const hasMorningShift = dayShifts.some(({from}) => from < defaultBreak.from);
+  const times = hasMorningShift
+    ? {from: defaultBreak.to, to: '19:00'}
+    : {from: '09:00', to: defaultBreak.from};
+  return [...shifts, {weekday, ...times}];
+}
+
 /** Back-to-back periods do not overlap. */
 export const overlap = (a: Period, b: Period) => a.start < b.end && b.start < a.end;
 

@@ -44,6 +44,13 @@ export const setAppointmentStatus = defineCommand({
   }),
 });
 
+/** Retries the latest notice on the channels where it failed. */
+export const resendNotice = defineCommand({
+  name: 'agenda.resendNotice',
+  permission: 'agenda.book',
+  input: z.object({appointmentId: recordId}),
+});
+
 export const findFreeSlots = defineCommand({
   name: 'agenda.findFreeSlots',
   permission: 'agenda.view',
@@ -51,8 +58,8 @@ export const findFreeSlots = defineCommand({
     agentUid: recordId,
     durationMin,
     from: localDate,
-    /** The appointment being moved, whose own time counts as free. */ movingId:
-      recordId.optional(),
+    /** The appointment being moved, whose own time counts as free. */
+    movingId: recordId.optional(),
   }),
   result: returns<{starts: Instant[]}>(),
 });

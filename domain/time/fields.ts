@@ -9,4 +9,7 @@ const dated = z
   .min(1)
   .refine(text => /^(19|20|21)/.test(text), 'invalid-date');
 export const localDate = dated.refine(isLocalDate, 'invalid-date');
-export const localDateTime = dated.refine(isLocalDateTime, 'invalid-date');
+/** A form holds `2027-03-14T` while its date is selected and its time is not. */
+export const localDateTime = dated
+  .refine(text => !text.endsWith('T'), 'time-required')
+  .refine(isLocalDateTime, 'invalid-date');

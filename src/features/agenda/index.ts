@@ -13,7 +13,9 @@ declare module '@core/features/screens' {
   }
   interface ScreenParams {
     Appointment: {appointmentId: string};
-    NewAppointment: {contactId?: string; agentUid?: string; start?: LocalDateTime} | undefined;
+    NewAppointment:
+      | {contactId?: string; agentUid?: string; serviceId?: string; start?: LocalDateTime}
+      | undefined;
     EditAppointment: {appointmentId: string};
     Services: undefined;
     WorkingHours: undefined;

@@ -78,3 +78,53 @@ test("an agent sets their own hours and not a colleague's", async () => {
     (await refusalOf(agent.run(setWorkingHours, {agentUid: business.uid, shifts: []}))).code,
   ).toBe('forbidden');
 });
+
+test('an appointment in progress can be extended', async () => {
+  const {backend, business, book} = await clinic();
+  const appointmentId = await book('2027-03-01T10:00');
+  backend.clock.set('2027-03-01T15:20Z');
+  await book('2027-03-01T10:00', {appointmentId, durationMin: 60});
+  expect((await business.get('appointments', appointmentId)).durationMin).toBe(60);
+});
+
+test('an appointment cannot be moved to a past start', async () => {
+  const {book} = await clinic();
+  const appointmentId = await book('2027-03-01T10:00');
+  expect((await refusalOf(book('2027-02-26T10:00', {appointmentId}))).code).toBe('start-in-past');
+});
+
+test('findFreeSlots returns the whole day', async () => {
+  const {business} = await clinic();
+  const {starts} = await business.run(findFreeSlots, {
+    agentUid: business.uid,
+    durationMin: 30,
+    from: '2027-03-02',
+  });
+  expect(starts).toHaveLength(18);
+  expect(toLocalDateTime(starts.at(-1), 'America/Lima')).toBe('2027-03-02T17:30');
+});
+
+describe('a no-show', () => {
+  async function createNoShow() {
+    const {backend, business, book} = await clinic();
+    const appointmentId = await book('2027-03-01T10:00', {durationMin: 60});
+    backend.clock.set('2027-03-01T15:15Z');
+    await business.run(setAppointmentStatus, {appointmentId, status: 'no_show'});
+    return {business, book, appointmentId};
+  }
+
+  test('can be changed to done', async () => {
+    const {business, appointmentId} = await createNoShow();
+    await business.run(setAppointmentStatus, {appointmentId, status: 'done'});
+    expect((await business.get('appointments', appointmentId)).status).toBe('done');
+  });
+
+  test('cannot be changed to done once its slot is rebooked', async () => {
+    const {business, book, appointmentId} = await createNoShow();
+    await book('2027-03-01T10:30');
+    const refusal = await refusalOf(
+      business.run(setAppointmentStatus, {appointmentId, status: 'done'}),
+    );
+    expect(refusal.code).toBe('appointment-slot-rebooked');
+  });
+});

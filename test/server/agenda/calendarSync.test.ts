@@ -100,3 +100,13 @@ test('revoked access stops the sync and tells the agent', async () => {
   expect((await link()).status).toBe('revoked');
   expect(await business.list('notifications')).toMatchObject([{kind: 'calendarRevoked'}]);
 });
+
+test('the sync continues after a pull fails before it reaches Google', async () => {
+  const {backend, google, busyStartsAfterSync} = await linkedClinic();
+  await google('POST', '/events', [meeting('a', 10)]);
+  jest.spyOn(backend.services.vault, 'open').mockImplementationOnce(() => {
+    throw new Error('Transient read failure');
+  });
+  expect(await busyStartsAfterSync()).toEqual([]);
+  expect(await busyStartsAfterSync()).toEqual(['03-02T15:00']);
+});

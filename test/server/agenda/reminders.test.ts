@@ -1,4 +1,4 @@
-import {setAppointmentStatus} from '@domain/agenda/commands';
+import {resendNotice, setAppointmentStatus} from '@domain/agenda/commands';
 import {approve} from '@test/support/campaigns';
 import {rosa} from '@test/support/customers';
 import {clinic} from './clinic';
@@ -44,13 +44,17 @@ test('moving replaces the reminders, and old links say what happened', async () 
   await backend.settle();
   await book('2027-03-05T10:00', {reminders, appointmentId});
   await waitUntil('2027-03-03T14:30Z');
-  expect(await subjectsOf(mails)).toEqual([booked, booked]);
+  expect(await subjectsOf(mails)).toEqual([booked, 'Your appointment has moved']);
   const [oldLink, newLink] = (await mails()).map(linkIn);
   expect(await answerOn(oldLink, 'cancel')).toContain('has moved to Friday, 5 March');
 
   await business.run(setAppointmentStatus, {appointmentId, status: 'cancelled'});
   await waitUntil('2027-03-05T14:30Z');
-  expect(await subjectsOf(mails)).toEqual([booked, booked, 'Your appointment is cancelled']);
+  expect(await subjectsOf(mails)).toEqual([
+    booked,
+    'Your appointment has moved',
+    'Your appointment is cancelled',
+  ]);
   expect(await answerOn(newLink, 'confirm')).toContain('is cancelled');
 });
 
@@ -108,4 +112,55 @@ test('outside the window an approved template carries the confirmation and its b
   expect(request.type).toBe('template');
   await whatsapp.write(rosa, choices[0]);
   expect((await business.get('appointments', id)).status).toBe('confirmed');
+});
+
+test('a cancellation outside the reply window uses the cancellation template', async () => {
+  const fixture = await clinic();
+  const {backend, business, whatsapp, book} = fixture;
+  await approve(fixture, 'cancellation');
+  const appointmentId = await book('2027-03-02T10:00', {reminders: ['whatsapp']});
+  await business.run(setAppointmentStatus, {appointmentId, status: 'cancelled'});
+  await backend.settle();
+  expect(await whatsapp.received(rosa)).toMatchObject([
+    {text: expect.stringMatching(/^Template appointment_cancellation/)},
+  ]);
+});
+
+test('resending a failed confirmation twice delivers it once', async () => {
+  const fixture = await clinic();
+  const {backend, business, whatsapp, book} = fixture;
+  const appointmentId = await book('2027-03-02T10:00', {reminders: ['whatsapp']});
+  await backend.settle();
+  await approve(fixture, 'confirmation');
+  await business.run(resendNotice, {appointmentId});
+  await backend.settle();
+  await business.run(resendNotice, {appointmentId});
+  await backend.settle();
+  expect(await whatsapp.received(rosa)).toHaveLength(1);
+});
+
+test('a reassignment notifies the previous and the new agent', async () => {
+  const {backend, business, book} = await clinic();
+  const previousAgent = await business.addMember(await backend.createPerson(), 'agent');
+  const newAgent = await business.addMember(await backend.createPerson(), 'agent');
+  const appointmentId = await book('2027-03-02T10:00', {
+    agentUid: previousAgent.uid,
+    reminders: ['push'],
+  });
+  await backend.settle();
+  await book('2027-03-02T10:00', {appointmentId, agentUid: newAgent.uid, reminders: ['push']});
+  expect(await business.list('notifications')).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({uid: previousAgent.uid, kind: 'appointment.reassignment'}),
+      expect.objectContaining({uid: newAgent.uid, kind: 'appointment.confirmation'}),
+    ]),
+  );
+});
+
+test("a cancellation email links to the workspace's WhatsApp number", async () => {
+  const {backend, business, book, mails} = await clinic();
+  const appointmentId = await book('2027-03-02T10:00', {reminders});
+  await business.run(setAppointmentStatus, {appointmentId, status: 'cancelled'});
+  await backend.settle();
+  expect(linkIn((await mails()).at(-1))).toMatch(/^https:\/\/wa\.me\/\d+$/);
 });

@@ -72,6 +72,7 @@ export async function tourAgenda(tour: Tour) {
   const {appointmentId} = await tour.run(commands.saveAppointment, booking);
   await tour.run(commands.saveAppointment, {...booking, appointmentId, start: onTuesday('11:00')});
   await tour.runJobs();
+  await tour.run(commands.resendNotice, {appointmentId});
   const url = await business.write(unit =>
     answerLinks.urlFor(unit, {appointmentId, revision: 2}, unit.now + days(1)),
   );

@@ -1,50 +1,63 @@
 /** Booking, moving and cancelling: the same for staff, the assistant and waiting lists. */
 import {isPlanned, type Appointment} from '@domain/agenda/appointment';
-import {isWithinHours} from '@domain/agenda/availability';
+import {isWithinHours, type Period} from '@domain/agenda/availability';
 import type {Booking} from '@domain/agenda/commands';
 import {contactLabel} from '@domain/contacts/records';
+import type {Instant} from '@domain/kernel/fields';
 import {unique} from '@domain/kernel/lists';
 import {Refusal} from '@domain/kernel/Refusal';
 import {minutes} from '@domain/time/durations';
 import {toInstant} from '@domain/time/zonedTime';
 import {formatsOf} from '@domain/workspace/formats';
 import type {Unit} from '@server/core/store/Unit';
+import {loadMembership} from '@server/core/team/loadMembership';
 import {requireMemberWho} from '@server/core/team/members';
-import {commitmentsOf, nextFreeSlots} from './freeTime';
+import {commitmentsOf, findNextSlots} from './freeTime';
 
-/** The start of the booking, once it is certain that the agent can take it. */
-async function reserve(
-  unit: Unit,
-  {agentUid, durationMin, despiteWarning, ...booking}: Booking,
-  movingId?: string,
-) {
-  const {store, workspace, now} = unit;
-  const start = toInstant(booking.start, workspace.timeZone);
-  const period = {start, end: start + minutes(durationMin)};
+/**
+ * Loads every record that `booking` names by id in one request. A transaction's other reads wait
+ * for its first, so the overlap queries then share the second round trip.
+ */
+export const prefetchBookingRecords = ({store}: Unit, {agentUid, contactId, serviceId}: Booking) =>
+  Promise.all([
+    store.agendaTurns.get(agentUid),
+    store.workingHours.get(agentUid),
+    loadMembership(store, agentUid),
+    store.contacts.get(contactId),
+    serviceId && store.services.get(serviceId),
+  ]);
+
+/** The current minute is accepted, because `start` has minute precision. */
+function requireFutureStart({now}: Unit, start: Instant): void {
   if (start + minutes(1) <= now) {
     throw new Refusal('start-in-past', {field: 'start'});
   }
-  const [
-    turn,
-    {
-      shifts,
-      appointments: [inTheWay],
-      absences,
-    },
-  ] = await Promise.all([
+}
+
+/** Locks the agent's agenda, and throws unless it is free. Appointment `movingId` is ignored. */
+async function reserveSlot(
+  unit: Unit,
+  {agentUid, durationMin, despiteWarning}: Booking,
+  start: Instant,
+  movingId?: string,
+): Promise<void> {
+  const {store, workspace} = unit;
+  const period: Period = {start, end: start + minutes(durationMin)};
+  const [lock, {shifts, appointments, absences}] = await Promise.all([
     store.agendaTurns.get(agentUid),
     commitmentsOf(unit, agentUid, period, movingId),
     requireMemberWho(unit, agentUid, 'agenda.book', 'agentUid'),
   ]);
-  if (inTheWay) {
-    const [next] = await nextFreeSlots(unit, {
+  const [conflict] = appointments;
+  if (conflict) {
+    const [nextFreeStart] = await findNextSlots(unit, {
       agentUid,
       durationMin,
       from: start,
       count: 1,
       movingId,
     });
-    throw overlapRefusal(unit, inTheWay, next);
+    throw overlapRefusal(unit, conflict, nextFreeStart);
   }
   if (!despiteWarning && absences.length > 0) {
     throw new Refusal('agent-away');
@@ -52,8 +65,7 @@ async function reserve(
   if (!despiteWarning && !isWithinHours(shifts, period, workspace.timeZone)) {
     throw new Refusal('outside-hours');
   }
-  store.agendaTurns.overwrite({id: agentUid, count: (turn?.count ?? 0) + 1});
-  return start;
+  store.agendaTurns.overwrite({id: agentUid, count: (lock?.count ?? 0) + 1});
 }
 
 function overlapRefusal(
@@ -97,7 +109,9 @@ async function describe(
 
 /** Call within a transaction. */
 export async function book(unit: Unit, booking: Booking): Promise<Appointment> {
-  const [start, details] = await Promise.all([reserve(unit, booking), describe(unit, booking)]);
+  const start = toInstant(booking.start, unit.workspace.timeZone);
+  requireFutureStart(unit, start);
+  const [details] = await Promise.all([describe(unit, booking), reserveSlot(unit, booking, start)]);
   return unit.store.appointments.create({
     ...details,
     start,
@@ -125,14 +139,19 @@ export async function rebook(
     ...changes,
     contactId: appointment.contactId,
   };
-  const isMoved = toInstant(booking.start, unit.workspace.timeZone) !== appointment.start;
-  const needsMoreTime =
+  const start = toInstant(booking.start, unit.workspace.timeZone);
+  const isMoved = start !== appointment.start;
+  // An appointment in progress keeps its past start when it is extended or reassigned.
+  if (isMoved) {
+    requireFutureStart(unit, start);
+  }
+  const needsReservation =
     isMoved ||
     booking.agentUid !== appointment.agentUid ||
     booking.durationMin > appointment.durationMin;
-  const [start, details] = await Promise.all([
-    needsMoreTime ? reserve(unit, booking, appointment.id) : appointment.start,
+  const [details] = await Promise.all([
     describe(unit, booking, appointment),
+    needsReservation && reserveSlot(unit, booking, start, appointment.id),
   ]);
   return unit.store.appointments.update(appointment, {
     ...details,
@@ -156,4 +175,14 @@ export function setStatus(
     throw new Refusal('appointment-not-started');
   }
   return store.appointments.update(appointment, {status});
+}
+
+/** Changes a no-show to done, unless the slot that it released has been booked since. */
+export async function revertNoShow(unit: Unit, appointment: Appointment): Promise<void> {
+  const {id, agentUid} = appointment;
+  const [conflict] = (await commitmentsOf(unit, agentUid, appointment, id)).appointments;
+  if (conflict) {
+    throw new Refusal('appointment-slot-rebooked', {values: {name: conflict.contactName}});
+  }
+  unit.store.appointments.update(appointment, {status: 'done'});
 }

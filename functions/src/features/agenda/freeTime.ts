@@ -1,12 +1,13 @@
 import {takesItsSlot} from '@domain/agenda/appointment';
 import {freeSlots, usualShifts, type Period} from '@domain/agenda/availability';
 import type {Instant} from '@domain/kernel/fields';
-import {days, minutes} from '@domain/time/durations';
+import {minutes} from '@domain/time/durations';
+import {addDays, startOfDay, toLocalDate} from '@domain/time/zonedTime';
 import type {Unit} from '@server/core/store/Unit';
 
 /** An agent's hours, and everything that takes their time within a period. */
 export async function commitmentsOf(
-  {store}: Unit,
+  {store, workspace}: Unit,
   agentUid: string,
   period: Period,
   movingId?: string,
@@ -16,7 +17,7 @@ export async function commitmentsOf(
     store.workingHours.get(agentUid),
     store.appointments.find(overlapping),
     store.timeOff.find(overlapping),
-    store.calendarBlocks.find(overlapping),
+    workspace.uses.includes('calendar') ? store.calendarBlocks.find(overlapping) : [],
   ]);
   return {
     shifts: hours?.shifts ?? usualShifts,
@@ -33,37 +34,43 @@ interface SlotRequest {
   movingId?: string;
 }
 
-/** Each step reads further ahead, so that the usual case of a free slot soon reads little. */
-const searchSteps = [days(2), days(12), days(46)];
+/** The search windows grow, so that the common case of an early free slot reads few documents. */
+const searchWindowDays = [2, 12, 46];
 
-/** An agent's next free starts, looking 60 days ahead at most. */
-export async function nextFreeSlots(
+/** Every free start in the search windows that it takes to find `count`, up to 60 days ahead. */
+async function searchFreeSlots(
   unit: Unit,
   {agentUid, durationMin, from, count, movingId}: SlotRequest,
 ): Promise<Instant[]> {
-  const found: Instant[] = [];
+  const zone = unit.workspace.timeZone;
+  const starts: Instant[] = [];
   let start = Math.max(from, unit.now);
-  for (const step of searchSteps) {
-    const within = {start, end: start + step};
+  for (const dayCount of searchWindowDays) {
+    const within = {start, end: startOfDay(addDays(toLocalDate(start, zone), dayCount), zone)};
     const {shifts, appointments, absences} = await commitmentsOf(
       unit,
       agentUid,
       {start, end: within.end + minutes(durationMin)},
       movingId,
     );
-    found.push(
-      ...freeSlots({
-        shifts,
-        busy: [...appointments, ...absences],
-        within,
-        durationMin,
-        zone: unit.workspace.timeZone,
-      }),
-    );
-    if (found.length >= count) {
+    const busy = [...appointments, ...absences];
+    starts.push(...freeSlots({shifts, busy, within, durationMin, zone}));
+    if (starts.length >= count) {
       break;
     }
     start = within.end;
   }
-  return found.slice(0, count);
+  return starts;
+}
+
+/** The agent's first `count` free starts. */
+export const findNextSlots = async (unit: Unit, request: SlotRequest) =>
+  (await searchFreeSlots(unit, request)).slice(0, request.count);
+
+/** The agent's first `count` free starts, plus the remaining ones on the day of the last. */
+export async function findSlotsByWholeDay(unit: Unit, request: SlotRequest): Promise<Instant[]> {
+  const starts = await searchFreeSlots(unit, request);
+  const getDate = (start: Instant) => toLocalDate(start, unit.workspace.timeZone);
+  const dates = new Set(starts.slice(0, request.count).map(getDate));
+  return starts.filter(start => dates.has(getDate(start)));
 }

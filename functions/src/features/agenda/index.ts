@@ -1,8 +1,9 @@
 import type {Feature} from '@server/core/Feature';
 import {findFreeSlots, saveAppointment, setAppointmentStatus} from './appointmentCommands';
 import {answerPageRoutes, claimAnswer} from './notices/customerAnswers';
+import {notifyOnReassignment} from './notices/notifyAgent';
 import {followMail, followMessage, planNotices} from './notices/planNotices';
-import {sendNoticeJob} from './notices/sendNotice';
+import {resendNotice, sendNoticeJob} from './notices/sendNotice';
 import {
   addTimeOff,
   deleteService,
@@ -16,6 +17,7 @@ export const agendaFeature: Feature = {
   commands: [
     saveAppointment,
     setAppointmentStatus,
+    resendNotice,
     findFreeSlots,
     saveService,
     deleteService,
@@ -24,7 +26,7 @@ export const agendaFeature: Feature = {
     removeTimeOff,
   ],
   jobs: [sendNoticeJob],
-  reactions: [planNotices, followMessage, followMail],
+  reactions: [planNotices, notifyOnReassignment, followMessage, followMail],
   routes: answerPageRoutes,
   claimMessage: claimAnswer,
 };

@@ -85,26 +85,35 @@ async function storePage(
 }
 
 async function pullOnePage({batch}: Scope, access: CalendarAccess, agentUid: string) {
-  const cursor = await batch(unit => {
-    schedule(unit, pullJob, {agentUid}, {key: agentUid, at: unit.now + pullInterval});
-    return unit.store.calendarCursors.require(agentUid);
-  });
+  const cursor = await batch(({store}) => store.calendarCursors.require(agentUid));
   const changes = await access
     .changesSince(cursor)
     .catch((error: unknown) => (error instanceof SyncExpired ? null : Promise.reject(error)));
   await batch(unit => (changes ? storePage(unit, cursor, changes) : startListing(unit, agentUid)));
 }
 
+async function scheduleNextPull(unit: Unit, agentUid: string): Promise<void> {
+  const link = await unit.store.calendarLinks.get(agentUid);
+  if (link?.status === 'connected') {
+    schedule(unit, pullJob, {agentUid}, {key: agentUid, at: unit.now + pullInterval});
+  }
+}
+
 export const pullBusyTimeJob = (calendar: OutsideCalendar | null) =>
   defineJob<{agentUid: string}>({
     kind: pullJob.kind,
-    // A failure shows on the link, and the next pull is already scheduled.
-    run: (scope, {agentUid}) =>
-      withCalendar(scope, calendar, agentUid, access => pullOnePage(scope, access, agentUid)).catch(
-        (error: unknown) =>
-          scope.services.log.warn('calendar pull failed', {
-            workspaceId: scope.workspace.id,
-            reason: reasonOf(error),
-          }),
-      ),
+    async run(scope, {agentUid}) {
+      // An error here must fail the job, so that it is retried: no other timer continues the sync.
+      await scope.batch(unit => scheduleNextPull(unit, agentUid));
+      try {
+        await withCalendar(scope, calendar, agentUid, access =>
+          pullOnePage(scope, access, agentUid),
+        );
+      } catch (error) {
+        scope.services.log.warn('calendar pull failed', {
+          workspaceId: scope.workspace.id,
+          reason: reasonOf(error),
+        });
+      }
+    },
   });

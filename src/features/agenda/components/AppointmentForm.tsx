@@ -1,8 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {useCommand} from '@core/commands/useCommand';
 import {refusalText} from '@core/i18n/pooledText';
-import {useTeam} from '@core/session/useTeam';
-import {reminderChannels} from '@domain/agenda/appointment';
 import {saveAppointment} from '@domain/agenda/commands';
 import type {InputOf} from '@domain/kernel/defineCommand';
 import {Refusal} from '@domain/kernel/Refusal';
@@ -11,7 +9,6 @@ import {
   Card,
   DateTimeField,
   FormScreen,
-  MultiChoiceField,
   NumberField,
   SelectField,
   TextField,
@@ -20,12 +17,15 @@ import {
 import {useForm} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {useServices} from '../hooks/useAgendaRecords';
+import {useAgentOptions} from '../hooks/useAgentOptions';
 import {useAgendaText} from '../locales';
 import {FreeSlotChips} from './FreeSlotChips';
+import {RemindersField} from './RemindersField';
+import {ReminderTemplatesNotice} from './ReminderTemplatesNotice';
 
 type Values = InputOf<typeof saveAppointment>;
 
-const warnings = ['outside-hours', 'agent-away'];
+const warningCodes = ['outside-hours', 'agent-away'];
 
 export function AppointmentForm({
   defaults,
@@ -39,13 +39,13 @@ export function AppointmentForm({
   const confirm = useConfirm();
   const save = useCommand(saveAppointment);
   const services = useServices().rows;
-  const agents = useTeam().membersWho('agenda.book');
+  const agents = useAgentOptions();
 
-  async function saveAfterAnyWarning(values: Values) {
+  async function saveWithConfirmation(values: Values) {
     try {
       return await save(values);
     } catch (error) {
-      const isWarning = error instanceof Refusal && warnings.includes(error.code);
+      const isWarning = error instanceof Refusal && warningCodes.includes(error.code);
       if (
         isWarning &&
         (await confirm({
@@ -60,16 +60,16 @@ export function AppointmentForm({
     }
   }
 
-  const form = useForm(saveAppointment.input, saveAfterAnyWarning, {
+  const form = useForm(saveAppointment.input, saveWithConfirmation, {
     defaults,
     onDone: ({appointmentId}) => onSaved(appointmentId),
   });
-  const [agentUid, durationMin, start] = useWatch({
+  const [agentUid, durationMin, start, reminders] = useWatch({
     control: form.control,
-    name: ['agentUid', 'durationMin', 'start'],
+    name: ['agentUid', 'durationMin', 'start', 'reminders'],
   });
 
-  function followService(serviceId: string | null) {
+  function applyServiceDefaults(serviceId: string | null) {
     const service = services.find(({id}) => id === serviceId);
     if (service) {
       form.setValue('durationMin', service.durationMin);
@@ -86,6 +86,7 @@ export function AppointmentForm({
       title={t(isNew ? 'form.newTitle' : 'reschedule')}
       form={form}
       submitLabel={isNew ? t('form.book') : undefined}>
+      {reminders?.includes('whatsapp') && <ReminderTemplatesNotice />}
       <Card>
         {isNew && <ContactField form={form} name="contactId" label={common('fields.contactId')} />}
         {services.length > 0 && (
@@ -97,43 +98,29 @@ export function AppointmentForm({
               ...services.map(({id, name}) => ({value: id, label: name})),
               {value: null, label: common('none')},
             ]}
-            onPicked={followService}
+            onPicked={applyServiceDefaults}
           />
         )}
-        <SelectField
-          form={form}
-          name="agentUid"
-          label={t('fields.agentUid')}
-          options={agents.map(({uid, displayName}) => ({value: uid, label: displayName}))}
-        />
+        <SelectField form={form} name="agentUid" label={t('fields.agentUid')} options={agents} />
       </Card>
       <Card>
         <DateTimeField form={form} name="start" label={t('form.date')} />
         <NumberField form={form} name="durationMin" label={t('fields.durationMin')} />
         <FreeSlotChips
-          search={{
+          query={{
             agentUid,
             durationMin,
             from: start.slice(0, 10),
             movingId: defaults.appointmentId,
           }}
-          chosen={start}
+          selected={start}
           onPick={picked =>
             form.setValue('start', picked, {shouldDirty: true, shouldValidate: true})
           }
         />
       </Card>
       <Card>
-        <MultiChoiceField
-          form={form}
-          name="reminders"
-          label={t('fields.reminders')}
-          hint={t('form.remindersHint')}
-          options={reminderChannels.map(value => ({
-            value,
-            label: t(`values.appointments.${value}`),
-          }))}
-        />
+        <RemindersField form={form} />
         <TextField
           form={form}
           name="note"

@@ -2,15 +2,14 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {useAppNavigation} from '@core/features/screens';
 import {useMembership} from '@core/session/Membership';
-import {takesItsSlot, type Appointment} from '@domain/agenda/appointment';
+import {takesItsSlot} from '@domain/agenda/appointment';
 import type {LocalDateTime} from '@domain/time/zonedTime';
 import {Text, Touchable} from '@shared/components';
-import {radius, space, touchTarget} from '@shared/constants';
-import {useCommonText} from '@shared/locales';
-import {themedStyles, usePalette} from '@shared/theme/theme';
+import {space, touchTarget} from '@shared/constants';
+import {themedStyles} from '@shared/theme/theme';
 import {useAgendaText} from '../locales';
-import {clockText, stepsOf, type GridColumn, type Span} from '../services/gridLayout';
-import {statusTones} from './statusTones';
+import {clockText, getLane, stepsOf, type GridColumn, type Span} from '../services/gridLayout';
+import {AppointmentBlock} from './AppointmentBlock';
 
 const slotMinutes = 30;
 export const pointsPerMinute = touchTarget / slotMinutes;
@@ -24,21 +23,14 @@ interface Props {
   isNarrow: boolean;
 }
 
-export const DayColumn = memo(function Column({
-  column: {agentUid, date, working, appointments, absences},
-  name,
-  visible,
-  now,
-  isNarrow,
-}: Props) {
+export const DayColumn = memo(function Column({column, name, visible, now, isNarrow}: Props) {
   const t = useAgendaText();
-  const common = useCommonText();
   const styles = useStyles();
-  const palette = usePalette();
   const navigation = useAppNavigation();
   const canBook = useMembership().can('agenda.book');
+  const {agentUid, date, working, appointments, absences} = column;
 
-  function place(span: Span) {
+  function getFrame(span: Span) {
     const from = Math.max(span.from, visible.from);
     return {
       top: (from - visible.from) * pointsPerMinute,
@@ -46,62 +38,27 @@ export const DayColumn = memo(function Column({
     };
   }
 
-  const taken = [...appointments.filter(({item}) => takesItsSlot(item)), ...absences];
+  const busySpans = [...appointments.filter(({item}) => takesItsSlot(item)), ...absences];
   const startOf = (minute: number) => `${date}T${clockText(minute)}`;
   const freeSlots = stepsOf(visible, slotMinutes).filter(
     from =>
       canBook &&
       startOf(from) >= now &&
-      !taken.some(span => span.from < from + slotMinutes && from < span.to),
+      !busySpans.some(span => span.from < from + slotMinutes && from < span.to),
   );
-
-  function renderAppointment({item, ...span}: Span & {item: Appointment}) {
-    const tone = statusTones[item.status];
-    const who = item.contactName || common('unnamedCustomer');
-    return (
-      <Touchable
-        key={item.id}
-        aria-label={[
-          who,
-          clockText(span.from),
-          item.serviceName,
-          t(`values.appointments.${item.status}`),
-        ]
-          .filter(Boolean)
-          .join(', ')}
-        onPress={() => navigation.navigate('Appointment', {appointmentId: item.id})}
-        style={[
-          styles.placed,
-          styles.block,
-          isNarrow && styles.narrow,
-          place(span),
-          {backgroundColor: palette[`${tone}Tint`], borderColor: palette[tone]},
-        ]}>
-        <Text variant={isNarrow ? 'tab' : 'label'} numberOfLines={1}>
-          {isNarrow ? who.split(' ')[0] : who}
-        </Text>
-        <Text
-          variant={isNarrow ? 'tab' : 'meta'}
-          color={tone}
-          numberOfLines={item.durationMin > slotMinutes ? 2 : 1}>
-          {[clockText(span.from), !isNarrow && item.serviceName].filter(Boolean).join(' ')}
-        </Text>
-      </Touchable>
-    );
-  }
 
   return (
     <View style={styles.column}>
       {working.map(span => (
-        <View key={span.from} style={[styles.placed, styles.working, place(span)]} />
+        <View key={span.from} style={[styles.placed, styles.working, getFrame(span)]} />
       ))}
       {stepsOf(visible, 60).map(from => (
-        <View key={from} style={[styles.placed, styles.hourLine, place({from, to: from})]} />
+        <View key={from} style={[styles.placed, styles.hourLine, getFrame({from, to: from})]} />
       ))}
       {absences
-        .filter(span => place(span).height > 0)
+        .filter(span => getFrame(span).height > 0)
         .map(({item, ...span}) => (
-          <View key={item.id} style={[styles.placed, styles.absence, place(span)]}>
+          <View key={item.id} style={[styles.placed, styles.absence, getFrame(span)]}>
             <Text variant="tab" color="secondary" numberOfLines={3}>
               {'note' in item ? item.note || t('records.timeOff') : t('busyInCalendar')}
             </Text>
@@ -112,10 +69,18 @@ export const DayColumn = memo(function Column({
           key={from}
           aria-label={t('bookSlot', {name, time: clockText(from)})}
           onPress={() => navigation.navigate('NewAppointment', {agentUid, start: startOf(from)})}
-          style={[styles.placed, place({from, to: from + slotMinutes})]}
+          style={[styles.placed, getFrame({from, to: from + slotMinutes})]}
         />
       ))}
-      {appointments.map(renderAppointment)}
+      {appointments.map(({item, ...span}) => (
+        <AppointmentBlock
+          key={item.id}
+          appointment={item}
+          frame={getFrame(span)}
+          lane={getLane(item, column)}
+          isNarrow={isNarrow}
+        />
+      ))}
     </View>
   );
 });
@@ -126,13 +91,4 @@ const useStyles = themedStyles(palette => ({
   working: {backgroundColor: palette.card},
   hourLine: {borderTopWidth: 1, borderColor: palette.divider},
   absence: {padding: space.xs, backgroundColor: palette.secondaryTint},
-  block: {
-    marginHorizontal: 2,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    borderWidth: 1,
-    borderLeftWidth: 3,
-    borderRadius: radius.field,
-  },
-  narrow: {marginHorizontal: 1, paddingHorizontal: 2},
 }));

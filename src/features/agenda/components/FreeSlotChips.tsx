@@ -1,46 +1,48 @@
 import {useMembership} from '@core/session/Membership';
 import {findFreeSlots} from '@domain/agenda/commands';
 import type {InputOf} from '@domain/kernel/defineCommand';
+import {groupBy} from '@domain/kernel/lists';
 import {toLocalDateTime, type LocalDateTime} from '@domain/time/zonedTime';
-import {Captioned, Chip, ChipGroup} from '@shared/components';
+import {Captioned, Chip, ChipGroup, Text} from '@shared/components';
 import {useCommandResult, useFormat} from '@shared/hooks';
 import {useAgendaText} from '../locales';
 
 interface Props {
-  search: InputOf<typeof findFreeSlots>;
-  chosen: LocalDateTime;
+  query: InputOf<typeof findFreeSlots>;
+  selected: LocalDateTime;
   onPick(start: LocalDateTime): void;
 }
 
-export function FreeSlotChips({search, chosen, onPick}: Props) {
+export function FreeSlotChips({query, selected, onPick}: Props) {
   const t = useAgendaText();
   const format = useFormat();
   const {timeZone} = useMembership().workspace;
-  const {record} = useCommandResult(
-    findFreeSlots,
-    findFreeSlots.input.safeParse(search).success ? search : null,
-  );
-  return (
-    record && (
-      <Captioned
-        label={t('form.nextFree')}
-        hint={record.starts.length === 0 ? t('form.noneFree') : undefined}>
-        <ChipGroup label={t('form.nextFree')}>
-          {record.starts.map(start => {
-            const local = toLocalDateTime(start, timeZone);
+  const isValidQuery = findFreeSlots.input.safeParse(query).success;
+  const {record, status} = useCommandResult(findFreeSlots, isValidQuery ? query : null);
+  if (!record) {
+    return status === 'loading' && <Text color="secondary">{t('form.findingFreeTimes')}</Text>;
+  }
+  if (record.starts.length === 0) {
+    return <Text color="secondary">{t('form.noneFree')}</Text>;
+  }
+  return [...groupBy(record.starts, format.dayOf)].map(([date, starts]) => {
+    const label = t('form.freeTimes', {day: format.day(date)});
+    return (
+      <Captioned key={date} label={label}>
+        <ChipGroup label={label}>
+          {starts.map(start => {
+            const localStart = toLocalDateTime(start, timeZone);
             return (
               <Chip
                 key={start}
-                label={
-                  local.startsWith(search.from) ? format.time(start) : format.dayAndTime(start)
-                }
-                isSelected={local === chosen}
-                onPress={() => onPick(local)}
+                label={format.time(start)}
+                isSelected={localStart === selected}
+                onPress={() => onPick(localStart)}
               />
             );
           })}
         </ChipGroup>
       </Captioned>
-    )
-  );
+    );
+  });
 }

@@ -1,5 +1,5 @@
 import {useFieldArray} from 'react-hook-form';
-import type {Shift} from '@domain/agenda/availability';
+import {addShift, type Shift} from '@domain/agenda/availability';
 import {setWorkingHours} from '@domain/agenda/commands';
 import {Button, FormSheet, IconButton, Inline, Stack, Text, TimeField} from '@shared/components';
 import {useCommandForm} from '@shared/hooks';
@@ -19,18 +19,18 @@ const workdays = [1, 2, 3, 4, 5];
 export function ShiftsSheet({agentUid, shifts, weekday, title, onClose}: Props) {
   const t = useAgendaText();
   const form = useCommandForm(setWorkingHours, {defaults: {agentUid, shifts}, onDone: onClose});
-  const {fields, append, remove, replace} = useFieldArray({control: form.control, name: 'shifts'});
-  const own = fields
+  const {fields, remove, replace} = useFieldArray({control: form.control, name: 'shifts'});
+  const weekdayFields = fields
     .map((field, index) => ({...field, index}))
     .filter(field => field.weekday === weekday);
 
   function copyToWorkdays() {
-    const all = form.getValues('shifts');
-    const others = workdays.filter(day => day !== weekday);
-    const copies = others.flatMap(day =>
-      all.filter(shift => shift.weekday === weekday).map(shift => ({...shift, weekday: day})),
+    const allShifts = form.getValues('shifts');
+    const otherDays = workdays.filter(day => day !== weekday);
+    const copies = otherDays.flatMap(day =>
+      allShifts.filter(shift => shift.weekday === weekday).map(shift => ({...shift, weekday: day})),
     );
-    replace([...all.filter(shift => !others.includes(shift.weekday)), ...copies]);
+    replace([...allShifts.filter(shift => !otherDays.includes(shift.weekday)), ...copies]);
     return form.submit();
   }
 
@@ -40,8 +40,8 @@ export function ShiftsSheet({agentUid, shifts, weekday, title, onClose}: Props) 
       form={form}
       onClose={onClose}
       below={<Button variant="outline" label={t('hours.copy')} onPress={copyToWorkdays} />}>
-      {own.length === 0 && <Text color="secondary">{t('hours.off')}</Text>}
-      {own.map(({id, index}) => (
+      {weekdayFields.length === 0 && <Text color="secondary">{t('hours.off')}</Text>}
+      {weekdayFields.map(({id, index}) => (
         <Inline key={id} align="bottom">
           <Stack grow>
             <TimeField form={form} name={`shifts.${index}.from`} label={t('hours.from')} />
@@ -61,13 +61,7 @@ export function ShiftsSheet({agentUid, shifts, weekday, title, onClose}: Props) 
         variant="tinted"
         icon="plus"
         label={t('hours.addShift')}
-        onPress={() =>
-          append(
-            own.length > 0
-              ? {weekday, from: '15:00', to: '19:00'}
-              : {weekday, from: '09:00', to: '13:00'},
-          )
-        }
+        onPress={() => replace(addShift(form.getValues('shifts'), weekday))}
       />
     </FormSheet>
   );

@@ -1,5 +1,10 @@
-import {useMemo} from 'react';
+import {useMemo, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {useMembership} from '@core/session/Membership';
 import {toLocalDateTime} from '@domain/time/zonedTime';
 import {Text} from '@shared/components';
@@ -42,13 +47,32 @@ export function TimeGrid({columns, records, fitsScreen}: Props) {
     return {laidOut: all, visible: visibleSpan(all.map(({column}) => column))};
   }, [columns, records, timeZone]);
 
-  const offsetOf = (minute: number) => (minute - visible.from) * pointsPerMinute;
+  const getOffset = (minute: number) => (minute - visible.from) * pointsPerMinute;
   const nowMinute = minuteOfDay(instant, timeZone);
   const showsNow = nowMinute >= visible.from && nowMinute <= visible.to;
+  const containsToday = columns.some(({date}) => now.startsWith(date));
+
+  // The hour gutter is translated by the horizontal scroll offset, which pins it to the left edge.
+  const scrollX = useSharedValue(0);
+  const trackScrollX = useAnimatedScrollHandler(({contentOffset}) => scrollX.set(contentOffset.x));
+  const pinnedStyle = useAnimatedStyle(() => ({transform: [{translateX: scrollX.get()}]}));
+
+  const verticalScroll = useRef<ScrollView>(null);
+  const hasInitialOffset = useRef(false);
+  function scrollToNowOnce() {
+    if (!hasInitialOffset.current && showsNow && containsToday) {
+      verticalScroll.current?.scrollTo({
+        y: Math.max(0, getOffset(nowMinute - 60)),
+        animated: false,
+      });
+    }
+    hasInitialOffset.current = true;
+  }
 
   return (
-    <ScrollView
+    <Animated.ScrollView
       horizontal
+      onScroll={trackScrollX}
       scrollEnabled={!fitsScreen}
       contentContainerStyle={[
         styles.sheet,
@@ -61,27 +85,31 @@ export function TimeGrid({columns, records, fitsScreen}: Props) {
             variant={isNarrow ? 'tag' : 'label'}
             color={fitsScreen && now.startsWith(column.date) ? 'primary' : 'text'}
             align="center"
-            numberOfLines={1}
+            numberOfLines={fitsScreen ? 1 : 2}
             style={!isNarrow && styles.title}
             grow>
             {title}
           </Text>
         ))}
       </View>
-      <ScrollView focusable contentContainerStyle={styles.scrolled}>
-        <View style={[styles.grid, {height: offsetOf(visible.to)}]}>
-          <View aria-hidden style={styles.gutter}>
+      <ScrollView
+        ref={verticalScroll}
+        focusable
+        onContentSizeChange={scrollToNowOnce}
+        contentContainerStyle={styles.scrolled}>
+        <View style={[styles.grid, {height: getOffset(visible.to)}]}>
+          <Animated.View aria-hidden style={[styles.gutter, pinnedStyle]}>
             {stepsOf(visible, 60).map(minute => (
               <Text
                 key={minute}
                 variant="tag"
                 color="secondary"
                 maxFontSizeMultiplier={1.2}
-                style={[styles.hour, {top: offsetOf(minute)}]}>
+                style={[styles.hour, {top: getOffset(minute)}]}>
                 {clockText(minute)}
               </Text>
             ))}
-          </View>
+          </Animated.View>
           {laidOut.map(({title, column}) => (
             <View key={`${column.agentUid}${column.date}`} style={styles.lane}>
               <DayColumn
@@ -92,24 +120,29 @@ export function TimeGrid({columns, records, fitsScreen}: Props) {
                 isNarrow={isNarrow}
               />
               {showsNow && now.startsWith(column.date) && (
-                <View testID="now-line" style={[styles.now, {top: offsetOf(nowMinute)}]} />
+                <View testID="now-line" style={[styles.now, {top: getOffset(nowMinute)}]} />
               )}
             </View>
           ))}
         </View>
       </ScrollView>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   sheet: {width: '100%', flexDirection: 'column'},
-  titles: {flexDirection: 'row', paddingLeft: gutterWidth, paddingVertical: space.sm},
+  titles: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: gutterWidth,
+    paddingVertical: space.sm,
+  },
   title: {paddingHorizontal: space.xs},
   // The bottom clears the floating button.
   scrolled: {paddingTop: space.sm, paddingBottom: 88},
   grid: {flexDirection: 'row', borderBottomWidth: 1, borderColor: palette.divider},
-  gutter: {width: gutterWidth},
+  gutter: {width: gutterWidth, zIndex: 1, backgroundColor: palette.page},
   hour: {position: 'absolute', right: space.sm - 2, marginTop: -7},
   lane: {flex: 1},
   now: {

@@ -6,7 +6,7 @@ import {useMembership} from '@core/session/Membership';
 import {useTeam} from '@core/session/useTeam';
 import {unique} from '@domain/kernel/lists';
 import {periodOf} from '@domain/time/dateRanges';
-import {addDays, startOfWeek} from '@domain/time/zonedTime';
+import {addDays, startOfWeek, type LocalDate} from '@domain/time/zonedTime';
 import {
   ActionMenu,
   Button,
@@ -22,11 +22,12 @@ import {
   Sheet,
 } from '@shared/components';
 import {space} from '@shared/constants';
-import {useDisclosure, useFormat} from '@shared/hooks';
+import {useDisclosure, useFormat, useNow} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {SyncState} from '../components/SyncState';
 import {TimeGrid} from '../components/TimeGrid';
 import {useAgendaRecords} from '../hooks/useAgendaRecords';
+import {useAgentOptions} from '../hooks/useAgentOptions';
 import {useAgendaText} from '../locales';
 
 export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
@@ -35,14 +36,19 @@ export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
   const format = useFormat();
   const {can, member, workspace} = useMembership();
   const team = useTeam();
-  const picking = useDisclosure();
-  const today = format.dayOf(Date.now());
-  const [date, setDate] = useState(today);
+  const datePicker = useDisclosure();
+  const bookableAgents = useAgentOptions();
+  const today = format.dayOf(useNow());
+  // Undefined follows `today`, so that a tab left open overnight shows the new day.
+  const [date = today, setSelectedDate] = useState<LocalDate>();
+  const setDate = (selected: LocalDate) =>
+    setSelectedDate(selected === today ? undefined : selected);
   const [isWeek, setIsWeek] = useState(false);
-  const [chosenUid, setChosenUid] = useState<string>();
+  const [selectedUid, setSelectedUid] = useState<string>();
 
   // A week has room for one agent; a day shows everyone side by side.
-  const agentUid = chosenUid ?? (isWeek ? member.uid : undefined);
+  const defaultWeekUid = can('agenda.book') ? member.uid : bookableAgents[0]?.value;
+  const agentUid = selectedUid ?? (isWeek ? defaultWeekUid : undefined);
   const first = isWeek ? startOfWeek(date) : date;
   const dayCount = isWeek ? 7 : 1;
   const {records, status, retry} = useAgendaRecords(
@@ -50,14 +56,14 @@ export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
     agentUid,
   );
   const {record: link} = useLiveRecord('calendarLinks', agentUid ?? member.uid);
-  // Someone who has left still gets a column while appointments are in it.
+  // A former member keeps a column while the period contains their appointments.
   const agents = useMemo(
     () =>
       unique([
-        ...team.membersWho('agenda.book').map(({uid}) => uid),
+        ...bookableAgents.map(({value}) => value),
         ...records.appointments.map(each => each.agentUid),
       ]).map(value => ({value, label: team.nameOf(value) ?? common('formerMember')})),
-    [team, records.appointments, common],
+    [bookableAgents, team, records.appointments, common],
   );
 
   const columns = useMemo(
@@ -100,7 +106,7 @@ export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
   );
 
   function jumpTo(picked: string) {
-    picking.close();
+    datePicker.close();
     setDate(picked);
   }
 
@@ -114,7 +120,7 @@ export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
           anyLabel={isWeek ? undefined : t('everyone')}
           options={agents}
           value={agentUid}
-          onChange={setChosenUid}
+          onChange={setSelectedUid}
         />
         {date !== today && (
           <Chip kind="button" label={common('today')} onPress={() => setDate(today)} />
@@ -134,7 +140,7 @@ export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
               ? `${format.pattern(first, 'D MMM')} – ${format.date(addDays(first, 6))}`
               : format.pattern(date, 'dddd D MMM')
           }
-          onPress={picking.open}
+          onPress={datePicker.open}
         />
         <IconButton
           icon="chevron-right"
@@ -163,8 +169,8 @@ export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
           }
         />
       )}
-      {picking.isOpen && (
-        <Sheet title={t('goToDate')} onClose={picking.close}>
+      {datePicker.isOpen && (
+        <Sheet title={t('goToDate')} onClose={datePicker.close}>
           <MonthGrid from={date} onPick={jumpTo} />
         </Sheet>
       )}

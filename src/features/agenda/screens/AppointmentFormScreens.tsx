@@ -3,25 +3,41 @@ import {useLiveRecord} from '@core/live/useLiveRecord';
 import {useMembership} from '@core/session/Membership';
 import {reminderChannels} from '@domain/agenda/appointment';
 import {toLocalDateTime} from '@domain/time/zonedTime';
-import {ScreenOfRecord} from '@shared/components';
+import {NotReady, Screen, ScreenOfRecord} from '@shared/components';
 import {useFormat} from '@shared/hooks';
 import {AppointmentForm} from '../components/AppointmentForm';
+import {useServices} from '../hooks/useAgendaRecords';
 import {useAgendaText} from '../locales';
 
-const usualDurationMin = 30;
+const defaultDurationMin = 30;
 
 export function NewAppointmentScreen({route, navigation}: ScreenProps<'NewAppointment'>) {
+  const t = useAgendaText();
   const {member} = useMembership();
   const today = useFormat().dayOf(Date.now());
-  const {contactId = '', agentUid = member.uid, start = `${today}T`} = route.params ?? {};
+  const {
+    contactId = '',
+    agentUid = member.uid,
+    start = `${today}T`,
+    serviceId,
+  } = route.params ?? {};
+  const {rows: services, status} = useServices();
+  if (serviceId && status === 'loading') {
+    return (
+      <Screen title={t('form.newTitle')}>
+        <NotReady status={status} />
+      </Screen>
+    );
+  }
+  const service = services.find(({id}) => id === serviceId);
   return (
     <AppointmentForm
       defaults={{
         contactId,
         agentUid,
         start,
-        serviceId: null,
-        durationMin: usualDurationMin,
+        serviceId: service?.id ?? null,
+        durationMin: service?.durationMin ?? defaultDurationMin,
         reminders: [...reminderChannels],
         note: '',
       }}

@@ -1,16 +1,12 @@
 import {useSlot} from '@core/features/AppFeature';
 import {useAppNavigation, type ScreenProps} from '@core/features/screens';
-import {refusalText} from '@core/i18n/pooledText';
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {useMembership} from '@core/session/Membership';
 import {useTeam} from '@core/session/useTeam';
-import {isPlanned, type Appointment, type AppointmentNotice} from '@domain/agenda/appointment';
-import {setAppointmentStatus} from '@domain/agenda/commands';
+import type {Appointment} from '@domain/agenda/appointment';
 import {
-  ActionMenu,
   Avatar,
   Badge,
-  Button,
   Card,
   Group,
   GroupRow,
@@ -20,8 +16,10 @@ import {
   ScrollBody,
   Text,
 } from '@shared/components';
-import {useCommandAction, useFormat, useNow} from '@shared/hooks';
+import {useFormat} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
+import {AppointmentFooter, AppointmentMenu} from '../components/AppointmentControls';
+import {NoticeHistory, UndeliveredWarning} from '../components/AppointmentNotices';
 import {statusTones} from '../components/statusTones';
 import {useAgendaText} from '../locales';
 
@@ -43,81 +41,15 @@ function AppointmentDetail({appointment}: {appointment: Appointment}) {
   const navigation = useAppNavigation();
   const {can} = useMembership();
   const {nameOf} = useTeam();
-  const {
-    id: appointmentId,
-    contactId,
-    contactName,
-    serviceName,
-    agentUid,
-    start,
-    end,
-    status,
-    note,
-    notices,
-  } = appointment;
+  const {contactId, contactName, serviceName, agentUid, start, end, status, note} = appointment;
   const sections = useSlot('appointmentSections');
-  const hasStarted = useNow() >= start;
-  const canChange = can('agenda.book') && isPlanned(appointment);
-  const mark = useCommandAction(setAppointmentStatus);
-  const cancel = useCommandAction(setAppointmentStatus, {
-    confirm: {
-      title: t('cancel.title'),
-      message: t('cancel.message'),
-      confirmLabel: t('cancel.confirm'),
-      cancelLabel: t('cancel.keep'),
-      isDestructive: true,
-    },
-  });
-
-  const footer = hasStarted ? (
-    <Inline>
-      <Button
-        grow
-        variant="outline"
-        label={t('values.appointments.no_show')}
-        disabled={mark.isBusy}
-        onPress={() => mark.run({appointmentId, status: 'no_show'})}
-      />
-      <Button
-        grow
-        label={t('markDone')}
-        disabled={mark.isBusy}
-        onPress={() => mark.run({appointmentId, status: 'done'})}
-      />
-    </Inline>
-  ) : (
-    status === 'booked' && (
-      <Button
-        label={t('markConfirmed')}
-        isBusy={mark.isBusy}
-        onPress={() => mark.run({appointmentId, status: 'confirmed'})}
-      />
-    )
-  );
-  const menu = (
-    <ActionMenu
-      title={t('records.appointments')}
-      actions={[
-        {
-          icon: 'edit-2',
-          label: t('reschedule'),
-          onPress: () => navigation.navigate('EditAppointment', {appointmentId}),
-        },
-        {
-          icon: 'x-circle',
-          label: t('cancel.action'),
-          isDestructive: true,
-          onPress: () => cancel.run({appointmentId, status: 'cancelled'}),
-        },
-      ]}
-    />
-  );
+  const canBook = can('agenda.book');
 
   return (
     <Screen
       title={t('records.appointments')}
-      actions={canChange && menu}
-      footer={canChange && footer}>
+      actions={canBook && <AppointmentMenu appointment={appointment} />}
+      footer={canBook && <AppointmentFooter appointment={appointment} />}>
       <ScrollBody>
         <Card>
           <Inline align="top">
@@ -145,37 +77,12 @@ function AppointmentDetail({appointment}: {appointment: Appointment}) {
             value={nameOf(agentUid) ?? common('formerMember')}
           />
         </Group>
+        <UndeliveredWarning appointment={appointment} />
         {sections.map(({name, Section}) => (
           <Section key={name} appointment={appointment} />
         ))}
-        <Group title={t('notices.title')}>
-          {notices.map(notice => (
-            <NoticeRow key={`${notice.kind}${notice.revision}${notice.channel}`} notice={notice} />
-          ))}
-        </Group>
-        {can('templates.edit') && notices.some(({reason}) => reason === 'needs-template') && (
-          <Button
-            variant="tinted"
-            icon="layout"
-            label={t('notices.approveTemplates')}
-            onPress={() => navigation.navigate('Templates')}
-          />
-        )}
+        <NoticeHistory appointment={appointment} />
       </ScrollBody>
     </Screen>
-  );
-}
-
-const noticeTones = {pending: 'secondary', sent: 'success', failed: 'error'} as const;
-
-function NoticeRow({notice: {kind, channel, status, reason, at}}: {notice: AppointmentNotice}) {
-  const t = useAgendaText();
-  const how = `${t(`values.appointments.${channel}`)} · ${useFormat().dayAndTime(at)}`;
-  return (
-    <GroupRow
-      label={t(`notices.${kind}`)}
-      hint={reason ? `${how}\n${refusalText({code: reason})}` : how}
-      trailing={<Badge tone={noticeTones[status]} label={t(`notices.${status}`)} />}
-    />
   );
 }

@@ -1,4 +1,3 @@
-import {Linking} from 'react-native';
 import {refusalText} from '@core/i18n/pooledText';
 import {useLiveRecord} from '@core/live/useLiveRecord';
 import {useMembership} from '@core/session/Membership';
@@ -13,13 +12,14 @@ import {
   Screen,
   ScrollBody,
 } from '@shared/components';
-import {useCommandAction, useCommandResult} from '@shared/hooks';
+import {useCommandAction, useCommandResult, useOpenLink} from '@shared/hooks';
 import {SyncState} from '../components/SyncState';
 import {useAgendaText} from '../locales';
 
 export function CalendarLinkScreen() {
   const t = useAgendaText();
   const {record: link, status, retry} = useLiveRecord('calendarLinks', useMembership().member.uid);
+  const openLink = useOpenLink();
   const isLinked = link?.status === 'connected';
   // Fetched ahead, because a browser opens a window only straight from a tap.
   const consent = useCommandResult(startCalendarLink, status === 'ready' && !isLinked ? {} : null);
@@ -39,7 +39,7 @@ export function CalendarLinkScreen() {
       label={t('sync.connect')}
       isBusy={consent.status === 'loading'}
       disabled={!consent.record}
-      onPress={() => consent.record && Linking.openURL(consent.record.url)}
+      onPress={() => consent.record && openLink(consent.record.url)}
     />
   );
   return (

@@ -20,6 +20,7 @@ import {
 import {useCommandAction, useCommandForm, useFormat} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {useServices} from '../hooks/useAgendaRecords';
+import {useAgentOptions} from '../hooks/useAgentOptions';
 import {useAgendaText} from '../locales';
 
 export function ServicesScreen() {
@@ -72,9 +73,7 @@ export function ServicesScreen() {
 function ServiceSheet({service, onClose}: {service?: Service; onClose(): void}) {
   const t = useAgendaText();
   const common = useCommonText();
-  const agents = useTeam()
-    .membersWho('agenda.book')
-    .map(({uid, displayName}) => ({value: uid, label: displayName}));
+  const agents = useAgentOptions();
   const {id: serviceId, name = '', durationMin = 30, price = ''} = service ?? {};
   const agentUids = agents
     .map(({value}) => value)

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useMembership} from '@core/session/Membership';
-import {useTeam} from '@core/session/useTeam';
 import {usualShifts} from '@domain/agenda/availability';
 import {addDays, calendar, startOfWeek} from '@domain/time/zonedTime';
 import {
@@ -16,15 +15,14 @@ import {useFormat} from '@shared/hooks';
 import {ShiftsSheet} from '../components/ShiftsSheet';
 import {TimeOffGroup} from '../components/TimeOffGroup';
 import {useWorkingHours} from '../hooks/useAgendaRecords';
+import {useAgentOptions} from '../hooks/useAgentOptions';
 import {useAgendaText} from '../locales';
 
 export function WorkingHoursScreen() {
   const t = useAgendaText();
   const format = useFormat();
   const {member, can} = useMembership();
-  const agents = useTeam()
-    .membersWho('agenda.book')
-    .map(({uid, displayName}) => ({value: uid, label: displayName}));
+  const agents = useAgentOptions();
   const {rows, status, retry} = useWorkingHours();
   const [agentUid = member.uid, setAgentUid] = useState<string>();
   const [editing, setEditing] = useState<{weekday: number; title: string} | null>(null);

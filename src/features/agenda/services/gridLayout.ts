@@ -77,3 +77,16 @@ export function visibleSpan(columns: readonly GridColumn[]): Span {
 
 export const stepsOf = ({from, to}: Span, step: number) =>
   Array.from({length: (to - from) / step}, (_, index) => from + index * step);
+
+export type Lane = 'full' | 'left' | 'right';
+
+/** A no-show releases its slot, so it shares the column's width with an appointment booked over it. */
+export function getLane(appointment: Appointment, column: GridColumn): Lane {
+  const isOverlapped = column.appointments.some(
+    ({item}) => item.id !== appointment.id && overlap(item, appointment),
+  );
+  if (!isOverlapped) {
+    return 'full';
+  }
+  return appointment.status === 'no_show' ? 'left' : 'right';
+}

@@ -10,10 +10,11 @@ import {queueMessage} from '@server/core/messaging/queueMessage';
 import type {Unit} from '@server/core/store/Unit';
 import {setStatus} from '../booking';
 import {answerLinks, answers, readChoiceId, type Answer} from './answers';
-import {wordingOf} from './wording';
+import {getWhatsappUrl} from './whatsappUrl';
+import {getAppointmentTexts} from './wording';
 
-/** Applies the answer if the appointment still stands as the customer knew it, and says how it stands. */
-function takeAnswer(
+/** Applies `answer` unless `revision` is stale or the appointment is closed, and returns its state. */
+function applyAnswer(
   unit: Unit,
   appointment: Appointment,
   revision: number,
@@ -27,7 +28,7 @@ function takeAnswer(
       : appointment;
   return {
     standing: standingOf(after, revision, unit.now),
-    wording: wordingOf(unit.workspace, after),
+    texts: getAppointmentTexts(unit.workspace, after),
   };
 }
 
@@ -37,7 +38,7 @@ export async function claimAnswer(unit: Unit, {contact, conversation, content}: 
   if (!tapped || appointment?.contactId !== contact.id) {
     return false;
   }
-  const {standing, wording} = takeAnswer(unit, appointment, tapped.revision, tapped.answer);
+  const {standing, texts} = applyAnswer(unit, appointment, tapped.revision, tapped.answer);
   // Afterwards, because it is this very message that opens the reply window.
   unit.afterCommit(({batch}) =>
     batch(async later => {
@@ -45,7 +46,7 @@ export async function claimAnswer(unit: Unit, {contact, conversation, content}: 
       if (!(await obstacleTo(later, current, {purpose: 'notice'}))) {
         await queueMessage(later, current, {
           purpose: 'notice',
-          content: {text: wording.standing[standing]},
+          content: {text: texts.standing[standing]},
         });
       }
     }),
@@ -59,21 +60,23 @@ export function answerPageRoutes(router: Router, {database}: FeatureHost) {
     const answer = method === 'POST' ? answers.find(each => each === body?.answer) : undefined;
     const result = await link?.scope.batch(async unit => {
       const appointment = await unit.store.appointments.get(link.subject.appointmentId);
-      return appointment && takeAnswer(unit, appointment, link.subject.revision, answer);
+      return appointment && applyAnswer(unit, appointment, link.subject.revision, answer);
     });
     if (!link || !result) {
       return sendNotFound(response);
     }
-    const {standing, wording} = result;
+    const {standing, texts} = result;
+    const whatsappUrl = await link.scope.batch(getWhatsappUrl);
     return sendPage(response, link.scope, {
-      title: wording.title,
+      title: texts.title,
       body: html`<form method="post" class="card">
-        <h1>${wording.values.service}</h1>
-        <p>${wording.standing[standing]}</p>
+        <h1>${texts.heading}</h1>
+        <p>${texts.standing[standing]}</p>
         <div class="actions">
-          ${standing === 'booked' && html`<button name="answer" value="confirm">${wording.confirm}</button>`}
-          ${(standing === 'booked' || standing === 'confirmed') && html`<button name="answer" value="cancel" class="outline">${wording.cancel}</button>`}
+          ${standing === 'booked' && html`<button name="answer" value="confirm">${texts.confirm}</button>`}
+          ${(standing === 'booked' || standing === 'confirmed') && html`<button name="answer" value="cancel" class="outline">${texts.cancelOnPage}</button>`}
         </div>
+        ${whatsappUrl && html`<p><a href="${whatsappUrl}" rel="noreferrer">${texts.openWhatsapp}</a></p>`}
       </form>`,
     });
   };

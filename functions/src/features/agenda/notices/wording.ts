@@ -2,70 +2,85 @@ import type {Appointment} from '@domain/agenda/appointment';
 import {formatsOf} from '@domain/workspace/formats';
 import type {Workspace} from '@domain/workspace/records';
 
-const en = (what: string, when: string) => ({
+const en = (title: string, dateTime: string, isMoved: boolean) => ({
   confirm: 'Confirm',
   cancel: 'Cancel',
+  cancelOnPage: 'Cancel appointment',
   answerOnPage: 'Confirm or cancel',
+  openWhatsapp: 'Write to us on WhatsApp',
   subject: {
-    confirmation: 'Your appointment is booked',
+    confirmation: isMoved ? 'Your appointment has moved' : 'Your appointment is booked',
     dayBefore: 'Your appointment is coming up',
     hourBefore: 'Your appointment is in an hour',
     cancellation: 'Your appointment is cancelled',
   },
   notice: {
-    confirmation: `You are booked: ${what}, ${when}.`,
-    dayBefore: `A reminder: ${what}, ${when}.`,
-    hourBefore: `Are you still coming? ${what}, ${when}.`,
-    cancellation: `Cancelled: ${what}, ${when}. Write to us to find another time.`,
+    confirmation: isMoved
+      ? `Your appointment has a new time: ${title}, ${dateTime}.`
+      : `You are booked: ${title}, ${dateTime}.`,
+    dayBefore: `A reminder: ${title}, ${dateTime}.`,
+    hourBefore: `Are you still coming? ${title}, ${dateTime}.`,
+    cancellation: `Cancelled: ${title}, ${dateTime}. Write to us to find another time.`,
   },
   standing: {
-    booked: `Will you come on ${when}?`,
-    confirmed: `Thank you, it is confirmed. See you on ${when}.`,
+    booked: `Will you come on ${dateTime}?`,
+    confirmed: `Thank you, it is confirmed. See you on ${dateTime}.`,
     cancelled: 'This appointment is cancelled. Write to us to find another time.',
-    moved: `This appointment has moved to ${when}. Please answer our latest message.`,
+    moved: `This appointment has moved to ${dateTime}. Please answer our latest message.`,
     past: 'The time of this appointment has passed.',
   },
 });
 
-const es: typeof en = (what, when) => ({
+const es: typeof en = (title, dateTime, isMoved) => ({
   confirm: 'Confirmar',
   cancel: 'Cancelar',
+  cancelOnPage: 'Cancelar la cita',
   answerOnPage: 'Confirmar o cancelar',
+  openWhatsapp: 'Escríbenos por WhatsApp',
   subject: {
-    confirmation: 'Tu cita está reservada',
+    confirmation: isMoved ? 'Tu cita cambió de horario' : 'Tu cita está reservada',
     dayBefore: 'Tu cita se acerca',
     hourBefore: 'Tu cita es en una hora',
     cancellation: 'Tu cita fue cancelada',
   },
   notice: {
-    confirmation: `Tu reserva está hecha: ${what}, ${when}.`,
-    dayBefore: `Te recordamos: ${what}, ${when}.`,
-    hourBefore: `¿Contamos contigo? ${what}, ${when}.`,
-    cancellation: `Se canceló: ${what}, ${when}. Escríbenos para buscar otro horario.`,
+    confirmation: isMoved
+      ? `Tu cita tiene un nuevo horario: ${title}, ${dateTime}.`
+      : `Tu reserva está hecha: ${title}, ${dateTime}.`,
+    dayBefore: `Te recordamos: ${title}, ${dateTime}.`,
+    hourBefore: `¿Contamos contigo? ${title}, ${dateTime}.`,
+    cancellation: `Se canceló: ${title}, ${dateTime}. Escríbenos para buscar otro horario.`,
   },
   standing: {
-    booked: `¿Vendrás el ${when}?`,
-    confirmed: `Gracias, quedó confirmada. Nos vemos el ${when}.`,
+    booked: `¿Vendrás el ${dateTime}?`,
+    confirmed: `Gracias, quedó confirmada. Nos vemos el ${dateTime}.`,
     cancelled: 'Esta cita está cancelada. Escríbenos para buscar otro horario.',
-    moved: `Esta cita se movió al ${when}. Responde a nuestro último mensaje.`,
+    moved: `Esta cita se movió al ${dateTime}. Responde a nuestro último mensaje.`,
     past: 'La hora de esta cita ya pasó.',
   },
 });
 
-const languages = {
-  en: {sentences: en, appointment: 'Appointment', place: 'at', hour: 'at'},
-  es: {sentences: es, appointment: 'Cita', place: 'en', hour: 'a las'},
+const locales = {
+  en: {getSentences: en, defaultHeading: 'Appointment', atBusiness: 'at', atTime: 'at'},
+  es: {getSentences: es, defaultHeading: 'Cita', atBusiness: 'en', atTime: 'a las'},
 };
 
-/** Everything that a customer is told about one appointment, in the workspace's language. */
-export function wordingOf(workspace: Workspace, {serviceName, start}: Appointment) {
-  const {sentences, appointment, place, hour} = languages[workspace.language];
+/** The customer-facing texts of one appointment, in `workspace.language`. */
+export function getAppointmentTexts(
+  workspace: Workspace,
+  {serviceName, start, revision}: Appointment,
+) {
+  const {getSentences, defaultHeading, atBusiness, atTime} = locales[workspace.language];
   const formats = formatsOf(workspace);
-  const values = {
-    service: serviceName || appointment,
-    date: formats.longDate(start),
-    time: formats.time(start),
+  const date = formats.longDate(start);
+  const time = formats.time(start);
+  const heading = serviceName || defaultHeading;
+  const title = `${heading} ${atBusiness} ${workspace.name}`;
+  return {
+    ...getSentences(title, `${date} ${atTime} ${time}`, revision > 1),
+    heading,
+    title,
+    // Templates read "your appointment for {{service}}", where `defaultHeading` would repeat a word.
+    templateValues: {service: serviceName || workspace.name, date, time},
   };
-  const title = `${values.service} ${place} ${workspace.name}`;
-  return {...sentences(title, `${values.date} ${hour} ${values.time}`), title, values};
 }

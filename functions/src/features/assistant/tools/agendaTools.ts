@@ -9,7 +9,7 @@ import {toInstantOrLater, toLocalDateTime} from '@domain/time/zonedTime';
 import {formatsOf} from '@domain/workspace/formats';
 import type {Unit} from '@server/core/store/Unit';
 import {setStatus} from '../../agenda/booking';
-import {nextFreeSlots} from '../../agenda/freeTime';
+import {findNextSlots} from '../../agenda/freeTime';
 import {waitForSlot} from '../../selling/earlierSlots';
 import {agentsFor, bookOwn, moveOwn, requireOwn, upcomingOf} from './ownAppointments';
 import {defineTool, type Finding} from './Tool';
@@ -64,7 +64,7 @@ export const agendaTools = [
         const from = input.from ? toInstantOrLater(input.from, unit.workspace.timeZone) : unit.now;
         const starts = await Promise.all(
           (await agentsFor(unit, service)).map(agentUid =>
-            nextFreeSlots(unit, {
+            findNextSlots(unit, {
               agentUid,
               from,
               durationMin: service.durationMin,
