@@ -49,11 +49,13 @@ function Shell() {
   const device = useDevice();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const {appearance = 'system', language} = account?.preferences ?? {};
+  const country = membership?.workspace.country;
   const scheme = appearance === 'system' ? systemScheme : appearance;
 
   useEffect(() => {
-    void i18n.changeLanguage(language ?? languageOf(device.region().language));
-  }, [language, device]);
+    const languageCode = language ?? languageOf(device.region().language);
+    void i18n.changeLanguage(country ? `${languageCode}-${country}` : languageCode);
+  }, [language, country, device]);
 
   return (
     <GestureHandlerRootView style={[styles.root, {backgroundColor: palettes[scheme].page}]}>

@@ -11,7 +11,7 @@ export const waitingEmail = (customer: string, language: Language) =>
     },
     es: {
       subject: `${customer || 'Un cliente'} espera una respuesta`,
-      text: `${customer || 'Un cliente'} lleva más de ${waitBeforeEmailMinutes} minutos sin respuesta.\n\nPuedes desactivar estos correos en Más › Ajustes de avisos.`,
+      text: `${customer || 'Un cliente'} lleva más de ${waitBeforeEmailMinutes} minutos sin respuesta.\n\nPuedes desactivar estos correos en Más › Ajustes de notificaciones.`,
       button: 'Abrir la conversación',
     },
   })[language];

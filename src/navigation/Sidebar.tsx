@@ -3,7 +3,7 @@ import {ScrollView, View} from 'react-native';
 import type {Labelled} from '@core/features/AppFeature';
 import {useMembership} from '@core/session/Membership';
 import {useMenu} from '@features/more/hooks/useMenu';
-import {Icon, Inline, Logo, Stack, Text, Touchable} from '@shared/components';
+import {Icon, Logo, Stack, Text, Touchable} from '@shared/components';
 import {radius, space} from '@shared/constants';
 import {themedStyles} from '@shared/theme/theme';
 import type {RootRoutes} from './routes';
@@ -19,13 +19,14 @@ interface Props {
 export function Sidebar({container, openRoutes}: Props) {
   const styles = useStyles();
   const {workspace, member} = useMembership();
-  const tabs = useTabs();
-  const sections = useMenu().filter(({name}) => name !== 'admin');
-  const listed = [
+  // The sidebar lists the More tab's entries itself.
+  const tabs = useTabs().filter(tab => tab.name !== 'More');
+  const sections = useMenu();
+  const routeNames = [
     ...tabs.map(tab => tab.name),
     ...sections.flatMap(({entries}) => entries.map(entry => entry.screen)),
   ];
-  const active = openRoutes.filter(name => listed.includes(name)).at(-1);
+  const activeRouteName = openRoutes.filter(name => routeNames.includes(name)).at(-1);
 
   const openTab = (screen: string) => container.dispatch(StackActions.popTo('Tabs', {screen}));
 
@@ -44,7 +45,7 @@ export function Sidebar({container, openRoutes}: Props) {
   return (
     <View role="navigation" style={styles.sidebar}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Inline gap="md" style={styles.workspace}>
+        <Touchable onPress={() => openScreen('Preferences')} style={styles.workspace}>
           <Logo size={36} />
           <Stack grow gap="none">
             <Text variant="rowTitle" numberOfLines={1}>
@@ -54,13 +55,13 @@ export function Sidebar({container, openRoutes}: Props) {
               {member.displayName}
             </Text>
           </Stack>
-        </Inline>
+        </Touchable>
         <View>
           {tabs.map(tab => (
             <SidebarLink
               key={tab.name}
               entry={tab}
-              isActive={tab.name === active}
+              isActive={tab.name === activeRouteName}
               onPress={() => openTab(tab.name)}
             />
           ))}
@@ -74,7 +75,7 @@ export function Sidebar({container, openRoutes}: Props) {
               <SidebarLink
                 key={entry.screen}
                 entry={entry}
-                isActive={entry.screen === active}
+                isActive={entry.screen === activeRouteName}
                 onPress={() => openScreen(entry.screen)}
               />
             ))}
@@ -117,7 +118,12 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   content: {gap: space.md, padding: space.md},
-  workspace: {paddingHorizontal: space.xs},
+  workspace: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xs,
+  },
   sectionTitle: {paddingHorizontal: space.md, paddingBottom: space.xs},
   link: {
     minHeight: 36,

@@ -18,6 +18,9 @@ void i18n.use(initReactI18next).init({
     console.error(`Missing text: ${namespace}.${key}`),
 });
 
+// `i18n.language` includes the workspace's country, which selects the separators: es-PE differs from es.
+i18n.services.formatter?.add('number', value => Number(value).toLocaleString(i18n.language));
+
 interface TextTree {
   [key: string]: string | TextTree;
 }

@@ -17,7 +17,7 @@ import {
   type IdentityProvider,
   type ProviderGrant,
 } from '@core/device/Device';
-import {i18n} from '@core/i18n/defineTexts';
+import {i18n, languageOf} from '@core/i18n/defineTexts';
 import type {AppDependencies} from '@core/runtime/AppDependencies';
 import type {newAccount, passwordSignIn} from '@domain/account/credentials';
 import {Refusal} from '@domain/kernel/Refusal';
@@ -55,7 +55,7 @@ async function setName(user: User, name: string) {
 }
 
 export function sendVerification(auth: Auth, user: User) {
-  auth.languageCode = i18n.language;
+  auth.languageCode = languageOf(i18n.language);
   return sendEmailVerification(user).catch(throwAsRefusal);
 }
 
@@ -68,7 +68,7 @@ export async function checkVerification(user: User) {
 }
 
 export async function sendResetLink(auth: Auth, email: string) {
-  auth.languageCode = i18n.language;
+  auth.languageCode = languageOf(i18n.language);
   await sendPasswordResetEmail(auth, email.trim()).catch((error: unknown) =>
     Object(error).code === 'auth/user-not-found' ? undefined : throwAsRefusal(error),
   );

@@ -18,6 +18,7 @@ export function MoreScreen() {
           leading={<Avatar name={member.displayName} />}
           title={member.displayName}
           subtitle={`${role.name} · ${workspace.name}`}
+          onPress={() => navigation.navigate('Preferences')}
         />
         <VerifyEmailNotice />
         {useMenu().map(({name, title, entries}) => (

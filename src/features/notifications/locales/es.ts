@@ -10,7 +10,7 @@ export const es: typeof en = {
     hint: 'Aquí aparecerán las asignaciones, los traspasos y los mensajes nuevos.',
   },
   settings: {
-    title: 'Ajustes de avisos',
+    title: 'Ajustes de notificaciones',
     inApp: 'En la app',
     byEmail: 'Por correo',
     waiting: 'Clientes en espera',

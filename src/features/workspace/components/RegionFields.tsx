@@ -15,13 +15,18 @@ import {
   zonesOf,
 } from '../services/regions';
 
-export function RegionFields({form}: {form: Form<z.input<typeof workspaceDetails>>}) {
+interface Props {
+  form: Form<z.input<typeof workspaceDetails>>;
+  currencyHint?: string;
+}
+
+export function RegionFields({form, currencyHint}: Props) {
   const t = useWorkspaceText();
   const language = useLanguage();
   const [country, timeZone] = useWatch({control: form.control, name: ['country', 'timeZone']});
   const countries = useMemo(() => countryOptions(language), [language]);
 
-  function followCountry(picked: string) {
+  function applyCountryDefaults(picked: string) {
     const [firstZone = timeZone] = zonesOf(picked);
     form.setValue('currency', currencyOf(picked));
     form.setValue('timeZone', zonesOf(picked).includes(timeZone) ? timeZone : firstZone);
@@ -34,12 +39,13 @@ export function RegionFields({form}: {form: Form<z.input<typeof workspaceDetails
         name="country"
         label={t('fields.country')}
         options={countries}
-        onPicked={followCountry}
+        onPicked={applyCountryDefaults}
       />
       <SelectField
         form={form}
         name="currency"
         label={t('fields.currency')}
+        hint={currencyHint}
         options={currencyOptions()}
       />
       <SelectField

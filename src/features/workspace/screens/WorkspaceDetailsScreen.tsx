@@ -36,10 +36,7 @@ export function WorkspaceDetailsScreen() {
       <LogoCard fileId={workspace.logoFileId} />
       <Card>
         <TextField form={form} name="name" label={t('businessName')} kind="name" />
-        <RegionFields form={form} />
-        <Text variant="meta" color="secondary">
-          {t('currencyHint')}
-        </Text>
+        <RegionFields form={form} currencyHint={t('currencyHint')} />
       </Card>
       {workspace.ownerId === member.uid && <ExportCard />}
     </FormScreen>

@@ -10,20 +10,35 @@ interface Props {
   /** Leave out where the text beside it says the same. */
   label?: string;
   quality?: 'thumbnail' | 'full';
+  resizeMode?: 'cover' | 'contain';
   /** Shown without a photo, and while one loads. */
   icon?: Glyph;
   /** The size of a row's tile unless this says otherwise. */
   style?: StyleProp<ViewStyle>;
 }
 
-/** A stored photo, cropped to fill its frame. */
-export function Photo({fileId, label, quality = 'thumbnail', icon = 'image', style}: Props) {
+/** A stored photo, cropped to fill its frame unless `resizeMode` is `contain`. */
+export function Photo({
+  fileId,
+  label,
+  quality = 'thumbnail',
+  resizeMode = 'cover',
+  icon = 'image',
+  style,
+}: Props) {
   const styles = useStyles();
   const uri = useFileUrl(fileId, quality);
   return (
     <View aria-hidden={!label} style={[styles.frame, style ?? styles.tile]}>
       <Icon name={icon} color="placeholder" />
-      {uri && <Image source={{uri}} accessibilityLabel={label} style={StyleSheet.absoluteFill} />}
+      {uri && (
+        <Image
+          source={{uri}}
+          resizeMode={resizeMode}
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -6,17 +6,14 @@ import {useField, type FieldProps} from '../../hooks/useForm';
 import {useFormat} from '../../hooks/useFormat';
 import {useCommonText} from '../../locales';
 import {Button} from '../basics/Button';
-import {Chip, ChipGroup} from '../basics/Chip';
 import {Inline, Stack} from '../basics/Stack';
 import {Text} from '../basics/Text';
 import {Sheet} from '../overlays/Sheet';
-import {Captioned, PickerButton} from './Input';
+import {PickerButton, type CaptionProps} from './Input';
 import {MonthGrid} from './MonthGrid';
+import {TimePicker} from './TimePicker';
 
-interface PickerProps {
-  label: string;
-  hint?: string;
-  error?: string;
+interface PickerProps extends CaptionProps {
   /** Empty until something is picked. */
   value: string | undefined;
   onChange(value: string): void;
@@ -50,57 +47,6 @@ function DatePicker({
           {isClearable && value ? (
             <Button variant="outline" label={t('clear')} onPress={() => pick('')} />
           ) : null}
-        </Sheet>
-      )}
-    </>
-  );
-}
-
-const twoDigitSteps = (count: number, step: number) =>
-  Array.from({length: count}, (_, index) => String(index * step).padStart(2, '0'));
-const hoursOfDay = twoDigitSteps(24, 1);
-const minuteMarks = twoDigitSteps(12, 5);
-
-/** Picks a time of day, `09:30`, in two taps: the hour, then the minute. */
-function TimePicker({value, onChange, ...caption}: PickerProps) {
-  const t = useCommonText();
-  const sheet = useDisclosure();
-  const [hour, minute] = value ? value.split(':') : [];
-
-  const chips = (
-    label: string,
-    choices: string[],
-    chosen: string | undefined,
-    onPick: (choice: string) => void,
-  ) => (
-    <Captioned label={label}>
-      <ChipGroup label={label}>
-        {choices.map(choice => (
-          <Chip
-            key={choice}
-            label={choice}
-            isSelected={choice === chosen}
-            onPress={() => onPick(choice)}
-          />
-        ))}
-      </ChipGroup>
-    </Captioned>
-  );
-
-  function pickMinute(picked: string) {
-    sheet.close();
-    onChange(`${hour ?? '09'}:${picked}`);
-  }
-
-  return (
-    <>
-      <PickerButton {...caption} icon="clock" text={value} onPress={sheet.open} />
-      {sheet.isOpen && (
-        <Sheet title={caption.label} onClose={sheet.close}>
-          {chips(t('calendar.hour'), hoursOfDay, hour, picked =>
-            onChange(`${picked}:${minute ?? '00'}`),
-          )}
-          {chips(t('calendar.minute'), minuteMarks, minute, pickMinute)}
         </Sheet>
       )}
     </>

@@ -9,14 +9,14 @@ import {Stack} from '../basics/Stack';
 import {Text} from '../basics/Text';
 import {Touchable} from '../basics/Touchable';
 
-interface CaptionProps extends PropsWithChildren {
+export interface CaptionProps {
   label: string;
   hint?: string;
   error?: string;
 }
 
 /** A label above a control, and its error or hint below. */
-export function Captioned({label, hint, error, children}: CaptionProps) {
+export function Captioned({label, hint, error, children}: PropsWithChildren<CaptionProps>) {
   return (
     <Stack gap="xs">
       <Text variant="label">{label}</Text>
@@ -129,7 +129,7 @@ export function SearchBar(props: SearchProps) {
   );
 }
 
-interface PickerButtonProps extends Omit<CaptionProps, 'children'> {
+interface PickerButtonProps extends CaptionProps {
   /** What is chosen, in words. */
   text: string | undefined;
   icon?: Glyph;
