@@ -5,12 +5,11 @@ const longestKey = 20;
 const mostWords = 24;
 const shortestPhoneEnding = 3;
 
+export const removeAccents = (text: string) =>
+  text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+
 /** Lower case, without accents. */
-export const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+export const fold = (text: string) => removeAccents(text).toLowerCase();
 
 export const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 

@@ -6,6 +6,7 @@ import Pdf from 'react-native-pdf';
 import Share from 'react-native-share';
 import type {Media} from '@core/device/Media';
 import {Refusal} from '@domain/kernel/Refusal';
+import {removeAccents} from '@domain/search/searchKeys';
 import {phoneAudio} from './audio';
 import {localFileAt, pathOf} from './localFile';
 
@@ -28,6 +29,9 @@ function unlessCancelled(error: unknown): null {
     ? new Refusal('permission-denied')
     : error;
 }
+
+/** Safe in a `file://` URL without escaping: `Cotización 1.pdf` becomes `Cotizacion-1.pdf`. */
+const toAsciiFileName = (name: string) => removeAccents(name).replace(/[^\w.-]+/g, '-');
 
 export const phoneMedia: Media = {
   ...phoneAudio,
@@ -68,7 +72,7 @@ export const phoneMedia: Media = {
   },
 
   async shareFile({url, name, mimeType}) {
-    const path = `${BlobUtil.fs.dirs.CacheDir}/${name.replace(/[^\w.-]+/g, '-')}`;
+    const path = `${BlobUtil.fs.dirs.CacheDir}/${toAsciiFileName(name)}`;
     const response = await BlobUtil.config({path})
       .fetch('GET', url)
       .catch(() => {

@@ -3,7 +3,7 @@ export const en = {
   profile: 'Profile',
   language: 'Language',
   appearance: 'Appearance',
-  appearances: {system: 'Like the device', light: 'Light', dark: 'Dark'},
+  appearances: {system: 'Match device', light: 'Light', dark: 'Dark'},
   workspaces: {
     title: 'Workspaces',
     current: 'Open',

@@ -29,19 +29,23 @@ export const discardQuestion = (): Question => ({
 
 /** The dialog and the function that asks it. A sheet has its own: iOS shows only nested modals. */
 export function useConfirmDialog() {
-  const [asked, setAsked] = useState<{
+  const [pending, setPending] = useState<{
     question: Question;
     resolve(isConfirmed: boolean): void;
   } | null>(null);
   const confirm = useCallback(
-    (question: Question) => new Promise<boolean>(resolve => setAsked({question, resolve})),
+    // Deferred by a tick: iOS cannot present a modal in the commit that dismisses a sheet.
+    (question: Question) =>
+      new Promise<boolean>(resolve => {
+        setTimeout(() => setPending({question, resolve}));
+      }),
     [],
   );
   const answer = (isConfirmed: boolean) => {
-    setAsked(null);
-    asked?.resolve(isConfirmed);
+    setPending(null);
+    pending?.resolve(isConfirmed);
   };
-  return {confirm, dialog: asked && <QuestionDialog {...asked.question} onAnswer={answer} />};
+  return {confirm, dialog: pending && <QuestionDialog {...pending.question} onAnswer={answer} />};
 }
 
 export function ConfirmHost({children}: PropsWithChildren) {
