@@ -12,6 +12,7 @@ import type {ResolveTxt} from './core/mail/Mailer';
 import {sendMailJob} from './core/mail/queueMail';
 import {Vault} from './core/secrets/Vault';
 import type {Services} from './core/services';
+import {createDocumentLoader} from './core/store/createDocumentLoader';
 import {Database} from './core/store/Database';
 import {accountFeature} from './features/account';
 import {agendaFeature} from './features/agenda';
@@ -112,6 +113,7 @@ export function createServer({
   firestore.settings({ignoreUndefinedProperties: true});
   const services: Services = {
     firestore,
+    documentLoader: createDocumentLoader(firestore),
     auth: getAuth(firebase),
     clock,
     log,

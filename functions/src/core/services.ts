@@ -7,6 +7,7 @@ import type {ChannelProvider} from './channels/ChannelProvider';
 import type {FileStore} from './files/FileStore';
 import type {Mailer} from './mail/Mailer';
 import type {Vault} from './secrets/Vault';
+import type {DocumentLoader} from './store/createDocumentLoader';
 
 /** Entries carry ids and codes, never message text or secrets. */
 export interface Logger {
@@ -23,6 +24,7 @@ export interface DocumentMeter {
 /** What every feature may use. A dependency of one feature is an argument of that feature. */
 export interface Services {
   firestore: Firestore;
+  documentLoader: DocumentLoader;
   auth: Auth;
   clock(): Instant;
   log: Logger;

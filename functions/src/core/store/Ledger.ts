@@ -35,14 +35,16 @@ export class Ledger {
   private readonly loader: DataLoader<string, DocumentSnapshot>;
 
   constructor(
-    readonly services: Pick<Services, 'firestore' | 'meter'>,
+    readonly services: Pick<Services, 'firestore' | 'documentLoader' | 'meter'>,
     readonly workspaceId: string,
     private transaction?: Transaction,
   ) {
-    const {firestore, meter} = services;
+    const {firestore, documentLoader, meter} = services;
     this.loader = new DataLoader(paths => {
       meter.read += paths.length;
-      return (this.transaction ?? firestore).getAll(...paths.map(path => firestore.doc(path)));
+      return this.transaction
+        ? this.transaction.getAll(...paths.map(path => firestore.doc(path)))
+        : Promise.all(paths.map(path => documentLoader.load(path)));
     });
   }
 
