@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, {Router, type RequestHandler} from 'express';
 import helmet from 'helmet';
 import type {Feature} from '@server/core/Feature';
@@ -12,9 +13,10 @@ const firebaseApis = [
 const mediaSources = ["'self'", 'blob:', 'data:', 'https:'];
 
 /** Serves the built portal. Every address without a file extension is one of its screens. */
-export function servePortal(folder: string, functionsOrigin: string): RequestHandler {
+export function servePortal(directory: string, functionsOrigin: string): RequestHandler {
   return Router()
     .use(
+      compression(),
       helmet.contentSecurityPolicy({
         directives: {
           scriptSrc: ["'self'", ...signInScripts],
@@ -28,9 +30,9 @@ export function servePortal(folder: string, functionsOrigin: string): RequestHan
       helmet.crossOriginOpenerPolicy({policy: 'same-origin-allow-popups'}),
       helmet.referrerPolicy({policy: 'strict-origin'}),
     )
-    .use('/assets', express.static(`${folder}/assets`, {immutable: true, maxAge: '1y'}))
-    .use(express.static(folder, {dotfiles: 'allow'}))
-    .get(/^[^.]*$/, (_request, response) => response.sendFile('index.html', {root: folder}));
+    .use('/assets', express.static(`${directory}/assets`, {immutable: true, maxAge: '1y'}))
+    .use(express.static(directory, {dotfiles: 'allow'}))
+    .get(/^[^.]*$/, (_request, response) => response.sendFile('index.html', {root: directory}));
 }
 
 /** Comes last, since it answers whatever no other feature has. */
