@@ -11,7 +11,7 @@ import {longestCategory, longestName, longestOption, mostOptions, mostVariants} 
 import {productReasons} from './importReasons';
 import {optionNumbers, productColumns} from './productColumns';
 import type {Product} from './records';
-import {claimSku, longestSku, skuFrom, skuKeyOf} from './skus';
+import {claimSku, longestSku, generateSku, skuKeyOf} from './skus';
 import {attrsOf, combinationKey} from './variantGrid';
 
 /** In these, whatever the file leaves empty is undefined, and stays as it is on a stored product. */
@@ -140,7 +140,7 @@ function readVariants(
       return [];
     }
     const sku =
-      given || claimSku(skuFrom(first.text('handle') || nameIn(first), values), takenKeys);
+      given || claimSku(generateSku(first.text('handle') || nameIn(first), values), takenKeys);
     seenKeys.add(skuKeyOf(sku));
     combinations.add(combinationKey(values));
     return {

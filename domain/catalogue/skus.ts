@@ -6,13 +6,24 @@ export const longestSku = 64;
 /** SKUs that differ only in letter case are the same. */
 export const skuKeyOf = (sku: string) => sku.trim().toLowerCase();
 
-/** A readable SKU, such as `PIMA-POLO-BLACK-M`, with room left for a number. */
-export const skuFrom = (name: string, values: readonly string[]) =>
-  [wordsOf(name).join('-').slice(0, 36), ...values.flatMap(wordsOf)]
-    .join('-')
-    .toUpperCase()
-    .slice(0, longestSku - 6)
-    .replace(halfCharacter, '') || 'SKU';
+/** Leaves room for the numeric suffix that `claimSku` may add. */
+const maxGeneratedLength = longestSku - 6;
+const minNameLength = 12;
+const maxNameLength = 36;
+
+/** A readable SKU, such as `PIMA-POLO-BLACK-M`. `name` is truncated before `values` are. */
+export function generateSku(name: string, values: readonly string[]): string {
+  const suffix = values
+    .flatMap(wordsOf)
+    .map(word => `-${word}`)
+    .join('');
+  const nameLength = Math.min(
+    maxNameLength,
+    Math.max(minNameLength, maxGeneratedLength - suffix.length),
+  );
+  const sku = wordsOf(name).join('-').slice(0, nameLength) + suffix;
+  return sku.toUpperCase().slice(0, maxGeneratedLength).replace(halfCharacter, '') || 'SKU';
+}
 
 /** Where each count left off, so that thousands of namesakes do not each start again from 2. */
 const nextNumbers = new WeakMap<Set<string>, Map<string, number>>();

@@ -8,8 +8,17 @@ interface Combination {
 
 export const combinationKey = (values: readonly string[]) => JSON.stringify(values.map(fold));
 
+const nameSeparator = ' · ';
+
 export const variantName = (productName: string, values: readonly string[]) =>
-  values.length > 0 ? `${productName} · ${values.join(' / ')}` : productName;
+  values.length > 0 ? productName + nameSeparator + values.join(' / ') : productName;
+
+/** The inverse of `variantName`. `optionValues` is empty for a product without options. */
+export function splitVariantName({name, attrs}: {name: string; attrs: Record<string, string>}) {
+  // `attrs` is unordered, so only the length of this suffix is reliable.
+  const productName = name.slice(0, name.length - variantName('', Object.values(attrs)).length);
+  return {productName, optionValues: name.slice(productName.length + nameSeparator.length)};
+}
 
 /** In the options' order, which a stored map does not keep. */
 export const valuesOf = (

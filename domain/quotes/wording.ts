@@ -27,6 +27,7 @@ const en = {
   answerOnline: 'Accept or decline online',
   accept: 'Accept quote',
   decline: 'Decline',
+  confirmDecline: 'Yes, decline this quote',
   openPdf: 'Open the PDF',
   message: (number: string, total: string, until: string, url: string) =>
     `Here is your quote ${number} for ${total}, valid until ${until}. You can accept or decline it here: ${url}`,
@@ -59,6 +60,7 @@ const es: typeof en = {
   answerOnline: 'Aceptar o rechazar en línea',
   accept: 'Aceptar cotización',
   decline: 'Rechazar',
+  confirmDecline: 'Sí, rechazar la cotización',
   openPdf: 'Abrir el PDF',
   message: (number, total, until, url) =>
     `Aquí tienes tu cotización ${number} por ${total}, válida hasta el ${until}. Puedes aceptarla o rechazarla aquí: ${url}`,

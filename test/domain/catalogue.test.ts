@@ -1,6 +1,7 @@
 import {priceListOf} from '@domain/catalogue/priceList';
 import {previewProducts} from '@domain/catalogue/productImport';
-import {withOptionValues, withoutOption} from '@domain/catalogue/variantGrid';
+import {generateSku} from '@domain/catalogue/skus';
+import {splitVariantName, withOptionValues, withoutOption} from '@domain/catalogue/variantGrid';
 
 const preview = (...lines) => previewProducts(Buffer.from(lines.join('\n')));
 
@@ -123,4 +124,17 @@ test('a price list names only the option that the price depends on', () => {
       {label: 'XL', price: '12.00'},
     ],
   });
+});
+
+test('a generated SKU keeps its option values when the name is long', () => {
+  expect(
+    generateSku('Double-breasted long coat of baby alpaca', ['Heathered navy blue', 'Extra large']),
+  ).toMatch(/^DOUBLE-BREASTED-.*-HEATHERED-NAVY-BLUE-EXTRA-LARGE$/);
+});
+
+test.each([
+  ['Mug', {}, 'Mug', ''],
+  ['Polo · Slim · Black / M', {Size: 'M', Colour: 'Black'}, 'Polo · Slim', 'Black / M'],
+])('%j splits into product name and option values', (name, attrs, productName, optionValues) => {
+  expect(splitVariantName({name, attrs})).toEqual({productName, optionValues});
 });

@@ -77,6 +77,33 @@ test.describe('the catalogue and the inventory', {tag: '@catalogue'}, () => {
     await expect(app.text('+5')).toHaveCount(0);
   });
 
+  test('stock is added and transferred for a variant beyond the first page', async ({
+    app,
+    page,
+    business,
+  }) => {
+    const variants = ['Red', 'Black', 'White'].flatMap(colour =>
+      ['XS', 'S', 'M', 'L', 'XL'].map(size => ({values: [colour, size]})),
+    );
+    const {productId} = await addProduct(business, {optionNames: ['Colour', 'Size'], variants});
+    await business.run(saveWarehouse, {name: 'Annex'});
+    await app.signIn(business, `/catalogue/products/${productId}`);
+    const lastQuantity = app.control('group', 'White').getByLabel('XL');
+    await app.press('Add stock');
+    await lastQuantity.fill('5');
+    await app.press('Add stock');
+    await app.sees('Stock added');
+    await app.press('Transfer');
+    await lastQuantity.fill('2');
+    await app.press('Transfer');
+    await app.sees('Stock transferred');
+
+    await page.goto('/inventory');
+    await app.press('Warehouse');
+    await app.choose('Annex');
+    await expect(app.row('White / XL')).toContainText('2 here');
+  });
+
   test('an imported product is sent as a card from the composer', async ({
     app,
     page,

@@ -1,9 +1,11 @@
+import {connectLine} from '@dev/customers/lineFor';
 import {deleteDeal, winDeal} from '@domain/deals/commands';
-import {saveTaxSettings} from '@domain/quotes/commands';
+import {saveQuote, saveTaxSettings} from '@domain/quotes/commands';
 import {callOverHttp} from '@test/support/callOverHttp';
 import {addProduct, pdfTextAt} from '@test/support/catalogue';
 import {rosa} from '@test/support/customers';
-import {addDeal} from '@test/support/sales';
+import {addDeal, addSentQuote, consulting} from '@test/support/sales';
+import {chatWith} from '@test/support/selling';
 import {expect, test} from './support/fixtures';
 
 const cardIn = (app, stage) => app.control('group', stage).getByText('Ana Ruiz');
@@ -142,6 +144,22 @@ test.describe('the pipeline and quotes', {tag: '@sales'}, () => {
     await app.press('Mark as won');
     await expect(app.button('Reopen')).toBeVisible();
     expect(await business.get('variants', variantId)).toMatchObject({onHand: 3, held: 0});
+  });
+
+  test('a customer confirms before declining a quote', async ({page, business}) => {
+    await page.goto((await addSentQuote(business)).answerUrl);
+    await page.getByText('Decline', {exact: true}).click();
+    await page.getByRole('button', {name: 'Yes, decline this quote'}).click();
+    await expect(page.getByRole('status')).toContainText('This quote was declined');
+  });
+
+  test('a quote from a public comment asks where to send it', async ({app, backend, business}) => {
+    const comments = await connectLine(backend, business, 'social_comments');
+    const {conversationId} = await chatWith(comments, rosa);
+    const {quoteId} = await business.run(saveQuote, {for: {conversationId}, lines: [consulting]});
+    await app.signIn(business, `/sales/quotes/${quoteId}/pdf`);
+    await app.press('Send in chat');
+    await app.sees('No conversations');
   });
 
   test('an agent sees no way to delete a deal, and a direct call gets 403', async ({

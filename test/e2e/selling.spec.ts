@@ -45,6 +45,16 @@ test.describe('selling from the chat', {tag: '@selling'}, () => {
     await expect(app.field('Unit price')).toHaveValue('129.00');
   });
 
+  test('a line that matched nothing is linked to a product', async ({app, business, whatsapp}) => {
+    await addProduct(business, {sku: 'SC-01'});
+    const {conversationId} = await chatWith(whatsapp, rosa, '3 mufflers');
+    await app.signIn(business, `/conversations/${conversationId}/quote`);
+    await app.press('Search the catalogue');
+    await app.choose('Scarf');
+    await app.sees('SC-01');
+    await app.sees(/^PEN.300\.00$/);
+  });
+
   test('an agent holds stock for a customer, and releases it', async ({
     app,
     business,

@@ -12,6 +12,7 @@ import {updateWorkspace} from '@domain/workspace/commands';
 import {pdfTextAt} from '@test/support/catalogue';
 import {rosa} from '@test/support/customers';
 import {addDeal, addSentQuote, answerAt, consulting} from '@test/support/sales';
+import {chatWith} from '@test/support/selling';
 import {refusalOf, testShop} from '@test/support/testBackend';
 
 test('simultaneous quotes are numbered in sequence', async () => {
@@ -121,6 +122,16 @@ test('a quote that cannot be sent stays a draft', async () => {
   expect(await business.list('quotes')).toMatchObject([{status: 'draft'}, {status: 'draft'}]);
 });
 
+test('a deal that a quote starts is titled after its lines', async () => {
+  const {business, whatsapp} = await testShop();
+  const {conversationId} = await chatWith(whatsapp, rosa);
+  const {dealId} = await business.run(saveQuote, {
+    for: {conversationId},
+    lines: [consulting, consulting, consulting],
+  });
+  expect(await business.get('deals', dealId)).toMatchObject({title: 'Consulting +2'});
+});
+
 test('the longest quote prints every line', async () => {
   const {business} = await testShop();
   const lines = Array.from({length: mostLines}, (_, index) => ({
@@ -135,4 +146,13 @@ test('the longest quote prints every line', async () => {
   const text = await pdfTextAt((await business.run(makeQuotePdf, quote)).url);
   expect(text.match(/Piece \d+/g)).toHaveLength(mostLines);
   expect(text).toMatch(/Total PEN 36,000\.00.*The end\..*Page (\d+) of \1/s);
+});
+
+test('the largest amounts print on one line', async () => {
+  const {business} = await testShop();
+  const lines = [{name: 'Factory', qty: 1, unitPrice: '9000000000'}];
+  const quote = await business.run(saveQuote, {for: await addDeal(business), lines});
+  expect(await pdfTextAt((await business.run(makeQuotePdf, quote)).url)).toContain(
+    '1 PEN 9,000,000,000.00 PEN 9,000,000,000.00',
+  );
 });

@@ -35,6 +35,16 @@ test('a typed order gets the catalogue’s prices and stock, and doubts are kept
   expect(await refusalOf(drafted('Are you open on Sunday?'))).toMatchObject({code: 'no-products'});
 });
 
+test('among equally good matches, a variant in stock is preferred', async () => {
+  const {business, drafted} = await poloShop();
+  await addProduct(business, {name: 'Blue scarf'});
+  await addProduct(business, {name: 'Red scarf', stock: 1});
+  await addProduct(business, {name: 'Tan scarf'});
+  expect(await drafted('2 scarves')).toMatchObject([
+    {doubt: 'product', match: {name: 'Red scarf'}},
+  ]);
+});
+
 test('carts and exact SKUs need no model', async () => {
   const {whatsapp, drafted} = await poloShop(withoutModel);
   const items = [

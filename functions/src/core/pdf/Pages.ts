@@ -51,6 +51,12 @@ export class Pages {
     return text ? this.styled(style).heightOfString(printable(text), {width}) : 0;
   }
 
+  /** The width that fits the widest of `texts` on one line. */
+  measureWidth(texts: readonly string[], style: TextStyle): number {
+    const document = this.styled(style);
+    return Math.ceil(Math.max(0, ...texts.map(text => document.widthOfString(printable(text)))));
+  }
+
   /** Returns the height that the text took. It does not move `y`. */
   write(
     text: string,
@@ -88,8 +94,6 @@ export class Pages {
 
   private styled(style: TextStyle) {
     const [weight, size, color] = textStyles[style];
-    return this.document.font(fontPath(weight)).fontSize(size).fillColor(color);
+    return this.document.font(weight).fontSize(size).fillColor(color);
   }
 }
-
-export const fontPath = (weight: string) => `assets/fonts/Inter-${weight}.ttf`;

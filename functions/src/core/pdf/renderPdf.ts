@@ -1,7 +1,8 @@
 import {buffer} from 'node:stream/consumers';
 import type {Workspace} from '@domain/workspace/records';
 import type {Scope} from '../store/Unit';
-import {contentBottom, contentWidth, fontPath, ink, margin, Pages, pageSize} from './Pages';
+import {registerFonts} from './fonts';
+import {contentBottom, contentWidth, ink, margin, Pages, pageSize} from './Pages';
 
 interface Heading {
   title: string;
@@ -77,11 +78,11 @@ export async function renderPdf(
   const document = new PdfDocument({
     size: [pageSize.width, pageSize.height],
     margins: {top: margin, left: margin, right: margin, bottom: pageSize.height - contentBottom},
-    font: fontPath('Regular'),
     bufferPages: true,
     lang: workspace.language,
     info: {Title: `${heading.title} · ${heading.subtitle}`, Author: workspace.name},
   });
+  await registerFonts(document);
   const pages = new Pages(document);
   drawLetterhead(pages, workspace.name, logo, heading);
   draw(pages);

@@ -1,6 +1,6 @@
 import * as commands from '@domain/catalogue/commands';
 import type {Variant} from '@domain/catalogue/records';
-import {claimSku, skuFrom, skuKeyOf} from '@domain/catalogue/skus';
+import {claimSku, generateSku, skuKeyOf} from '@domain/catalogue/skus';
 import {Refusal} from '@domain/kernel/Refusal';
 import {handle} from '@server/core/commands/handle';
 import {keepFile} from '@server/core/files/fileLifetime';
@@ -24,7 +24,7 @@ async function withFreeSkus(unit: Unit, {productId, name, variants}: commands.Pr
     const claimed = new Set(takenKeys);
     const filled = variants.map(entry => ({
       ...entry,
-      sku: entry.sku || claimSku(skuFrom(name, entry.values), claimed),
+      sku: entry.sku || claimSku(generateSku(name, entry.values), claimed),
     }));
     const entryWith = ({skuKey}: Variant) => filled.findIndex(({sku}) => skuKeyOf(sku) === skuKey);
     // A retired variant keeps its SKU, which a new entry of its product can take by reviving it.

@@ -16,37 +16,40 @@ import {answerQuote, quoteLinks, stateNow} from './answerQuote';
 import {renderQuote} from './renderQuote';
 
 const head = html`<style>
-  table {
-    width: 100%;
-    border-collapse: collapse;
+  dl {
+    margin: 0;
   }
-  th,
-  td {
-    padding: 4px 0;
-    font-weight: inherit;
-    text-align: left;
-    vertical-align: top;
+  dl > div,
+  .line dd {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+    justify-content: space-between;
+    column-gap: 12px;
   }
-  td {
-    padding-left: 12px;
-    text-align: right;
-    white-space: nowrap;
+  dd,
+  .line span {
+    margin-left: auto;
   }
-  tbody tr {
-    border-bottom: 1px solid var(--divider);
-  }
-  tbody tr > * {
-    padding-block: 10px;
-  }
-  tfoot tr:first-child > * {
-    padding-top: 12px;
-  }
-  small {
+  .line {
     display: block;
+    margin-bottom: 10px;
+    padding-bottom: 10px;
+    border-bottom: 1px solid var(--divider);
   }
   .total {
     font-size: 20px;
     font-weight: 700;
+  }
+  form button {
+    width: 100%;
+  }
+  summary {
+    margin-top: 8px;
+    padding: 10px;
+    font-weight: 600;
+    text-align: center;
+    cursor: pointer;
   }
   .terms {
     white-space: pre-line;
@@ -60,27 +63,34 @@ const head = html`<style>
   }
 </style>`;
 
-function bodyOf({workspace}: Scope, quote: Quote, state: QuoteState) {
+function renderBody({workspace}: Scope, quote: Quote, state: QuoteState) {
   const words = quoteWording[workspace.language];
   const formats = formatsOf({...workspace, currency: quote.currency});
   const lines = quote.lines.map(
     line =>
-      html`<tr>
-        <th scope="row">${line.name}<small class="quiet">${lineSum(line, formats)}</small></th>
-        <td>${formats.money(toMoney(lineAmount(line)))}</td>
-      </tr>`,
+      html`<div class="line">
+        <dt>${line.name}</dt>
+        <dd>
+          <small class="quiet">${lineSum(line, formats)}</small>
+          <span>${formats.money(toMoney(lineAmount(line)))}</span>
+        </dd>
+      </div>`,
   );
   const totals = totalRows(quote, workspace.language).map(
     ({label, amount, isTotal}) =>
-      html`<tr class="${isTotal ? 'total' : 'quiet'}">
-        <th scope="row">${label}</th>
-        <td>${formats.money(amount)}</td>
-      </tr>`,
+      html`<div class="${isTotal ? 'total' : 'quiet'}">
+        <dt>${label}</dt>
+        <dd>${formats.money(amount)}</dd>
+      </div>`,
   );
   const isOpen = state === 'sent' || state === 'draft';
-  const buttons = html`<form method="post" class="actions">
-    <button name="answer" value="accepted">${words.accept}</button
-    ><button name="answer" value="rejected" class="outline">${words.decline}</button>
+  // The first answer is final, so declining takes a second tap.
+  const buttons = html`<form method="post">
+    <button name="answer" value="accepted">${words.accept}</button>
+    <details>
+      <summary class="quiet">${words.decline}</summary>
+      <button name="answer" value="rejected" class="outline">${words.confirmDecline}</button>
+    </details>
   </form>`;
 
   return html`<h1>${words.quote} ${quote.number}</h1>
@@ -90,14 +100,7 @@ function bodyOf({workspace}: Scope, quote: Quote, state: QuoteState) {
     </p>
     ${isOpen ? '' : html`<p role="status" class="card outcome ${state}">${words.outcomes[state]}</p>`}
     <div class="card">
-      <table>
-        <tbody>
-          ${lines}
-        </tbody>
-        <tfoot>
-          ${totals}
-        </tfoot>
-      </table>
+      <dl>${lines}${totals}</dl>
     </div>
     ${
       quote.terms &&
@@ -127,7 +130,7 @@ export function quotePageRoutes(router: Router, {database}: FeatureHost): void {
     return sendPage(response, scope, {
       title: `${quoteWording[scope.workspace.language].quote} ${quote.number}`,
       head,
-      body: bodyOf(scope, quote, stateNow(scope, quote)),
+      body: renderBody(scope, quote, stateNow(scope, quote)),
     });
   });
 

@@ -1,6 +1,5 @@
 import type {Language} from '@domain/kernel/fields';
 import {toMoney} from '@domain/money/decimal';
-import type {QuoteLine} from '@domain/quotes/lines';
 import {lineAmount} from '@domain/quotes/quoteTotals';
 import type {Quote} from '@domain/quotes/records';
 import {quoteWording, totalRows} from '@domain/quotes/wording';
@@ -20,13 +19,7 @@ interface Print {
 const padding = 10;
 const right = (end: number, width: number) =>
   ({x: margin + end - width, width, align: 'right'}) as const;
-const columns = {
-  item: {x: margin + padding, width: 190},
-  qty: right(246, 42),
-  unitPrice: right(346, 96),
-  discount: right(394, 44),
-  amount: right(contentWidth - padding, 100),
-};
+const columnGap = 20;
 const totalsWidth = 270;
 const button = {width: 200, height: 32};
 
@@ -60,33 +53,70 @@ function drawParties({
   pages.y = Math.max(...bottoms) + 22;
 }
 
-function drawTableHead({pages, words}: Print) {
-  pages.document.roundedRect(margin, pages.y, contentWidth, 24, 6).fill(ink.page);
-  for (const name of ['item', 'qty', 'unitPrice', 'discount', 'amount'] as const) {
-    pages.write(words[name].toUpperCase(), 'label', {...columns[name], y: pages.y + 8});
-  }
-  pages.y += 24;
+/** Sizes each non-empty numeric column to its widest cell, and gives the item column the rest. */
+function layOutColumns({pages, quote: {lines}, words, formats}: Print) {
+  const columns = [
+    {
+      heading: words.amount,
+      style: 'strong',
+      cells: lines.map(line => formats.money(toMoney(lineAmount(line)))),
+    },
+    {
+      heading: words.discount,
+      style: 'body',
+      cells: lines.map(({discountPct}) => (Number(discountPct) > 0 ? `${discountPct}%` : '')),
+    },
+    {
+      heading: words.unitPrice,
+      style: 'body',
+      cells: lines.map(line => formats.money(line.unitPrice)),
+    },
+    {heading: words.qty, style: 'body', cells: lines.map(line => formats.number(line.qty))},
+  ] as const;
+  let end = contentWidth - padding;
+  const numericColumns = columns
+    .filter(({cells}) => cells.some(Boolean))
+    .map(column => {
+      const width = Math.max(
+        pages.measureWidth([column.heading.toUpperCase()], 'label'),
+        pages.measureWidth(column.cells, column.style),
+      );
+      const box = right(end, width + columnGap);
+      end -= box.width;
+      return {...column, box};
+    })
+    .reverse();
+  return {numericColumns, itemBox: {x: margin + padding, width: end - padding}};
 }
 
-function drawLine(print: Print, line: QuoteLine) {
-  const {pages, formats} = print;
-  const nameHeight = pages.heightOf(line.name, 'strong', columns.item.width);
-  const height = nameHeight + pages.heightOf(line.sku, 'note', columns.item.width) + 2 * padding;
-  if (pages.makeRoom(height)) {
-    drawTableHead(print);
+function drawLineTable(print: Print) {
+  const {pages, quote, words} = print;
+  const {numericColumns, itemBox} = layOutColumns(print);
+
+  function drawHeader() {
+    pages.document.roundedRect(margin, pages.y, contentWidth, 24, 6).fill(ink.page);
+    for (const {heading, box} of [{heading: words.item, box: itemBox}, ...numericColumns]) {
+      pages.write(heading.toUpperCase(), 'label', {...box, y: pages.y + 8});
+    }
+    pages.y += 24;
   }
-  const y = pages.y + padding;
-  pages.write(line.name, 'strong', {...columns.item, y});
-  pages.write(line.sku, 'note', {...columns.item, y: y + nameHeight + 1});
-  pages.write(formats.number(line.qty), 'body', {...columns.qty, y});
-  pages.write(formats.money(line.unitPrice), 'body', {...columns.unitPrice, y});
-  pages.write(Number(line.discountPct) > 0 ? `${line.discountPct}%` : '', 'body', {
-    ...columns.discount,
-    y,
+
+  drawHeader();
+  quote.lines.forEach(({name, sku}, index) => {
+    const nameHeight = pages.heightOf(name, 'strong', itemBox.width);
+    const height = nameHeight + pages.heightOf(sku, 'note', itemBox.width) + 2 * padding;
+    if (pages.makeRoom(height)) {
+      drawHeader();
+    }
+    const y = pages.y + padding;
+    pages.write(name, 'strong', {...itemBox, y});
+    pages.write(sku, 'note', {...itemBox, y: y + nameHeight + 1});
+    for (const {cells, style, box} of numericColumns) {
+      pages.write(cells[index] ?? '', style, {...box, y});
+    }
+    pages.y += height;
+    pages.rule();
   });
-  pages.write(formats.money(toMoney(lineAmount(line))), 'strong', {...columns.amount, y});
-  pages.y += height;
-  pages.rule();
 }
 
 function drawTotals({pages, quote, formats}: Print, language: Language) {
@@ -139,8 +169,7 @@ export function renderQuote(scope: Scope, quote: Quote): Promise<Buffer> {
       formats: formatsOf({...scope.workspace, currency: quote.currency}),
     };
     drawParties(print);
-    drawTableHead(print);
-    quote.lines.forEach(line => drawLine(print, line));
+    drawLineTable(print);
     drawTotals(print, language);
     drawClosing(print);
   });

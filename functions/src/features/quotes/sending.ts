@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import {spacedPhone} from '@domain/contacts/readPhone';
 import type {StoredFile} from '@domain/files/records';
 import {unique} from '@domain/kernel/lists';
 import {Refusal} from '@domain/kernel/Refusal';
@@ -33,9 +34,13 @@ async function readForPrint(unit: Unit, quoteId: string): Promise<{stored: Quote
     return {stored, printed: stored};
   }
   const {names, company, address, phones, emails} = await store.contacts.require(stored.contactId);
-  const customer = unique([names, company, address, phones[0] ?? '', emails[0] ?? '']).filter(
-    Boolean,
-  );
+  const customer = unique([
+    names,
+    company,
+    address,
+    spacedPhone(phones[0] ?? ''),
+    emails[0] ?? '',
+  ]).filter(Boolean);
   return {
     stored,
     printed: {...stored, parties: {legalName: legalName || workspace.name, taxId, customer}},

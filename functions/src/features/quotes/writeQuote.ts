@@ -20,22 +20,27 @@ type Details = ParsedInputOf<typeof saveQuote>;
 
 const counterId = 'last';
 
-async function dealFor(unit: Unit, {for: subject, lines: [first]}: Details) {
+const maxTitleLength = 50;
+
+/** The first line's name and the number of further lines, such as "Polo +2". */
+function buildDealTitle([first, ...rest]: Details['lines']) {
+  const name = blurbOf(first?.name ?? '', maxTitleLength);
+  return name && rest.length > 0 ? `${name} +${rest.length}` : name;
+}
+
+async function getOrCreateDeal(unit: Unit, {for: subject, lines}: Details) {
   if ('dealId' in subject) {
     return requireOpenDeal(unit, subject.dealId);
   }
   requirePermission(unit.actor, 'deals.edit');
   const {contactId} = await unit.store.conversations.require(subject.conversationId);
-  return createDeal(
-    unit,
-    dealDetails.parse({...subject, contactId, title: blurbOf(first?.name ?? '', 50)}),
-  );
+  return createDeal(unit, dealDetails.parse({...subject, contactId, title: buildDealTitle(lines)}));
 }
 
 export async function writeQuote(unit: Unit, details: Details): Promise<Quote> {
   const {store, workspace, actor, now} = unit;
   const [deal, settings, counter] = await Promise.all([
-    dealFor(unit, details),
+    getOrCreateDeal(unit, details),
     readTaxSettings(unit),
     store.quoteNumbers.get(counterId),
     variantsOfLines(unit, details.lines),

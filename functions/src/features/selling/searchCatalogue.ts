@@ -58,10 +58,11 @@ export async function searchCatalogue(
       likeliest.map(({id}) => id),
     )
   ).filter(({active}) => active);
-  const {ranked, isCertain} = rankByWords(text, variants);
+  // Ranking is stable, so sold-out variants come last among equally good matches.
+  const offerings = variants
+    .map(offeringOf)
+    .sort((a, b) => Number(a.available === 0) - Number(b.available === 0));
+  const {ranked, isCertain} = rankByWords(text, offerings);
   // Words that name only a category match no variant, and mean all of them.
-  return {
-    offerings: (ranked.length > 0 ? ranked : variants).slice(0, limit).map(offeringOf),
-    isCertain,
-  };
+  return {offerings: (ranked.length > 0 ? ranked : offerings).slice(0, limit), isCertain};
 }

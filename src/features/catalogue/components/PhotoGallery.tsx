@@ -8,21 +8,30 @@ import {useCatalogueText} from '../locales';
 export function PhotoGallery({product: {name, photos}}: {product: Product}) {
   const t = useCatalogueText();
   const styles = useStyles();
-  const [picked, setPicked] = useState<string>();
-  const shown = picked && photos.includes(picked) ? picked : photos[0];
+  const [selectedId, setSelectedId] = useState<string>();
+  const currentId = selectedId && photos.includes(selectedId) ? selectedId : photos[0];
   return (
     <Stack gap="sm">
-      <Photo fileId={shown} label={name} quality="full" style={styles.large} />
+      <Photo
+        fileId={currentId}
+        label={name}
+        quality="full"
+        resizeMode="contain"
+        style={styles.large}
+      />
       {photos.length > 1 && (
         <Inline wrap role="radiogroup" aria-label={t('fields.photos')}>
           {photos.map((fileId, index) => (
             <Touchable
               key={fileId}
               role="radio"
-              aria-checked={fileId === shown}
+              aria-checked={fileId === currentId}
               aria-label={t('photos.numbered', {number: index + 1})}
-              onPress={() => setPicked(fileId)}>
-              <Photo fileId={fileId} style={[styles.small, fileId === shown && styles.current]} />
+              onPress={() => setSelectedId(fileId)}>
+              <Photo
+                fileId={fileId}
+                style={[styles.small, fileId === currentId && styles.current]}
+              />
             </Touchable>
           ))}
         </Inline>
@@ -32,7 +41,7 @@ export function PhotoGallery({product: {name, photos}}: {product: Product}) {
 }
 
 const useStyles = themedStyles(palette => ({
-  large: {width: '100%', maxWidth: 420, aspectRatio: 1.25, borderRadius: radius.group},
+  large: {width: '100%', height: 280, borderRadius: radius.group},
   small: {width: 56, height: 56, borderRadius: radius.tile},
   current: {borderWidth: 2, borderColor: palette.primary},
 }));

@@ -1,61 +1,62 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '@core/features/screens';
-import {useLiveList} from '@core/live/useLiveList';
 import {useMembership} from '@core/session/Membership';
 import type {Product, Variant} from '@domain/catalogue/records';
 import {valuesOf} from '@domain/catalogue/variantGrid';
-import {DeliverySheet} from '@features/inventory/components/DeliverySheet';
 import {StockBadge} from '@features/inventory/components/StockBadge';
 import {useStockLevels, useWarehouses} from '@features/inventory/hooks/useWarehouses';
-import {inventoryText} from '@features/inventory/locales';
-import {Button, Group, GroupRow, NotReady, ShowMoreButton, Stack, Text} from '@shared/components';
-import {useDisclosure, useFormat} from '@shared/hooks';
+import {Group, Inline, NotReady, ShowMoreButton, Text, Touchable} from '@shared/components';
+import {space} from '@shared/constants';
+import {useFormat} from '@shared/hooks';
+import {useProductVariants} from '../hooks/useProductVariants';
 import {useCatalogueText} from '../locales';
 
-/** Each variant reads a level for every warehouse, so a page holds fewer where there are more. */
+/** Each variant also reads one level per warehouse, so more warehouses mean a smaller page. */
 const documentsPerPage = 44;
 
 function VariantRow({product, variant}: {product: Product; variant: Variant}) {
   const format = useFormat();
   const navigation = useAppNavigation();
   const {can} = useMembership();
-  const places = useStockLevels(variant.onHand > 0 ? variant.id : undefined).filter(
-    ({qty}) => qty > 0,
-  );
-  const whereabouts = places
-    .map(({warehouse, qty}) => `${warehouse.name}\u00a0${format.number(qty)}`)
+  const levelSummary = useStockLevels(variant.onHand > 0 ? variant.id : undefined)
+    .filter(({qty}) => qty > 0)
+    .map(({warehouse, qty}) => `${warehouse.name}:\u00a0${format.number(qty)}`)
     .join(' · ');
-  const values = valuesOf(product.options, variant).join(' / ');
-  return (
-    <GroupRow
-      label={values || variant.sku}
-      hint={[values && variant.sku, whereabouts].filter(Boolean).join('\n')}
-      trailing={
-        <Stack gap="xs" style={styles.figures}>
-          <Text variant="strong">{format.money(variant.price)}</Text>
-          <StockBadge variant={variant} />
-        </Stack>
-      }
-      onPress={
-        variant.isStocked && can('inventory.view')
-          ? () => navigation.navigate('StockItem', {variantId: variant.id})
-          : undefined
-      }
-    />
+  const content = (
+    <>
+      <Inline align="top">
+        <Text variant="rowTitle" grow>
+          {valuesOf(product.options, variant).join(' / ') || product.name}
+        </Text>
+        <Text variant="strong">{format.money(variant.price)}</Text>
+      </Inline>
+      <Inline>
+        <Text variant="meta" color="secondary" numberOfLines={1} grow>
+          {variant.sku}
+        </Text>
+        <StockBadge variant={variant} />
+      </Inline>
+      {levelSummary ? <Text variant="meta">{levelSummary}</Text> : null}
+    </>
+  );
+  return variant.isStocked && can('inventory.view') ? (
+    <Touchable
+      onPress={() => navigation.navigate('StockItem', {variantId: variant.id})}
+      style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
   );
 }
 
 export function VariantList({product}: {product: Product}) {
   const t = useCatalogueText();
-  const {can} = useMembership();
-  const delivery = useDisclosure();
   const warehouses = useWarehouses();
   const pageSize = Math.max(1, Math.floor(documentsPerPage / (warehouses.rows.length + 1)));
-  const variants = useLiveList(
-    'variants',
-    warehouses.status === 'loading'
-      ? null
-      : {where: {productId: product.id, isRetired: false}, orderBy: 'position', pageSize},
+  const variants = useProductVariants(
+    warehouses.status === 'loading' ? undefined : product.id,
+    pageSize,
   );
   if (variants.status !== 'ready') {
     return <NotReady status={variants.status} retry={variants.retry} />;
@@ -70,19 +71,10 @@ export function VariantList({product}: {product: Product}) {
       {variants.hasMore && variants.rows.length < product.skus.length && (
         <ShowMoreButton onPress={variants.loadMore} />
       )}
-      {product.kind === 'goods' && product.active && can('inventory.move') && (
-        <Button
-          variant="tinted"
-          icon="plus"
-          label={inventoryText('submit.in')}
-          onPress={delivery.open}
-        />
-      )}
-      {delivery.isOpen && (
-        <DeliverySheet product={product} variants={variants.rows} onClose={delivery.close} />
-      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({figures: {alignItems: 'flex-end'}});
+const styles = StyleSheet.create({
+  row: {gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md},
+});

@@ -20,7 +20,7 @@ export const en = {
   empty: {
     title: 'No products yet',
     hint: 'Add what you sell, to quote it and send it in chats.',
-    elsewhere: 'Products are added in Catalogue, under More.',
+    elsewhere: 'Products are added in Catalogue.',
   },
   noneArchived: {
     title: 'Nothing is archived',

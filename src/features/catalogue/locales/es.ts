@@ -23,7 +23,7 @@ export const es: typeof en = {
   empty: {
     title: 'Aún no hay productos',
     hint: 'Agrega lo que vendes para cotizarlo y enviarlo por chat.',
-    elsewhere: 'Los productos se agregan en Catálogo, dentro de Más.',
+    elsewhere: 'Los productos se agregan en Catálogo.',
   },
   noneArchived: {
     title: 'No hay nada archivado',

@@ -1,8 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import type {ScreenProps} from '@core/features/screens';
-import {useLiveList} from '@core/live/useLiveList';
 import {useLiveRecord} from '@core/live/useLiveRecord';
-import {mostVariants} from '@domain/catalogue/commands';
 import {productKinds, type Product, type Variant} from '@domain/catalogue/records';
 import {
   Card,
@@ -16,6 +14,7 @@ import {commonText} from '@shared/locales';
 import {PhotosField} from '../components/PhotosField';
 import {VariantsEditor} from '../components/VariantsEditor';
 import {useProductForm} from '../hooks/useProductForm';
+import {useProductVariants} from '../hooks/useProductVariants';
 import {useCatalogueText} from '../locales';
 
 function ProductEditor({
@@ -61,19 +60,14 @@ export function EditProductScreen({route}: ScreenProps<'EditProduct'>) {
   const t = useCatalogueText();
   const productId = route.params?.productId;
   const live = useLiveRecord('products', productId);
-  const variants = useLiveList(
-    'variants',
-    productId
-      ? {where: {productId, isRetired: false}, orderBy: 'position', pageSize: mostVariants}
-      : null,
-  );
-  const both = {
+  const variants = useProductVariants(productId);
+  const combinedState = {
     ...(live.status === 'ready' ? variants : live),
     record: live.record,
     isCached: live.isCached || variants.isCached,
   };
   return productId ? (
-    <ScreenOfRecord title={t('edit')} live={both} forEditing>
+    <ScreenOfRecord title={t('edit')} live={combinedState} forEditing>
       {product => <ProductEditor product={product} variants={variants.rows} />}
     </ScreenOfRecord>
   ) : (

@@ -5,6 +5,7 @@ import {useMembership} from '@core/session/Membership';
 import {deleteProduct, setProductActive} from '@domain/catalogue/commands';
 import {priceLabel} from '@domain/catalogue/priceList';
 import type {Product} from '@domain/catalogue/records';
+import {ProductStockButtons} from '@features/inventory/components/ProductStockButtons';
 import {
   ActionMenu,
   Badge,
@@ -76,7 +77,12 @@ export function ProductScreen({route}: ScreenProps<'Product'>) {
   return (
     <Screen
       title={t('records.products')}
-      actions={live.record && can('catalogue.edit') && <ProductActions product={live.record} />}>
+      actions={live.record && can('catalogue.edit') && <ProductActions product={live.record} />}
+      footer={
+        live.record?.kind === 'goods' &&
+        live.record.active &&
+        can('inventory.move') && <ProductStockButtons product={live.record} />
+      }>
       <WithRecord live={live}>
         {product => (
           <ScrollBody>

@@ -4,12 +4,11 @@ import {useMembership} from '@core/session/Membership';
 import {useTeam} from '@core/session/useTeam';
 import {moveDeal} from '@domain/deals/commands';
 import type {Deal} from '@domain/deals/records';
-import {Group, GroupRow} from '@shared/components';
-import {useCommandAction, useDisclosure, useFormat} from '@shared/hooks';
+import {CustomerGroup, GroupRow, PickerRow} from '@shared/components';
+import {useCommandAction} from '@shared/hooks';
 import {commonText} from '@shared/locales';
 import {useStages} from '../hooks/useStages';
 import {useDealsText} from '../locales';
-import {StagePicker} from './StagePicker';
 
 export function DealFacts({deal}: {deal: Deal}) {
   const t = useDealsText();
@@ -18,69 +17,41 @@ export function DealFacts({deal}: {deal: Deal}) {
   const {nameOf} = useTeam();
   const {rows: stages} = useStages();
   const {record: partner} = useLiveRecord('partners', deal.partnerId);
-  const picker = useDisclosure();
   const move = useCommandAction(moveDeal);
-  const {contactId, conversationId} = deal;
+  const isEditable = deal.status === 'open' && can('deals.edit');
+  const openEditor = isEditable
+    ? () => navigation.navigate('EditDeal', {dealId: deal.id})
+    : undefined;
   return (
-    <>
-      <Group>
-        <GroupRow
-          icon="user"
-          label={deal.contactName || commonText('unnamedCustomer')}
-          value={deal.leadScore > 0 ? t('score', {score: deal.leadScore}) : undefined}
-          onPress={
-            can('contacts.view') ? () => navigation.navigate('Contact', {contactId}) : undefined
-          }
-        />
-        {conversationId && can('inbox.view') ? (
-          <GroupRow
-            icon="message-circle"
-            label={t('openConversation')}
-            onPress={() => navigation.navigate('Conversation', {conversationId})}
-          />
-        ) : null}
-        {deal.status === 'open' && (
-          <GroupRow
-            icon="trello"
-            label={t('fields.stageId')}
-            value={stages.find(({id}) => id === deal.stageId)?.name}
-            onPress={can('deals.edit') ? picker.open : undefined}
-          />
-        )}
-        <GroupRow
-          icon="briefcase"
-          label={t('fields.ownerUid')}
-          value={nameOf(deal.ownerUid) ?? commonText('formerMember')}
-        />
-        {partner && <GroupRow icon="users" label={t('fields.partnerId')} value={partner.name} />}
-      </Group>
-      {picker.isOpen && (
-        <StagePicker
-          deal={deal}
+    <CustomerGroup
+      contactId={deal.contactId}
+      contactName={deal.contactName}
+      conversationId={deal.conversationId}
+      contactValue={deal.leadScore > 0 ? t('score', {score: deal.leadScore}) : undefined}>
+      {deal.status === 'open' && (
+        <PickerRow
+          icon="trello"
+          label={t('fields.stageId')}
+          options={stages.map(({id, name}) => ({value: id, label: name}))}
+          selected={deal.stageId}
+          isReadOnly={!isEditable}
           onPick={stageId => move.run({dealId: deal.id, stageId})}
-          onClose={picker.close}
         />
       )}
-    </>
-  );
-}
-
-export function DealHistory({deal: {stageHistory}}: {deal: Deal}) {
-  const t = useDealsText();
-  const format = useFormat();
-  const {nameOf} = useTeam();
-  return (
-    <Group title={t('history')}>
-      {stageHistory
-        .map(({stageName, status, uid, at}, index) => (
-          <GroupRow
-            key={index}
-            label={status === 'open' ? stageName : t(`values.deals.${status}`)}
-            hint={nameOf(uid)}
-            value={format.dayAndTime(at)}
-          />
-        ))
-        .reverse()}
-    </Group>
+      <GroupRow
+        icon="user-check"
+        label={t('fields.ownerUid')}
+        value={nameOf(deal.ownerUid) ?? commonText('formerMember')}
+        onPress={openEditor}
+      />
+      {(partner || isEditable) && (
+        <GroupRow
+          icon="briefcase"
+          label={t('fields.partnerId')}
+          value={deal.partnerId ? partner?.name : commonText('none')}
+          onPress={openEditor}
+        />
+      )}
+    </CustomerGroup>
   );
 }

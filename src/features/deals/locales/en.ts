@@ -11,7 +11,6 @@ export const en = {
   valueHint: 'Your estimate. Items or a quote replace it.',
   followsQuote: 'The items and the value follow this deal’s quote.',
   beforeTax: '{{amount}} before tax',
-  openConversation: 'Conversation',
   history: 'Stage history',
   filter: {open: 'Open', won: 'Won', lost: 'Lost'},
   entry: {open: 'Deal in {{stage}}', won: 'Deal won', lost: 'Deal lost'},

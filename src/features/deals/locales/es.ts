@@ -14,7 +14,6 @@ export const es: typeof en = {
   valueHint: 'Tu estimación. Los artículos o una cotización la reemplazan.',
   followsQuote: 'Los artículos y el valor siguen a la cotización de esta oportunidad.',
   beforeTax: '{{amount}} sin impuesto',
-  openConversation: 'Conversación',
   history: 'Historial de etapas',
   filter: {open: 'Abiertas', won: 'Ganadas', lost: 'Perdidas'},
   entry: {open: 'Oportunidad en {{stage}}', won: 'Oportunidad ganada', lost: 'Oportunidad perdida'},

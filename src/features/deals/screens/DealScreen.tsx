@@ -4,6 +4,7 @@ import {useLiveRecord} from '@core/live/useLiveRecord';
 import {useMembership} from '@core/session/Membership';
 import {deleteDeal} from '@domain/deals/commands';
 import type {Deal} from '@domain/deals/records';
+import {HeadlineAmount} from '@features/quotes/components/HeadlineAmount';
 import {LineList} from '@features/quotes/components/LineList';
 import {
   ActionMenu,
@@ -20,7 +21,8 @@ import {useCommandAction, useFormat} from '@shared/hooks';
 import {commonText} from '@shared/locales';
 import {ClosingButtons} from '../components/ClosingButtons';
 import {dealTones} from '../components/DealEntry';
-import {DealFacts, DealHistory} from '../components/DealFacts';
+import {DealFacts} from '../components/DealFacts';
+import {DealHistory} from '../components/DealHistory';
 import {useDealsText} from '../locales';
 
 function DealActions({deal: {id: dealId, status}}: {deal: Deal}) {
@@ -79,7 +81,7 @@ export function DealScreen({route}: ScreenProps<'Deal'>) {
                   </Text>
                   <Badge tone={dealTones[deal.status]} label={t(`values.deals.${deal.status}`)} />
                 </Inline>
-                <Text variant="greeting">{format.money(deal.value)}</Text>
+                <HeadlineAmount>{format.money(deal.value)}</HeadlineAmount>
                 {deal.netValue !== deal.value && (
                   <Text variant="meta" color="secondary">
                     {t('beforeTax', {amount: format.money(deal.netValue)})}

@@ -1,34 +1,32 @@
 import {useWatch} from 'react-hook-form';
 import {countStock, moveStock} from '@domain/inventory/commands';
-import {reasonsByType, type MovementType} from '@domain/inventory/records';
+import type {MovementType} from '@domain/inventory/records';
 import {VariantField} from '@features/catalogue/components/VariantPicker';
-import {
-  ChoiceField,
-  FormSheet,
-  Inline,
-  NumberField,
-  Stack,
-  TextField,
-  useToast,
-} from '@shared/components';
+import {FormSheet, NumberField, TextField, useToast} from '@shared/components';
 import {useCommandForm} from '@shared/hooks';
+import {useMovementDefaults} from '../hooks/useMovementDefaults';
 import {useWarehouses} from '../hooks/useWarehouses';
 import {useInventoryText} from '../locales';
+import {ReasonField} from './ReasonField';
 import {WarehouseField} from './WarehouseField';
 
 interface Props {
-  /** Asked for when it is not given. */
+  /** When omitted, the form shows a variant picker. */
   variantId?: string;
+  /** The initial warehouse; the oldest when omitted. */
+  warehouseId?: string;
   onClose(): void;
 }
 
-export function MovementSheet({type, variantId: given, onClose}: Props & {type: MovementType}) {
+export function MovementSheet({
+  type,
+  variantId: fixedVariantId, warehouseId,
+  onClose,
+}: Props & {type: MovementType}) {
   const t = useInventoryText();
   const toast = useToast();
-  const [first = '', second = ''] = useWarehouses().rows.map(({id}) => id);
-  const sides = {in: {toWh: first}, out: {fromWh: first}, transfer: {fromWh: first, toWh: second}};
   const form = useCommandForm(moveStock, {
-    defaults: {variantId: given ?? '', ...sides[type], reason: reasonsByType[type][0], note: ''},
+    defaults: {variantId: fixedVariantId ?? '', ...useMovementDefaults(type, warehouseId), note: ''},
     onDone() {
       onClose();
       toast(t('recorded'));
@@ -41,39 +39,30 @@ export function MovementSheet({type, variantId: given, onClose}: Props & {type: 
       title={t(`action.${type}`)}
       submitLabel={t(`submit.${type}`)}
       onClose={onClose}>
-      {!given && <VariantField form={form} name="variantId" />}
-      <Inline align="top" gap="md">
-        {type !== 'in' && (
-          <Stack grow>
-            <WarehouseField form={form} name="fromWh" label={t('from')} variantId={variantId} />
-          </Stack>
-        )}
-        {type !== 'out' && (
-          <Stack grow>
-            <WarehouseField form={form} name="toWh" label={t('to')} variantId={variantId} />
-          </Stack>
-        )}
-      </Inline>
+      {!fixedVariantId && <VariantField form={form} name="variantId" />}
+      {type !== 'in' && (
+        <WarehouseField form={form} name="fromWh" label={t('from')} variantId={variantId} />
+      )}
+      {type !== 'out' && (
+        <WarehouseField form={form} name="toWh" label={t('to')} variantId={variantId} />
+      )}
       <NumberField form={form} name="qty" label={t('fields.qty')} />
-      <ChoiceField
-        form={form}
-        name="reason"
-        label={t('fields.reason')}
-        options={reasonsByType[type].map(value => ({
-          value,
-          label: t(`values.stockMovements.${value}`),
-        }))}
-      />
+      <ReasonField form={form} name="reason" type={type} />
       <TextField form={form} name="note" label={t('fields.note')} isLast />
     </FormSheet>
   );
 }
 
-export function CountSheet({variantId: given, onClose}: Props) {
+export function CountSheet({variantId: fixedVariantId, warehouseId, onClose}: Props) {
   const t = useInventoryText();
   const toast = useToast();
+  const [oldestWarehouse] = useWarehouses().rows;
   const form = useCommandForm(countStock, {
-    defaults: {variantId: given ?? '', warehouseId: useWarehouses().rows[0]?.id ?? '', note: ''},
+    defaults: {
+      variantId: fixedVariantId ?? '',
+      warehouseId: warehouseId ?? oldestWarehouse?.id ?? '',
+      note: '',
+    },
     onDone({difference}) {
       onClose();
       toast(
@@ -90,7 +79,7 @@ export function CountSheet({variantId: given, onClose}: Props) {
       title={t('action.count')}
       submitLabel={t('submit.count')}
       onClose={onClose}>
-      {!given && <VariantField form={form} name="variantId" />}
+      {!fixedVariantId && <VariantField form={form} name="variantId" />}
       <WarehouseField
         form={form}
         name="warehouseId"

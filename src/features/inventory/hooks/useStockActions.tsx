@@ -9,15 +9,15 @@ import {useWarehouses} from './useWarehouses';
 
 const kinds = [...movementTypes, 'count'] as const;
 
-/** The ways to change stock by hand, and the sheet of the one that was chosen. */
-export function useStockActions(variantId?: string) {
+/** The menu actions that change stock, and the sheet of the selected action. */
+export function useStockActions(defaults: {variantId?: string; warehouseId?: string}) {
   const t = useInventoryText();
   const {can} = useMembership();
   const warehouseCount = useWarehouses().rows.length;
-  const possible = kinds.filter(each => warehouseCount >= (each === 'transfer' ? 2 : 1));
+  const availableKinds = kinds.filter(each => warehouseCount >= (each === 'transfer' ? 2 : 1));
   const [kind, setKind] = useState<(typeof kinds)[number] | null>(null);
-  const props = {variantId, onClose: () => setKind(null)};
-  const actions = (can('inventory.move') ? possible : []).map((each): SheetAction => ({
+  const props = {...defaults, onClose: () => setKind(null)};
+  const actions = (can('inventory.move') ? availableKinds : []).map((each): SheetAction => ({
     icon: each === 'count' ? 'clipboard' : movementIcons[each],
     label: t(`action.${each}`),
     onPress: () => setKind(each),

@@ -8,49 +8,39 @@ import {
   ActionSheet,
   Chip,
   ChipBar,
+  FilterChip,
   FloatingButton,
   IconButton,
   noMatches,
   PagedList,
-  Photo,
-  RecordRow,
   Screen,
   SearchBar,
   type BlankProps,
 } from '@shared/components';
 import {useDisclosure, useSearch} from '@shared/hooks';
 import {commonText} from '@shared/locales';
-import {StockBadge} from '../components/StockBadge';
+import {InventoryRow} from '../components/InventoryRow';
 import {useStockActions} from '../hooks/useStockActions';
+import {useWarehouses} from '../hooks/useWarehouses';
 import {useInventoryText} from '../locales';
 
 export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
   const t = useInventoryText();
   const {can} = useMembership();
-  const [typed, setTyped] = useState('');
+  const [searchText, setSearchText] = useState('');
   const [state, setState] = useState<StockState>();
-  const variants = useSearch('variants', typed, {
+  const [warehouseId, setWarehouseId] = useState<string>();
+  const {rows: warehouses} = useWarehouses();
+  const variants = useSearch('variants', searchText, {
     where: {stockState: state ?? {in: stockStates}},
     orderBy: 'sortName',
   });
-  const {actions, sheet} = useStockActions();
+  const {actions, sheet} = useStockActions({warehouseId});
   const menu = useDisclosure();
 
   const renderRow = useCallback(
-    (variant: Variant) => (
-      <RecordRow
-        leading={<Photo fileId={variant.photo} icon="package" />}
-        title={variant.name}
-        subtitle={
-          variant.held > 0
-            ? `${variant.sku} · ${t('heldCount', {count: variant.held})}`
-            : variant.sku
-        }
-        trailing={<StockBadge variant={variant} />}
-        onPress={() => navigation.navigate('StockItem', {variantId: variant.id})}
-      />
-    ),
-    [navigation, t],
+    (variant: Variant) => <InventoryRow variant={variant} warehouseId={warehouseId} />,
+    [warehouseId],
   );
   const empty: BlankProps = state
     ? {icon: 'check-circle', title: t('noneShort.title'), hint: t('noneShort.hint')}
@@ -83,8 +73,21 @@ export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
           )}
         </>
       }>
-      <SearchBar value={typed} onChangeText={setTyped} placeholder={catalogueText('search')} />
+      <SearchBar
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={catalogueText('search')}
+      />
       <ChipBar>
+        {warehouses.length > 1 && (
+          <FilterChip
+            label={t('records.warehouses')}
+            anyLabel={commonText('all')}
+            options={warehouses.map(({id, name}) => ({value: id, label: name}))}
+            value={warehouseId}
+            onChange={setWarehouseId}
+          />
+        )}
         <Chip label={commonText('all')} isSelected={!state} onPress={() => setState(undefined)} />
         {(['low', 'out'] as const).map(each => (
           <Chip
@@ -95,7 +98,7 @@ export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
           />
         ))}
       </ChipBar>
-      <PagedList list={variants} renderRow={renderRow} empty={typed ? noMatches() : empty} />
+      <PagedList list={variants} renderRow={renderRow} empty={searchText ? noMatches() : empty} />
       {actions.length > 0 && variants.rows.length > 0 && (
         <FloatingButton icon="repeat" label={t('move')} onPress={menu.open} />
       )}

@@ -1,6 +1,7 @@
 import {useSlot} from '@core/features/AppFeature';
 import type {ScreenProps} from '@core/features/screens';
 import {useLiveRecord} from '@core/live/useLiveRecord';
+import type {Variant} from '@domain/catalogue/records';
 import {availableOf} from '@domain/inventory/stock';
 import {
   Card,
@@ -14,24 +15,42 @@ import {
   Stack,
   Text,
   WithRecord,
-  type TextColor,
 } from '@shared/components';
 import {useFormat} from '@shared/hooks';
 import {useStockActions} from '../hooks/useStockActions';
 import {useStockLevels} from '../hooks/useWarehouses';
 import {useInventoryText} from '../locales';
 
-function Figure({label, count, color}: {label: string; count: number; color?: TextColor}) {
-  const number = useFormat().number(count);
+/** From this count, three figures in the largest type no longer fit a small phone. */
+const compactThreshold = 10_000;
+
+function StockTotals({variant}: {variant: Variant}) {
+  const t = useInventoryText();
+  const format = useFormat();
+  const totals = [
+    {label: t('figure.onHand'), text: format.number(variant.onHand), color: 'text'},
+    {label: t('figure.held'), text: format.number(variant.held), color: 'secondary'},
+    {label: t('figure.available'), text: format.number(availableOf(variant)), color: 'primary'},
+  ] as const;
+  const textVariant = variant.onHand < compactThreshold ? 'greeting' : 'cardTitle';
   return (
-    <Stack grow gap="none" accessible role="group" aria-label={`${label}: ${number}`}>
-      <Text variant="greeting" color={color} align="center" numberOfLines={1} adjustsFontSizeToFit>
-        {number}
-      </Text>
-      <Text variant="meta" color="secondary" align="center">
-        {label}
-      </Text>
-    </Stack>
+    <Inline align="top">
+      {totals.map(({label, text, color}) => (
+        <Stack key={label} grow gap="none" accessible role="group" aria-label={`${label}: ${text}`}>
+          <Text
+            variant={textVariant}
+            color={color}
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit>
+            {text}
+          </Text>
+          <Text variant="meta" color="secondary" align="center">
+            {label}
+          </Text>
+        </Stack>
+      ))}
+    </Inline>
   );
 }
 
@@ -45,7 +64,7 @@ export function StockItemScreen({
   const format = useFormat();
   const live = useLiveRecord('variants', variantId);
   const levels = useStockLevels(live.record?.id);
-  const {actions, sheet} = useStockActions(variantId);
+  const {actions, sheet} = useStockActions({variantId});
   const sections = useSlot('stockSections');
   return (
     <Screen
@@ -70,15 +89,7 @@ export function StockItemScreen({
                   </Text>
                 </Stack>
               </Inline>
-              <Inline align="top">
-                <Figure label={t('figure.onHand')} count={variant.onHand} />
-                <Figure label={t('figure.held')} count={variant.held} color="secondary" />
-                <Figure
-                  label={t('figure.available')}
-                  count={availableOf(variant)}
-                  color="primary"
-                />
-              </Inline>
+              <StockTotals variant={variant} />
             </Card>
             <Group title={t('byWarehouse')}>
               {levels.map(({warehouse, qty, held}) => (

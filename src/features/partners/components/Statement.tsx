@@ -9,6 +9,7 @@ import {commissionsWithin, exportStatement, readStatement} from '@domain/deals/p
 import type {Commission} from '@domain/deals/records';
 import type {InputOf} from '@domain/kernel/defineCommand';
 import {namedRanges} from '@domain/time/dateRanges';
+import {HeadlineAmount} from '@features/quotes/components/HeadlineAmount';
 import {
   Button,
   Card,
@@ -61,7 +62,7 @@ function StatementTotal({period}: {period: InputOf<typeof readStatement>}) {
         <Text variant="label" color="secondary">
           {t('records.commissions')}
         </Text>
-        <Text variant="greeting">{record ? format.money(record.amount) : '…'}</Text>
+        <HeadlineAmount>{record ? format.money(record.amount) : '…'}</HeadlineAmount>
         <Text color="secondary">
           {record
             ? t('statement.summary', {count: record.count, amount: format.money(record.netValue)})

@@ -10,7 +10,7 @@ export const en = {
   empty: {
     title: 'No partners yet',
     hint: 'Add the people who bring you sales, and see what you owe them.',
-    elsewhere: 'An admin adds them in Partners, under More.',
+    elsewhere: 'An admin adds them in Partners.',
   },
   statement: {
     untitled: 'Deal',

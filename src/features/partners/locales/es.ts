@@ -12,7 +12,7 @@ export const es: typeof en = {
   empty: {
     title: 'Aún no hay socios',
     hint: 'Agrega a quienes te traen ventas y mira cuánto les debes.',
-    elsewhere: 'Un administrador los agrega en Socios, dentro de Más.',
+    elsewhere: 'Un administrador los agrega en Socios.',
   },
   statement: {
     untitled: 'Oportunidad',

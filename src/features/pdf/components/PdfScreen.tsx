@@ -1,7 +1,8 @@
 import {refusalText} from '@core/i18n/pooledText';
-import type {LiveRecord} from '@core/live/useLiveRecord';
+import {useLiveRecord, type LiveRecord} from '@core/live/useLiveRecord';
 import {useDevice} from '@core/runtime/Runtime';
 import {useMembership} from '@core/session/Membership';
+import {channelTraits} from '@domain/channels/channelTypes';
 import type {FileLink} from '@domain/files/records';
 import type {RefusalDetails} from '@domain/kernel/Refusal';
 import {
@@ -24,7 +25,7 @@ interface Props extends HeaderProps {
   /** Gives the file to share, where that differs from the one on show. */
   prepareToShare?(): Promise<FileLink>;
   send: {run(conversationId: string): unknown; isBusy: boolean} | false;
-  /** Whom it is for. With a conversation, sending asks nothing. */
+  /** With a private `conversationId`, sending skips the conversation picker. */
   recipient?: {contactId: string; conversationId: string | null};
   footnote?: string;
 }
@@ -38,6 +39,13 @@ export function PdfScreen({pdf, prepareToShare, send, recipient, footnote, ...he
     shareFile((await prepareToShare?.()) ?? shown),
   );
   const file = pdf.record;
+  const {record: conversation, status: conversationStatus} = useLiveRecord(
+    'conversations',
+    can('inbox.view') ? recipient?.conversationId : null,
+  );
+  // A file cannot be sent under a public comment, so the user picks a private conversation.
+  const isPublic = conversation && channelTraits[conversation.channelType].isPublic;
+  const defaultConversationId = isPublic ? null : recipient?.conversationId;
 
   const footer = file && (
     <>
@@ -59,8 +67,9 @@ export function PdfScreen({pdf, prepareToShare, send, recipient, footnote, ...he
             grow
             label={t('send')}
             isBusy={send.isBusy}
+            disabled={conversationStatus === 'loading'}
             onPress={() =>
-              recipient?.conversationId ? send.run(recipient.conversationId) : picker.open()
+              defaultConversationId ? send.run(defaultConversationId) : picker.open()
             }
           />
         )}

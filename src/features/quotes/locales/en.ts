@@ -12,6 +12,10 @@ export const en = {
   copyLink: 'Copy the customer’s link',
   markAccepted: 'Mark as accepted',
   markDeclined: 'Mark as declined',
+  decline: {
+    title: 'Did the customer decline?',
+    message: 'This quote can then no longer be accepted.',
+  },
   sent: 'Quote sent',
   freezes: 'Either one freezes the quote and adds a link to accept it.',
   makesRevision:

@@ -14,6 +14,7 @@ export const es: typeof en = {
   copyLink: 'Copiar el enlace del cliente',
   markAccepted: 'Marcar como aceptada',
   markDeclined: 'Marcar como rechazada',
+  decline: {title: '¿El cliente la rechazó?', message: 'Esta cotización ya no se podrá aceptar.'},
   sent: 'Cotización enviada',
   freezes: 'Ambas opciones fijan la cotización y agregan un enlace para aceptarla.',
   makesRevision:

@@ -21,6 +21,7 @@ import {
 } from '@shared/components';
 import {useAction, useCommandAction, useFormat} from '@shared/hooks';
 import {commonText} from '@shared/locales';
+import {HeadlineAmount} from '../components/HeadlineAmount';
 import {LineList} from '../components/LineList';
 import {Totals} from '../components/Totals';
 import {useQuoteLook} from '../hooks/useQuoteLook';
@@ -31,7 +32,15 @@ function QuoteActions({quote}: {quote: Quote}) {
   const navigation = useAppNavigation();
   const {state} = useQuoteLook(quote);
   const {record: deal} = useLiveRecord('deals', quote.dealId);
-  const answer = useCommandAction(recordQuoteAnswer);
+  const accept = useCommandAction(recordQuoteAnswer);
+  const decline = useCommandAction(recordQuoteAnswer, {
+    confirm: {
+      title: t('decline.title'),
+      message: t('decline.message'),
+      confirmLabel: t('values.quotes.rejected'),
+      isDestructive: true,
+    },
+  });
   const copy = useAction(useDevice().copyText, {toast: commonText('copied')});
   const awaitsAnswer = state === 'sent';
   return (
@@ -52,12 +61,12 @@ function QuoteActions({quote}: {quote: Quote}) {
         awaitsAnswer && {
           icon: 'check-circle',
           label: t('markAccepted'),
-          onPress: () => answer.run({quoteId: quote.id, answer: 'accepted'}),
+          onPress: () => accept.run({quoteId: quote.id, answer: 'accepted'}),
         },
         awaitsAnswer && {
           icon: 'x-circle',
           label: t('markDeclined'),
-          onPress: () => answer.run({quoteId: quote.id, answer: 'rejected'}),
+          onPress: () => decline.run({quoteId: quote.id, answer: 'rejected'}),
         },
       ]}
     />
@@ -80,7 +89,7 @@ function QuoteDetails({quote}: {quote: Quote}) {
             </Text>
             <Badge tone={tone} label={label} />
           </Inline>
-          <Text variant="greeting">{total}</Text>
+          <HeadlineAmount>{total}</HeadlineAmount>
         </Stack>
       </Card>
       <Group>

@@ -10,7 +10,7 @@ interface Props extends PropsWithChildren {
   actions: (SheetAction | false)[];
 }
 
-/** A customer and what is kept or awaited for them. */
+/** The frame of a hold or a waiting-list entry: its contact, an action menu and `children`. */
 export function CustomerCard({customer: {contactId, contactName}, actions, children}: Props) {
   const t = useSellingText();
   const navigation = useAppNavigation();
@@ -18,12 +18,11 @@ export function CustomerCard({customer: {contactId, contactName}, actions, child
   const name = contactName || commonText('unnamedCustomer');
   return (
     <Card>
-      <Inline align="top" gap="md">
+      <Inline gap="md">
         <Avatar name={contactName} />
-        <Stack grow gap="xs">
-          <Text variant="rowTitle">{name}</Text>
-          {children}
-        </Stack>
+        <Text variant="rowTitle" numberOfLines={2} grow>
+          {name}
+        </Text>
         <ActionMenu
           title={name}
           label={t('actionsFor', {name})}
@@ -37,6 +36,7 @@ export function CustomerCard({customer: {contactId, contactName}, actions, child
           ]}
         />
       </Inline>
+      <Stack gap="xs">{children}</Stack>
     </Card>
   );
 }

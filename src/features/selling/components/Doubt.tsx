@@ -2,10 +2,13 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {isPresent} from '@domain/kernel/lists';
 import type {DraftedLine, Offering} from '@domain/selling/commands';
+import {VariantPicker} from '@features/catalogue/components/VariantPicker';
 import {stockLabel} from '@features/inventory/components/StockBadge';
-import {Notice, OptionRow, Stack} from '@shared/components';
-import {useFormat} from '@shared/hooks';
+import {Button, Notice, OptionRow, Stack} from '@shared/components';
+import {useDisclosure, useFormat} from '@shared/hooks';
 import {useSellingText} from '../locales';
+
+type ChosenVariant = Pick<Offering, 'id' | 'name' | 'price'>;
 
 /** What the agent should check in a drafted line, with the other variants that it could mean. */
 export function Doubt({
@@ -13,15 +16,16 @@ export function Doubt({
   onChoose,
 }: {
   line: DraftedLine;
-  onChoose(offering: Offering): void;
+  onChoose(variant: ChosenVariant): void;
 }) {
   const t = useSellingText();
   const format = useFormat();
   const [chosenId, setChosenId] = useState(match?.id);
+  const picker = useDisclosure();
 
-  function choose(offering: Offering) {
-    setChosenId(offering.id);
-    onChoose(offering);
+  function chooseVariant(variant: ChosenVariant) {
+    setChosenId(variant.id);
+    onChoose(variant);
   }
 
   return (
@@ -29,8 +33,8 @@ export function Doubt({
       <Stack gap="none">
         <Notice
           tone="warning"
-          title={t(match ? `draft.doubt.${doubt}` : 'draft.doubt.unknown')}
-          text={t(match ? 'draft.said' : 'draft.unknownHint', {said})}
+          title={t(chosenId ? `draft.doubt.${doubt}` : 'draft.doubt.unknown')}
+          text={t(chosenId ? 'draft.said' : 'draft.unknownHint', {said})}
         />
         {alternatives.length > 1 && (
           <View role="radiogroup" aria-label={t('draft.doubt.product')}>
@@ -45,11 +49,20 @@ export function Doubt({
                   .filter(isPresent)
                   .join(' · ')}
                 isSelected={offering.id === chosenId}
-                onPress={() => choose(offering)}
+                onPress={() => chooseVariant(offering)}
               />
             ))}
           </View>
         )}
+        {doubt === 'product' && (
+          <Button
+            variant="plain"
+            icon="search"
+            label={t('draft.searchCatalogue')}
+            onPress={picker.open}
+          />
+        )}
+        {picker.isOpen && <VariantPicker onPick={chooseVariant} onClose={picker.close} />}
       </Stack>
     )
   );

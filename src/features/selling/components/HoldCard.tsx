@@ -2,8 +2,9 @@ import {useAppNavigation} from '@core/features/screens';
 import {useMembership} from '@core/session/Membership';
 import {releaseHold} from '@domain/inventory/commands';
 import type {Hold} from '@domain/inventory/holds';
+import {groupBy} from '@domain/kernel/lists';
 import {useWarehouses} from '@features/inventory/hooks/useWarehouses';
-import {Text} from '@shared/components';
+import {Stack, Text} from '@shared/components';
 import {useCommandAction, useFormat} from '@shared/hooks';
 import {useSellingText} from '../locales';
 import {CustomerCard} from './CustomerCard';
@@ -40,14 +41,20 @@ export function HoldCard({hold}: {hold: Hold}) {
           onPress: () => release.run({holdId}),
         },
       ]}>
-      {lots.map(({name, qty, warehouseId}, index) => (
-        <Text key={index}>
-          {format.number(qty)} × {name}{' '}
-          <Text color="secondary">({warehouses.find(({id}) => id === warehouseId)?.name})</Text>
-        </Text>
+      {[...groupBy(lots, lot => lot.warehouseId)].map(([warehouseId, warehouseLots]) => (
+        <Stack key={warehouseId} gap="none">
+          <Text variant="meta" color="secondary">
+            {warehouses.find(({id}) => id === warehouseId)?.name}
+          </Text>
+          {warehouseLots.map(({name, qty}, index) => (
+            <Text key={index}>
+              {format.number(qty)} × {name}
+            </Text>
+          ))}
+        </Stack>
       ))}
       <Text variant="label" color="primary">
-        {t('holds.entry.active', {when: format.dayAndTime(until)})}
+        {t('holds.entry.active', {date: format.weekdayAndDate(until), time: format.time(until)})}
       </Text>
     </CustomerCard>
   );

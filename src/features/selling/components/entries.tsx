@@ -34,7 +34,10 @@ export function HoldEntry({record: {status, until, lots, createdAt}}: {record: H
     <TimelineCard
       icon="lock"
       tone={holdTones[status]}
-      title={t(`holds.entry.${status}`, {when: format.dayAndTime(until)})}
+      title={t(`holds.entry.${status}`, {
+        date: format.weekdayAndDate(until),
+        time: format.time(until),
+      })}
       text={items.join('\n')}
       at={createdAt}
       onPress={first && (() => navigation.navigate('StockItem', {variantId: first.variantId}))}

@@ -8,6 +8,7 @@ export const en = {
     reading: 'Reading the order…',
     none: 'No quote was drafted',
     byHand: 'Write it by hand',
+    searchCatalogue: 'Search the catalogue',
     toCheck_one: 'One line below needs checking.',
     toCheck_other: '{{count}} lines below need checking.',
     said: 'They asked for “{{said}}”.',
@@ -31,7 +32,7 @@ export const en = {
     nothingHeld: 'This quote holds no stock',
     shortOf: 'When it was accepted, there was not enough of {{item}}.',
     entry: {
-      active: 'Held until {{when}}',
+      active: 'Held until {{date}}, {{time}}',
       sold: 'Hold became a sale',
       quoted: 'Hold passed to a quote',
       released: 'Hold released',

@@ -10,6 +10,7 @@ export const es: typeof en = {
     reading: 'Leyendo el pedido…',
     none: 'No se preparó la cotización',
     byHand: 'Hacerla a mano',
+    searchCatalogue: 'Buscar en el catálogo',
     toCheck_one: 'Hay una línea por revisar más abajo.',
     toCheck_other: 'Hay {{count}} líneas por revisar más abajo.',
     said: 'Pidió “{{said}}”.',
@@ -33,7 +34,7 @@ export const es: typeof en = {
     nothingHeld: 'Esta cotización no reserva stock',
     shortOf: 'Cuando se aceptó, no había suficiente de {{item}}.',
     entry: {
-      active: 'Reservado hasta: {{when}}',
+      active: 'Reservado hasta el {{date}}, {{time}}',
       sold: 'La reserva se convirtió en venta',
       quoted: 'La reserva pasó a una cotización',
       released: 'Reserva liberada',

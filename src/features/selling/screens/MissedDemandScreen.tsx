@@ -25,9 +25,11 @@ function DemandCard({
         <Photo fileId={photo} icon="tag" />
         <Stack grow gap="none">
           <Text variant="rowTitle">{name}</Text>
-          <Text color="secondary">{t('demand.requests', {count: requests})}</Text>
+          <Inline wrap spread gap="xs">
+            <Text color="secondary">{t('demand.requests', {count: requests})}</Text>
+            <Text variant="strong">{format.money(fromHundredths(hundredths))}</Text>
+          </Inline>
         </Stack>
-        <Text variant="cardTitle">{format.money(fromHundredths(hundredths))}</Text>
       </Inline>
       <Stack gap="xs">
         {Object.entries(units)

@@ -23,10 +23,10 @@ interface Line {
 
 // In points.
 const columns = 3;
-const gutter = 18;
+const gutter = 26;
 const cellWidth = (contentWidth - gutter * (columns - 1)) / columns;
-const photoHeight = cellWidth * 0.75;
-const priceWidth = 62;
+const photoHeight = cellWidth;
+const priceGap = 8;
 const rowGap = 14;
 
 const mostPriceLines = 20;
@@ -64,8 +64,10 @@ function drawPhoto(pages: Pages, {product, photo}: Entry, x: number) {
   const {document, y} = pages;
   document.save().roundedRect(x, y, cellWidth, photoHeight, 10).clip();
   if (photo) {
+    // Fitted whole: cropping would cut the top and bottom off a portrait photo.
+    document.rect(x, y, cellWidth, photoHeight).fill(ink.page);
     document.image(photo, x, y, {
-      cover: [cellWidth, photoHeight],
+      fit: [cellWidth, photoHeight],
       align: 'center',
       valign: 'center',
     });
@@ -81,7 +83,8 @@ function drawPhoto(pages: Pages, {product, photo}: Entry, x: number) {
   document.restore();
 }
 
-const widthOf = ({price}: Line) => (price ? cellWidth - priceWidth : cellWidth);
+const getTextWidth = (pages: Pages, {price, style}: Line) =>
+  price ? cellWidth - priceGap - pages.measureWidth([price], style) : cellWidth;
 
 /** Three products to a row, category by category. */
 export function drawCatalogue(pages: Pages, workspace: Workspace, entries: Entry[]): void {
@@ -99,7 +102,7 @@ export function drawCatalogue(pages: Pages, workspace: Workspace, entries: Entry
       entry,
       lines: linesOf(entry, formats, workspace.language).map(line => ({
         ...line,
-        height: pages.heightOf(line.text, line.style, widthOf(line)),
+        height: pages.heightOf(line.text, line.style, getTextWidth(pages, line)),
       })),
     }));
     // A price list without photos stays compact.
@@ -117,7 +120,7 @@ export function drawCatalogue(pages: Pages, workspace: Workspace, entries: Entry
       let y = pages.y + top;
       for (const line of lines) {
         y += line.gapAbove;
-        pages.write(line.text, line.style, {x, y, width: widthOf(line)});
+        pages.write(line.text, line.style, {x, y, width: getTextWidth(pages, line)});
         pages.write(line.price ?? '', line.style, {x, y, width: cellWidth, align: 'right'});
         y += line.height;
       }
