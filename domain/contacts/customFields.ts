@@ -2,6 +2,7 @@ import {Refusal} from '../kernel/Refusal';
 import {readingsOf} from '../money/decimal';
 import {fold} from '../search/searchKeys';
 import {isLocalDate} from '../time/zonedTime';
+import type {Formats} from '../workspace/formats';
 
 export const fieldTypes = ['text', 'number', 'date', 'choice'] as const;
 export type FieldType = (typeof fieldTypes)[number];
@@ -75,4 +76,19 @@ export function typedValue(
       return choice;
     }
   }
+}
+
+export function formatCustomValue(
+  value: string | number | undefined,
+  type: FieldType,
+  formats: Pick<Formats, 'date' | 'number'>,
+): string {
+  if (typeof value === 'number') {
+    // `formats.number` rounds to two decimals, which would misstate a value such as 0.125.
+    const decimalMark = formats.number(0.5).charAt(1);
+    return Number(value.toFixed(2)) === value
+      ? formats.number(value)
+      : String(value).replace('.', decimalMark);
+  }
+  return value && type === 'date' ? formats.date(value) : (value ?? '');
 }

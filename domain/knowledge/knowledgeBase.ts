@@ -4,20 +4,22 @@ import {wordsOf} from '../search/searchKeys';
 import {knowledgeLimits, type Article, type KnowledgeBase} from './records';
 
 const changesKept = 100;
-const longestSlug = 60;
+const maxSlugLength = 60;
 
-export const slugOf = (text: string) =>
-  wordsOf(text)
+/** ASCII words joined by hyphens. Past `maxSlugLength`, it ends at the last whole word. */
+export function createSlug(text: string): string {
+  const slug = wordsOf(text)
     .filter(word => /^[a-z\d]+$/.test(word))
-    .join('-')
-    .slice(0, longestSlug);
+    .join('-');
+  return slug.length > maxSlugLength ? slug.slice(0, maxSlugLength).replace(/-[^-]*$/, '') : slug;
+}
 
 export const helpCentreUrl = (publicUrl: string, {slug}: Pick<KnowledgeBase, 'slug'>) =>
   `${publicUrl}/help/${slug}`;
 
 /** The title is there for readers. The id alone finds the article, so a link outlives a new title. */
 export const articleUrl = (centreUrl: string, {id, title}: Pick<Article, 'id' | 'title'>) =>
-  `${centreUrl}/articles/${id}/${slugOf(title)}`;
+  `${centreUrl}/articles/${id}/${createSlug(title)}`;
 
 /** The knowledge base once one article has changed. A change that passes a limit is refused. */
 export function afterChange(

@@ -16,15 +16,22 @@ const textOf = ({type, content, children}: MarkdownToken): string =>
 export const plainTextOf = (body: string) =>
   markdown.parse(body, {}).map(textOf).filter(Boolean).join('\n');
 
-const excerptLength = 160;
+const maxExcerptLength = 160;
 
-export function summaryOf({body, ...article}: Article): ArticleSummary {
-  const opening = plainTextOf(body.slice(0, 4 * excerptLength)).replace(/\s+/g, ' ');
+/** Omits headings and tables, which do not read as sentences, unless `body` has nothing else. */
+function getProseText(body: string): string {
+  const tokens = markdown.parse(body, {});
+  const paragraphs = tokens.filter((_, index) => tokens[index - 1]?.type === 'paragraph_open');
+  return paragraphs.length > 0 ? paragraphs.map(textOf).join(' ') : plainTextOf(body);
+}
+
+export function summariseArticle({body, ...article}: Article): ArticleSummary {
+  const text = getProseText(body.slice(0, 4 * maxExcerptLength)).replace(/\s+/g, ' ');
   return {
     ...article,
     excerpt:
-      opening.length > excerptLength
-        ? `${opening.slice(0, excerptLength).replace(/\s\S*$/, '')}…`
-        : opening,
+      text.length > maxExcerptLength
+        ? `${text.slice(0, maxExcerptLength).replace(/\s\S*$/, '')}…`
+        : text,
   };
 }

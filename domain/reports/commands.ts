@@ -10,8 +10,9 @@ import {suggestionNames} from './questions';
 
 const permission = 'reports.view';
 
-export const reportRange = z
-  .object({from: localDate, to: localDate})
+export const dateRange = z.object({from: localDate, to: localDate});
+
+export const reportRange = dateRange
   .refine(({from, to}) => from <= to, 'range-reversed')
   .refine(range => daysIn(range) <= longestRangeDays, {
     message: 'range-too-long',

@@ -1,6 +1,8 @@
+import {formatCustomValue} from '@domain/contacts/customFields';
 import {DuplicateFinder} from '@domain/contacts/duplicates';
 import {mergeFields} from '@domain/contacts/mergeFields';
 import {blankContact, contactCollections, contactLabel} from '@domain/contacts/records';
+import {formatsOf} from '@domain/workspace/formats';
 
 function createContact(fields) {
   const contact = {...blankContact('manual', 0), ...fields};
@@ -20,6 +22,11 @@ test('a contact without a name is labelled by its company', () => {
 
 test('a contact is found by a code in a custom field, such as a tax id', () => {
   expect(createContact({customFields: {ruc: '20500007919'}}).searchKeys).toContain('205000');
+});
+
+test('a custom number is shown without rounding', () => {
+  const formats = formatsOf({language: 'es', country: 'AR', currency: 'ARS', timeZone: 'UTC'});
+  expect(formatCustomValue(1.125, 'number', formats)).toBe('1,125');
 });
 
 test('a merge keeps the fields that no form shows', () => {

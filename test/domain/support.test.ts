@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {sampleArticles} from '@dev/sample/articles';
 import {indexArticles} from '@domain/knowledge/articleIndex';
-import {markdown} from '@domain/knowledge/markdown';
+import {createSlug} from '@domain/knowledge/knowledgeBase';
+import {markdown, summariseArticle} from '@domain/knowledge/markdown';
 import {
   dueAtOf,
   priorities,
@@ -129,4 +130,15 @@ test.each([
   '[x][y]\n\n[y]: vbscript:run',
 ])('%j stays text in an article', body => {
   expect(markdown.render(body).replace(/<\/?p>/g, '')).not.toContain('<');
+});
+
+test('a long slug ends at a whole word', () => {
+  expect(createSlug('How to claim the warranty on brake pads, clutch kits and other parts')).toBe(
+    'how-to-claim-the-warranty-on-brake-pads-clutch-kits-and',
+  );
+});
+
+test('an excerpt omits headings and tables', () => {
+  const body = '# Warranty\n\nKeep the invoice.\n\n| Part | Months |\n|-|-|\n| Pads | 6 |';
+  expect(summariseArticle({body}).excerpt).toBe('Keep the invoice.');
 });

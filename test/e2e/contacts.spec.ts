@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {importCsv} from '@dev/sample/importCsv';
 import {prospectImport} from '@domain/prospects/commands';
+import {saveSegment} from '@domain/segments/commands';
 import {addContact} from '@test/support/addContact';
 import {rosa} from '@test/support/customers';
 import {expect, test} from './support/fixtures';
@@ -103,7 +104,7 @@ test.describe('contacts', {tag: '@contacts'}, () => {
     await app.press('Review');
     await app.choose('Rosa Quispe');
     await app.press('Merge');
-    await app.sees('Contacts merged');
+    await app.sees('All reviewed');
 
     await page.goto('/inbox');
     await app.row('Rosa Quispe').click();
@@ -130,12 +131,21 @@ test.describe('contacts', {tag: '@contacts'}, () => {
     await app.field('Value').last().fill('50');
     await app.sees('1 contact of 3 matches');
     await app.press('Save');
-    await app.choose('Hot VIPs');
     await app.sees('1 contact');
     await expect(app.row(/Ana Ruiz|Luis Paz|Eva Soto/)).toHaveText([/Ana Ruiz/]);
     expect(
       (await downloaded(page, () => app.act('Export “Hot VIPs”'))).trim().split('\n'),
     ).toHaveLength(2);
+  });
+
+  test('editing a segment shows every choice of an "is one of" rule', async ({app, business}) => {
+    const {segmentId} = await business.run(saveSegment, {
+      name: 'Our own',
+      rules: [{field: 'source', op: 'in', value: ['manual', 'csv']}],
+    });
+    await app.signIn(business, `/segments/${segmentId}`);
+    await expect(app.control('checkbox', 'Added by hand')).toBeChecked();
+    await expect(app.control('checkbox', 'Imported')).toBeChecked();
   });
 
   test('the Prospector searches around the device and adds a lead', async ({

@@ -90,6 +90,13 @@ test.describe('reports', {tag: '@reports'}, () => {
     expect(download.suggestedFilename()).toMatch(/^satisfaction-.*\.csv$/);
   });
 
+  test('another dashboard opens at its top', async ({app, business}) => {
+    await app.signIn(business, '/reports');
+    await app.control('heading', 'Appointments done by agent').scrollIntoViewIfNeeded();
+    await app.choose('Conversion');
+    await expect(app.control('group', 'Revenue')).toBeInViewport();
+  });
+
   test('questions get the same figures with their dates, or an honest no', async ({
     app,
     business,

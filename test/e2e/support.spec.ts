@@ -64,7 +64,9 @@ test.describe('support', {tag: '@support'}, () => {
     await app.press('Add a ticket');
     await app.fill({Search: 'track'});
     await app.choose('Tracking is stuck');
-    await app.sees('Open · 2 tickets');
+    await app.sees('No matches');
+    await app.press('Close');
+    await app.sees('2 tickets');
 
     await app.press('Send an update');
     await app.fill({Message: 'It arrives tomorrow'});

@@ -63,7 +63,7 @@ export const contactFormat = (context: ContactContext): ImportFormat<ContactItem
   describe: item => ({
     title: contactLabel(item),
     detail: [...item.phones, ...item.emails, item.company, ...item.tags]
-      .filter(Boolean)
+      .filter(text => text && text !== contactLabel(item))
       .join(' · '),
   }),
 });

@@ -4,7 +4,7 @@ import {contactsText} from './locales';
 
 declare module '@core/features/screens' {
   interface TabParams {
-    Contacts: undefined;
+    Contacts: {segmentId?: string} | undefined;
   }
   interface ScreenParams {
     Contact: {contactId: string};

@@ -103,3 +103,11 @@ test('without a metric’s permission there is no figure by either way, and a re
   ).toBe('forbidden');
   expect((await refusalOf(read({from: march.to, to: march.from}))).code).toBe('range-reversed');
 });
+
+test("an export's file name is in the user's language", async () => {
+  const {business} = await testShop();
+  const request = {dashboard: 'responseTimes', range: march, language: 'es'};
+  expect((await business.run(exportReport, request)).name).toBe(
+    'tiempos-2027-03-01-2027-03-31.csv',
+  );
+});

@@ -1,6 +1,6 @@
 import * as commands from '@domain/knowledge/commands';
-import {afterChange, slugOf} from '@domain/knowledge/knowledgeBase';
-import {summaryOf} from '@domain/knowledge/markdown';
+import {afterChange, createSlug} from '@domain/knowledge/knowledgeBase';
+import {summariseArticle} from '@domain/knowledge/markdown';
 import {knowledgeBaseId, type KnowledgeBase} from '@domain/knowledge/records';
 import {fold} from '@domain/search/searchKeys';
 import {handle, handleInSteps} from '@server/core/commands/handle';
@@ -41,12 +41,12 @@ const searchKnowledge = handleInSteps(
   async (steps, {question, onlyPublic}) => {
     const library = await libraryOf(steps);
     const found = await library?.search(question, {includesInternal: !onlyPublic});
-    return found?.map(summaryOf) ?? [];
+    return found?.map(summariseArticle) ?? [];
   },
 );
 
 async function startKnowledgeBase({store, workspace}: Unit): Promise<KnowledgeBase> {
-  const name = slugOf(workspace.name) || 'help';
+  const name = createSlug(workspace.name) || 'help';
   let slug = name;
   while (await store.helpAddresses.get(slug)) {
     slug = `${name}-${stableId(workspace.id, slug).slice(0, 4)}`;

@@ -38,11 +38,18 @@ export const exportReport = handleInSteps(
     const rows = (await readDashboard(steps, dashboard, {range, language})).flatMap(
       ({metric, groupBy, value, previous, parts}) => {
         const [size, unit] = units[metrics[metric].unit];
-        const shown = (amount: number | null) => amount && Number((amount / size).toFixed(2));
+        const toDisplayUnit = (amount: number | null) =>
+          amount && Number((amount / size).toFixed(2));
         const cells = groupBy
-          ? parts.map(part => [part.label, shown(part.value), null])
-          : [['', shown(value), shown(previous)]];
-        return cells.map(own => [metrics[metric][language][0], ...own, unit, range.from, range.to]);
+          ? parts.map(part => [part.label, toDisplayUnit(part.value), null])
+          : [['', toDisplayUnit(value), toDisplayUnit(previous)]];
+        return cells.map(valueCells => [
+          metrics[metric][language][0],
+          ...valueCells,
+          unit,
+          range.from,
+          range.to,
+        ]);
       },
     );
     const {header, lines} = csvWriter(steps.workspace);
@@ -51,7 +58,7 @@ export const exportReport = handleInSteps(
       steps,
       await steps.services.files.save(steps, {
         purpose: 'export',
-        name: `${dashboard}-${range.from}-${range.to}.csv`,
+        name: `${words.fileNames[dashboard]}-${range.from}-${range.to}.csv`,
         mimeType: 'text/csv',
         content,
       }),

@@ -1,3 +1,4 @@
+import type {DashboardName} from '@domain/reports/dashboards';
 import type {Dimension} from '@domain/reports/totals';
 
 const brands = {
@@ -14,6 +15,7 @@ interface Wording {
   gone: string;
   columns: string[];
   minutes: string;
+  fileNames: Record<DashboardName, string>;
 }
 
 export const wording: Record<'en' | 'es', Wording> = {
@@ -32,6 +34,13 @@ export const wording: Record<'en' | 'es', Wording> = {
     gone: '(removed)',
     columns: ['Metric', 'Group', 'Value', 'Previous period', 'Unit', 'From', 'To'],
     minutes: 'minutes',
+    fileNames: {
+      productivity: 'productivity',
+      conversion: 'conversion',
+      responseTimes: 'response-times',
+      satisfaction: 'satisfaction',
+      campaigns: 'campaigns',
+    },
   },
   es: {
     labels: {
@@ -39,7 +48,7 @@ export const wording: Record<'en' | 'es', Wording> = {
       channel: {...brands, webchat: 'Chat web', social_comments: 'Comentarios'},
       source: {
         inbound: 'Nos escribió',
-        manual: 'Añadido a mano',
+        manual: 'Agregado a mano',
         csv: 'Importado',
         prospector: 'Prospector',
       },
@@ -48,5 +57,12 @@ export const wording: Record<'en' | 'es', Wording> = {
     gone: '(eliminado)',
     columns: ['Métrica', 'Grupo', 'Valor', 'Periodo anterior', 'Unidad', 'Desde', 'Hasta'],
     minutes: 'minutos',
+    fileNames: {
+      productivity: 'productividad',
+      conversion: 'conversion',
+      responseTimes: 'tiempos',
+      satisfaction: 'satisfaccion',
+      campaigns: 'campanas',
+    },
   },
 };

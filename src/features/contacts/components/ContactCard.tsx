@@ -1,10 +1,8 @@
-import {Linking} from 'react-native';
 import {useAppNavigation} from '@core/features/screens';
 import {useMembership} from '@core/session/Membership';
 import {openConversation} from '@domain/contacts/commands';
 import {spacedPhone} from '@domain/contacts/readPhone';
 import type {Contact} from '@domain/contacts/records';
-import {Refusal} from '@domain/kernel/Refusal';
 import {useChannels} from '@features/channels/hooks/useChannels';
 import {
   ActionSheet,
@@ -18,12 +16,12 @@ import {
   type Glyph,
   type SheetAction,
 } from '@shared/components';
-import {useAction, useCommandAction, useDisclosure} from '@shared/hooks';
+import {useCommandAction, useDisclosure, useOpenLink} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {useContactsText} from '../locales';
 import {shownName} from '../services/contactTexts';
 
-/** Who this is, and the ways to reach them. */
+/** The contact's name and tags, with buttons to message, call or email. */
 export function ContactCard({contact}: {contact: Contact}) {
   const t = useContactsText();
   const common = useCommonText();
@@ -32,9 +30,7 @@ export function ContactCard({contact}: {contact: Contact}) {
   const conversation = useCommandAction(openConversation, {
     onDone: opened => navigation.navigate('Conversation', opened),
   });
-  const link = useAction((url: string) =>
-    Linking.openURL(url).catch(() => Promise.reject(new Refusal('no-app-for-link'))),
-  );
+  const openLink = useOpenLink();
   const canReply = useMembership().can('inbox.reply');
   const channels = useChannels().rows.filter(
     ({type, status}) =>
@@ -46,10 +42,10 @@ export function ContactCard({contact}: {contact: Contact}) {
   return (
     <Card>
       <Inline gap="md">
-        <Avatar name={names} />
+        <Avatar name={names || company} />
         <Stack grow gap="none">
           <Text variant="header">{shownName(contact)}</Text>
-          {company && company !== names ? <Text color="secondary">{company}</Text> : null}
+          {names && company && company !== names ? <Text color="secondary">{company}</Text> : null}
         </Stack>
       </Inline>
       {tags.length > 0 && (
@@ -61,26 +57,29 @@ export function ContactCard({contact}: {contact: Contact}) {
       )}
       {channels.length + phones.length + emails.length > 0 && (
         <Inline wrap>
-          <WayToReach
+          <ActionChip
             icon="message-circle"
             label={t('reach.message')}
-            ways={channels.map(({id, type, address}) => ({
+            actions={channels.map(({id, type, address}) => ({
               label: `${common(`channel.${type}`)} · ${address}`,
               onPress: () => conversation.run({contactId, channelId: id}),
             }))}
           />
-          <WayToReach
+          <ActionChip
             icon="phone"
             label={t('reach.call')}
-            ways={phones.map(phone => ({
+            actions={phones.map(phone => ({
               label: spacedPhone(phone),
-              onPress: () => link.run(`tel:${phone}`),
+              onPress: () => openLink(`tel:${phone}`),
             }))}
           />
-          <WayToReach
+          <ActionChip
             icon="mail"
             label={t('reach.email')}
-            ways={emails.map(email => ({label: email, onPress: () => link.run(`mailto:${email}`)}))}
+            actions={emails.map(email => ({
+              label: email,
+              onPress: () => openLink(`mailto:${email}`),
+            }))}
           />
         </Inline>
       )}
@@ -88,18 +87,18 @@ export function ContactCard({contact}: {contact: Contact}) {
   );
 }
 
-/** Acts at once when there is one way, and asks which when there are several. */
-function WayToReach({
+/** Runs the only entry of `actions` directly, and opens a sheet when there are several. */
+function ActionChip({
   icon,
   label,
-  ways,
+  actions,
 }: {
   icon: Glyph;
   label: string;
-  ways: Omit<SheetAction, 'icon'>[];
+  actions: Omit<SheetAction, 'icon'>[];
 }) {
   const sheet = useDisclosure();
-  const [first, second] = ways;
+  const [first, second] = actions;
   return (
     first && (
       <>
@@ -113,7 +112,7 @@ function WayToReach({
         {sheet.isOpen && (
           <ActionSheet
             title={label}
-            actions={ways.map(way => ({...way, icon}))}
+            actions={actions.map(action => ({...action, icon}))}
             onClose={sheet.close}
           />
         )}

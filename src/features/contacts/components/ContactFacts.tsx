@@ -2,7 +2,7 @@ import {useMembership} from '@core/session/Membership';
 import {setMarketingConsent} from '@domain/contacts/commands';
 import type {Contact, MarketingChannel} from '@domain/contacts/records';
 import {isPresent, unique} from '@domain/kernel/lists';
-import {Card, Group, Inline, ProgressBar, SwitchRow, Text} from '@shared/components';
+import {Card, Group, GroupRow, Inline, ProgressBar, SwitchRow, Text} from '@shared/components';
 import {useCommandAction, useFormat} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {useContactsText} from '../locales';
@@ -11,7 +11,7 @@ import {DetailsGroup} from './DetailsGroup';
 export function ContactFacts({contact}: {contact: Contact}) {
   const t = useContactsText();
   const format = useFormat();
-  const {source, createdAt, leadScore, leadReasons = []} = contact;
+  const {source, createdAt} = contact;
 
   return (
     <>
@@ -22,16 +22,31 @@ export function ContactFacts({contact}: {contact: Contact}) {
           date: format.date(createdAt),
         })}
       />
-      <Card>
-        <Inline spread>
-          <Text variant="rowTitle">{t('label.leadScore')}</Text>
-          <Text variant="cardTitle">{leadScore}</Text>
-        </Inline>
-        <ProgressBar label={t('label.leadScore')} done={leadScore} total={100} />
-        {leadReasons.length > 0 && <Text color="secondary">{leadReasons.join(' · ')}</Text>}
-      </Card>
+      <LeadScore contact={contact} />
       <Consent contact={contact} />
     </>
+  );
+}
+
+function LeadScore({contact: {leadScore, leadReasons = []}}: {contact: Contact}) {
+  const t = useContactsText();
+  const label = t('label.leadScore');
+  if (leadScore === 0 && leadReasons.length === 0) {
+    return (
+      <Group>
+        <GroupRow label={label} value={t('notScored')} />
+      </Group>
+    );
+  }
+  return (
+    <Card>
+      <Inline spread>
+        <Text variant="rowTitle">{label}</Text>
+        <Text variant="cardTitle">{leadScore}</Text>
+      </Inline>
+      <ProgressBar label={label} done={leadScore} total={100} />
+      {leadReasons.length > 0 && <Text color="secondary">{leadReasons.join(' · ')}</Text>}
+    </Card>
   );
 }
 

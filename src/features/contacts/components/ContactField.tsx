@@ -5,7 +5,7 @@ import type {Contact} from '@domain/contacts/records';
 import {Avatar, PickerButton, SearchSheet} from '@shared/components';
 import {useDisclosure, useField, type FieldProps} from '@shared/hooks';
 import {useContactsText} from '../locales';
-import {shownDetail, shownName} from '../services/contactTexts';
+import {formatContactDetail, shownName} from '../services/contactTexts';
 import {QuickContactButton} from './QuickContactButton';
 
 interface PickerProps {
@@ -18,8 +18,8 @@ interface PickerProps {
 
 const describe = (contact: Contact) => ({
   label: shownName(contact),
-  hint: shownDetail(contact),
-  leading: <Avatar name={contact.names} />,
+  hint: formatContactDetail(contact),
+  leading: <Avatar name={contact.names || contact.company} />,
 });
 
 export function ContactPicker({isExistingOnly, ...props}: PickerProps) {

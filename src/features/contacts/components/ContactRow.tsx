@@ -2,9 +2,9 @@ import {memo} from 'react';
 import type {Contact} from '@domain/contacts/records';
 import {Avatar, Badge, RecordRow} from '@shared/components';
 import {useContactsText} from '../locales';
-import {shownDetail, shownName} from '../services/contactTexts';
+import {formatContactDetail, shownName} from '../services/contactTexts';
 
-const promisingScore = 70;
+const highScoreThreshold = 70;
 
 export const ContactRow = memo(function Row({
   contact,
@@ -14,16 +14,16 @@ export const ContactRow = memo(function Row({
   onOpen(contactId: string): void;
 }) {
   const t = useContactsText();
-  const {id, names, leadScore} = contact;
+  const {id, names, company, leadScore} = contact;
   return (
     <RecordRow
-      leading={<Avatar name={names} />}
+      leading={<Avatar name={names || company} />}
       title={shownName(contact)}
-      subtitle={shownDetail(contact)}
+      subtitle={formatContactDetail(contact)}
       trailing={
         leadScore > 0 && (
           <Badge
-            tone={leadScore >= promisingScore ? 'success' : 'secondary'}
+            tone={leadScore >= highScoreThreshold ? 'success' : 'secondary'}
             label={t('score', {score: leadScore})}
           />
         )

@@ -5,7 +5,7 @@ import {Button, ChoiceField, FormSheet, TextField} from '@shared/components';
 import {useCommandAction, useCommandForm} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {useContactsText} from '../locales';
-import {asTyped, WordsField} from './WordsField';
+import {WordsField} from './WordsField';
 
 export function CustomFieldSheet({field, onClose}: {field?: CustomField; onClose(): void}) {
   const t = useContactsText();
@@ -15,7 +15,7 @@ export function CustomFieldSheet({field, onClose}: {field?: CustomField; onClose
       fieldId: field?.id,
       name: field?.name ?? '',
       type: field?.type ?? 'text',
-      choices: asTyped(field?.choices ?? []),
+      choices: field?.choices ?? [],
     },
     onDone: onClose,
   });

@@ -1,3 +1,4 @@
+import {formatCustomValue} from '@domain/contacts/customFields';
 import type {ContactDetails} from '@domain/contacts/details';
 import {spacedPhone} from '@domain/contacts/readPhone';
 import {ChannelTile, Group, GroupRow} from '@shared/components';
@@ -8,7 +9,7 @@ import {channelsOf} from '../services/contactTexts';
 
 interface Props {
   details: ContactDetails;
-  /** Rows above the usual ones. */
+  /** Rows to show before the default ones. */
   leading?: {label: string; value: string}[];
   title?: string;
   footnote?: string;
@@ -19,22 +20,19 @@ export function DetailsGroup({details, leading = [], ...captions}: Props) {
   const t = useContactsText();
   const format = useFormat();
   const channels = channelsOf(details);
-  const facts = [
+  const rows = [
     ...leading,
     {label: t('label.phones'), value: details.phones.map(spacedPhone).join('\n')},
     {label: t('label.emails'), value: details.emails.join('\n')},
     {label: t('label.address'), value: details.address},
-    ...useCustomFields().rows.map(({id, name, type}) => {
-      const value = String(details.customFields[id] ?? '');
-      return {
-        label: name,
-        value: value && (type === 'date' || type === 'number' ? format[type](value) : value),
-      };
-    }),
+    ...useCustomFields().rows.map(({id, name, type}) => ({
+      label: name,
+      value: formatCustomValue(details.customFields[id], type, format),
+    })),
   ];
   return (
     <Group {...captions}>
-      {facts.map(
+      {rows.map(
         ({label, value}, index) =>
           value !== '' && <GroupRow key={index} label={value} hint={label} />,
       )}

@@ -4,7 +4,6 @@ import {countSegment} from '@domain/segments/commands';
 import type {Segment} from '@domain/segments/records';
 import {Button, Chip, ChipBar, Inline, Text} from '@shared/components';
 import {useCommandResult} from '@shared/hooks';
-import {useCommonText} from '@shared/locales';
 import {useContactsText} from '../locales';
 
 interface Props {
@@ -15,13 +14,17 @@ interface Props {
 
 export function SegmentChips({segments, selectedId, onSelect}: Props) {
   const t = useContactsText();
-  const common = useCommonText();
   const navigation = useAppNavigation();
   return (
     <ChipBar>
-      <Chip label={common('all')} isSelected={!selectedId} onPress={() => onSelect(undefined)} />
+      <Chip label={t('segment.all')} isSelected={!selectedId} onPress={() => onSelect(undefined)} />
       {segments.map(({id, name}) => (
-        <Chip key={id} label={name} isSelected={id === selectedId} onPress={() => onSelect(id)} />
+        <Chip
+          key={id}
+          label={name}
+          isSelected={id === selectedId}
+          onPress={() => onSelect(id === selectedId ? undefined : id)}
+        />
       ))}
       {useMembership().can('contacts.segments') && (
         <Chip
@@ -38,7 +41,9 @@ export function SegmentChips({segments, selectedId, onSelect}: Props) {
 export function SegmentSummary({segment: {id: segmentId, isSettled}}: {segment: Segment}) {
   const t = useContactsText();
   const navigation = useAppNavigation();
-  const {record} = useCommandResult(countSegment, isSettled ? {segmentId} : null);
+  const {record} = useCommandResult(countSegment, isSettled ? {segmentId} : null, {
+    refetchOnFocus: true,
+  });
   return (
     <Inline>
       <Text color="secondary" grow>

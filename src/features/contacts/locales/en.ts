@@ -6,6 +6,7 @@ export const en = {
   search: 'Search by name, phone or email',
   history: 'Timeline',
   score: 'Score {{score}}',
+  notScored: 'Not scored yet',
   origin: '{{source}} · {{date}}',
   empty: {
     title: 'No contacts yet',
@@ -65,6 +66,8 @@ export const en = {
     checkAgain: 'Check again',
     different: 'Not the same',
     review: 'Review',
+    allReviewed: 'All reviewed',
+    allReviewedHint: 'Each check shows a limited number of pairs, so there may be more.',
     shared: {
       name: 'Same name',
       phone: 'Same phone',
@@ -89,6 +92,7 @@ export const en = {
       'Keep what matters to your business, such as a size or a birthday, and use it in segments and templates.',
   },
   segment: {
+    all: 'All',
     new: 'New segment',
     edit: 'Edit segment',
     name: 'Segment name',
@@ -144,7 +148,6 @@ export const en = {
     'contact-exists': 'Another contact already has this: {{name}}',
     'contact-blank': 'Enter a name, a phone or an email.',
     'same-contact': 'Choose two different contacts.',
-    'no-app-for-link': 'This device has no app for that.',
     'field-name-taken': 'There is already a field with this name.',
     'field-in-segment': 'The segment “{{name}}” uses this field. Change its rules first.',
     'too-many-fields': 'There can be at most {{limit}} custom fields.',

@@ -8,6 +8,7 @@ export const es: typeof en = {
   search: 'Nombre, teléfono o correo',
   history: 'Historial',
   score: 'Puntaje {{score}}',
+  notScored: 'Aún sin puntaje',
   origin: '{{source}} · {{date}}',
   empty: {
     title: 'Aún no hay contactos',
@@ -68,6 +69,8 @@ export const es: typeof en = {
     checkAgain: 'Revisar de nuevo',
     different: 'Son distintos',
     review: 'Revisar',
+    allReviewed: 'Todo revisado',
+    allReviewedHint: 'Cada revisión muestra un número limitado de pares, así que puede haber más.',
     shared: {
       name: 'Mismo nombre',
       phone: 'Mismo teléfono',
@@ -96,6 +99,7 @@ export const es: typeof en = {
       'Guarda lo que importa a tu negocio, como una talla o un cumpleaños, y úsalo en segmentos y plantillas.',
   },
   segment: {
+    all: 'Todos',
     new: 'Nuevo segmento',
     edit: 'Editar segmento',
     name: 'Nombre del segmento',
@@ -151,7 +155,6 @@ export const es: typeof en = {
     'contact-exists': 'Otro contacto ya tiene este dato: {{name}}',
     'contact-blank': 'Escribe un nombre, un teléfono o un correo.',
     'same-contact': 'Elige dos contactos distintos.',
-    'no-app-for-link': 'Este dispositivo no tiene una app para eso.',
     'field-name-taken': 'Ya hay un campo con este nombre.',
     'field-in-segment': 'El segmento “{{name}}” usa este campo. Cambia primero sus reglas.',
     'too-many-fields': 'Puede haber hasta {{limit}} campos personalizados.',

@@ -5,7 +5,7 @@ import type {Contact} from '@domain/contacts/records';
 import {Card, FormScreen, ScreenOfRecord, TextField} from '@shared/components';
 import {useCommandForm} from '@shared/hooks';
 import {CustomValueFields, HandleFields, ListedFields} from '../components/ContactFormParts';
-import {asTyped, WordsField} from '../components/WordsField';
+import {WordsField} from '../components/WordsField';
 import {useContactsText} from '../locales';
 
 export const NewContactScreen = () => <ContactForm />;
@@ -42,7 +42,7 @@ function ContactForm({contact}: {contact?: Contact}) {
       handles,
       phones: orOneBlank(contact?.phones),
       emails: orOneBlank(contact?.emails),
-      tags: asTyped(tags),
+      tags,
       customFields: Object.fromEntries(
         Object.entries(customFields).map(([id, value]) => [id, String(value)]),
       ),

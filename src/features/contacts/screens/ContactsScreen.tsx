@@ -20,30 +20,38 @@ import {SegmentChips, SegmentSummary} from '../components/SegmentChips';
 import {useSegments} from '../hooks/useSegments';
 import {useContactsText} from '../locales';
 
-export function ContactsScreen({navigation}: ScreenProps<'Contacts'>) {
+export function ContactsScreen({navigation, route}: ScreenProps<'Contacts'>) {
   const t = useContactsText();
   const {can} = useMembership();
   const device = useDevice();
-  // One or the other, because a query can look inside only one of a record's lists.
-  const [{typed = '', segmentId}, setFilter] = useState<{typed?: string; segmentId?: string}>({});
+  const [searchText, setSearchText] = useState('');
   const segments = useSegments().rows;
-  const segment = segments.find(({id}) => id === segmentId);
-  const contacts = useSearch('contacts', typed, {
+  const segment = segments.find(({id}) => id === route.params?.segmentId);
+  // Firestore allows one array-contains filter per query, so a segment and a search exclude each other.
+  const activeSearchText = segment ? '' : searchText;
+  const contacts = useSearch('contacts', activeSearchText, {
     where: segment && {segmentIds: {contains: segment.id}},
     orderBy: 'sortName',
   });
 
-  const makeExport = useCommand(exportContacts);
+  function setFilter(text: string, segmentId?: string) {
+    setSearchText(text);
+    if (segmentId !== route.params?.segmentId) {
+      navigation.setParams({segmentId});
+    }
+  }
+
+  const createExport = useCommand(exportContacts);
   const exporting = useAction(async () =>
-    device.shareFile(await makeExport({segmentId: segment?.id})),
+    device.shareFile(await createExport({segmentId: segment?.id})),
   );
-  const open = useCallback(
+  const openContact = useCallback(
     (contactId: string) => navigation.navigate('Contact', {contactId}),
     [navigation],
   );
   const renderRow = useCallback(
-    (contact: Contact) => <ContactRow contact={contact} onOpen={open} />,
-    [open],
+    (contact: Contact) => <ContactRow contact={contact} onOpen={openContact} />,
+    [openContact],
   );
   const importAction =
     can('contacts.import') &&
@@ -85,19 +93,20 @@ export function ContactsScreen({navigation}: ScreenProps<'Contacts'>) {
         />
       }>
       <SearchBar
-        value={typed}
-        onChangeText={text => setFilter({typed: text})}
+        value={activeSearchText}
+        onChangeText={text => setFilter(text)}
         placeholder={t('search')}
       />
       <SegmentChips
         segments={segments}
         selectedId={segment?.id}
-        onSelect={id => setFilter({segmentId: id})}
+        onSelect={id => setFilter('', id)}
       />
       <PagedList
+        key={segment?.id}
         list={contacts}
         renderRow={renderRow}
-        empty={typed ? noMatches() : empty}
+        empty={activeSearchText ? noMatches() : empty}
         header={segment && <SegmentSummary key={segment.changedAt} segment={segment} />}
       />
       {can('contacts.edit') && (

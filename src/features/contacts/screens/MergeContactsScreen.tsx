@@ -17,7 +17,7 @@ import {
 import {useCommandAction} from '@shared/hooks';
 import {MergePreview} from '../components/MergePreview';
 import {useContactsText} from '../locales';
-import {shownDetail, shownName} from '../services/contactTexts';
+import {formatContactDetail, shownName} from '../services/contactTexts';
 
 export function MergeContactsScreen({
   route: {
@@ -61,9 +61,9 @@ export function MergeContactsScreen({
                 {[kept, merged].map((contact, index) => (
                   <OptionRow
                     key={index}
-                    leading={<Avatar name={contact.names} />}
+                    leading={<Avatar name={contact.names || contact.company} />}
                     label={shownName(contact)}
-                    hint={shownDetail(contact)}
+                    hint={formatContactDetail(contact)}
                     isSelected={prefersMerged === (index === 1)}
                     onPress={() => setPrefersMerged(index === 1)}
                   />

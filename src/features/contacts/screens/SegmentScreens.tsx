@@ -9,7 +9,6 @@ import {useCommandAction, useCommandForm} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {LiveCount} from '../components/LiveCount';
 import {RuleCard} from '../components/RuleCard';
-import {asTyped} from '../components/WordsField';
 import {useContactsText} from '../locales';
 
 export const NewSegmentScreen = () => <SegmentForm />;
@@ -26,9 +25,9 @@ export function EditSegmentScreen({route}: ScreenProps<'EditSegment'>) {
 
 const blankRule: TypedRule = {field: 'tags', op: 'eq', value: ''};
 
-const typedRule = ({value, ...rule}: Rule): TypedRule => ({
+const toFormRule = ({value, ...rule}: Rule): TypedRule => ({
   ...rule,
-  value: Array.isArray(value) ? asTyped(value) : String(value),
+  value: Array.isArray(value) ? value.map(String) : String(value),
 });
 
 function SegmentForm({segment}: {segment?: Segment}) {
@@ -36,9 +35,19 @@ function SegmentForm({segment}: {segment?: Segment}) {
   const common = useCommonText();
   const navigation = useAppNavigation();
   const name = segment?.name ?? '';
+
+  /** Opened from a tab, it shows the saved segment's contacts; from another form, it returns there. */
+  function closeForm(params: {segmentId: string}) {
+    if (navigation.getState().routes.at(-2)?.name === 'Tabs') {
+      navigation.popTo('Tabs', {screen: 'Contacts', params});
+    } else {
+      navigation.goBack();
+    }
+  }
+
   const form = useCommandForm(saveSegment, {
-    defaults: {segmentId: segment?.id, name, rules: segment?.rules.map(typedRule) ?? [blankRule]},
-    onDone: () => navigation.goBack(),
+    defaults: {segmentId: segment?.id, name, rules: segment?.rules.map(toFormRule) ?? [blankRule]},
+    onDone: closeForm,
   });
   const rules = useFieldArray({control: form.control, name: 'rules'});
   const deletion = useCommandAction(deleteSegment, {

@@ -3,18 +3,25 @@ import {spacedPhone} from '@domain/contacts/readPhone';
 import {contactLabel, type Contact} from '@domain/contacts/records';
 import {commonText} from '@shared/locales';
 
+/** With no-break spaces, so that a number never wraps. */
+const formatFirstPhone = ({phones}: Contact) =>
+  phones.slice(0, 1).map(phone => spacedPhone(phone).replace(/ /g, '\u00a0'));
+
 export const shownName = (contact: Contact) =>
-  contactLabel(contact) || commonText('unnamedCustomer');
+  contact.names ||
+  contactLabel({...contact, phones: formatFirstPhone(contact)}) ||
+  commonText('unnamedCustomer');
 
 export const channelsOf = ({handles}: Pick<Contact, 'handles'>) =>
   channelTypes.filter(type => handles[type]);
 
-/** What tells this contact from another of the same name. */
-export function shownDetail(contact: Contact): string {
-  const [reach] = [
-    ...contact.phones.slice(0, 1).map(spacedPhone),
+/** The company and the first phone, email or channel, less whichever `shownName` already shows. */
+export function formatContactDetail(contact: Contact): string {
+  const name = shownName(contact);
+  const identifier = [
+    ...formatFirstPhone(contact),
     ...contact.emails,
     ...channelsOf(contact).map(type => commonText(`channel.${type}`)),
-  ];
-  return [contact.company !== contact.names && contact.company, reach].filter(Boolean).join(' · ');
+  ].find(text => text !== name);
+  return [contact.company !== name && contact.company, identifier].filter(Boolean).join(' · ');
 }

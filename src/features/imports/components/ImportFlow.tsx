@@ -6,6 +6,7 @@ import {useCommonText} from '@shared/locales';
 import {useImportDraft} from '../hooks/useImportDraft';
 import {useImportsText} from '../locales';
 import {DraftReview} from './DraftReview';
+import {DraftSummary} from './DraftSummary';
 import {ImportProgress} from './ImportProgress';
 import {RecentImports} from './RecentImports';
 
@@ -35,13 +36,16 @@ export function ImportFlow({definition, title, guide}: Props) {
     );
   }
 
-  const mainButton = preview ? (
-    <Button
-      label={t('start', {count: preview.itemCount})}
-      disabled={!answer.record || preview.itemCount === 0 || preview.asks.length > 0}
-      isBusy={start.isBusy || answer.status === 'loading'}
-      onPress={start.run}
-    />
+  const footer = preview ? (
+    <>
+      <DraftSummary preview={preview} />
+      <Button
+        label={t('start', {count: preview.itemCount})}
+        disabled={!answer.record || preview.itemCount === 0 || preview.asks.length > 0}
+        isBusy={start.isBusy || answer.status === 'loading'}
+        onPress={start.run}
+      />
+    </>
   ) : (
     <Button
       icon="upload"
@@ -51,7 +55,7 @@ export function ImportFlow({definition, title, guide}: Props) {
     />
   );
   return (
-    <Screen title={title} subtitle={picked?.fileName} footer={mainButton}>
+    <Screen title={title} subtitle={picked?.fileName} footer={footer}>
       {!preview && answer.status === 'loading' ? (
         <NotReady status="loading" />
       ) : (

@@ -5,6 +5,7 @@ export const en = {
   start_one: 'Import {{count}} record',
   start_other: 'Import {{count, number}} records',
   unreadable: 'This file could not be read',
+  answerFirst: 'Answer the question at the top to continue.',
   preview: 'Preview',
   recent: 'Recent imports',
   progress: '{{done, number}} of {{total, number}} processed',
@@ -20,6 +21,8 @@ export const en = {
   columns: {
     title: 'Columns',
     leftOut: 'Leave out',
+    omitted_one: '{{count}} column left out',
+    omitted_other: '{{count}} columns left out',
     unnamed: 'Column {{number}}',
     readAs: 'Read “{{name}}” as',
     empty_one: '{{count}} empty column is not shown.',

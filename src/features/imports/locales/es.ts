@@ -7,6 +7,7 @@ export const es: typeof en = {
   start_one: 'Importar {{count}} registro',
   start_other: 'Importar {{count, number}} registros',
   unreadable: 'No se pudo leer este archivo',
+  answerFirst: 'Responde la pregunta de arriba para continuar.',
   preview: 'Vista previa',
   recent: 'Importaciones recientes',
   progress: '{{done, number}} de {{total, number}} procesados',
@@ -22,6 +23,8 @@ export const es: typeof en = {
   columns: {
     title: 'Columnas',
     leftOut: 'No importar',
+    omitted_one: '{{count}} columna sin importar',
+    omitted_other: '{{count}} columnas sin importar',
     unnamed: 'Columna {{number}}',
     readAs: 'Leer “{{name}}” como',
     empty_one: 'No se muestra {{count}} columna vacía.',

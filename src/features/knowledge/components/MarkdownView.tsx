@@ -1,54 +1,55 @@
-import {useMemo, type ReactNode} from 'react';
-import {Linking, Text as Span, View} from 'react-native';
+import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
+import {ScrollView, Text as Span, View} from 'react-native';
 import {markdown, type MarkdownToken} from '@domain/knowledge/markdown';
 import {Inline, Stack, Text} from '@shared/components';
 import {fonts, radius, space} from '@shared/constants';
+import {useOpenLink} from '@shared/hooks';
 import {themedStyles} from '@shared/theme/theme';
 
-interface Branch {
+interface TreeNode {
   token: MarkdownToken;
-  children: Branch[];
+  children: TreeNode[];
 }
 
 /** The parser gives a flat list in which tokens open and close. */
-function treeOf(tokens: MarkdownToken[]): Branch[] {
-  const root: Branch[] = [];
+function buildTree(tokens: MarkdownToken[]): TreeNode[] {
+  const root: TreeNode[] = [];
   const open = [root];
   for (const token of tokens) {
     if (token.nesting < 0) {
       open.pop();
       continue;
     }
-    const branch = {token, children: treeOf(token.children ?? [])};
-    open.at(-1)?.push(branch);
+    const node = {token, children: buildTree(token.children ?? [])};
+    open.at(-1)?.push(node);
     if (token.nesting > 0) {
-      open.push(branch.children);
+      open.push(node.children);
     }
   }
   return root;
 }
 
 export function MarkdownView({body}: {body: string}) {
-  const tree = useMemo(() => treeOf(markdown.parse(body, {})), [body]);
+  const tree = useMemo(() => buildTree(markdown.parse(body, {})), [body]);
   return (
     <Stack>
-      <Branches branches={tree} />
+      <NodeList nodes={tree} />
     </Stack>
   );
 }
 
-function Branches({branches}: {branches: Branch[]}) {
-  return branches.map((branch, index) => <BranchView key={index} {...branch} />);
+function NodeList({nodes}: {nodes: TreeNode[]}) {
+  return nodes.map((node, index) => <NodeView key={index} {...node} />);
 }
 
-function BranchView({token, children}: Branch): ReactNode {
+function NodeView({token, children}: TreeNode): ReactNode {
   const styles = useStyles();
-  const inside = <Branches branches={children} />;
+  const content = <NodeList nodes={children} />;
   switch (token.type) {
     case 'paragraph_open':
       return (
         <Text variant="input" selectable>
-          {inside}
+          {content}
         </Text>
       );
     case 'heading_open':
@@ -58,7 +59,7 @@ function BranchView({token, children}: Branch): ReactNode {
           role="heading"
           aria-level={2}
           style={styles.heading}>
-          {inside}
+          {content}
         </Text>
       );
     case 'bullet_list_open':
@@ -71,14 +72,14 @@ function BranchView({token, children}: Branch): ReactNode {
                 {token.tag === 'ol' ? `${Number(token.attrGet('start') ?? 1) + index}.` : '•'}
               </Text>
               <Stack grow gap="xs">
-                <Branches branches={item.children} />
+                <NodeList nodes={item.children} />
               </Stack>
             </Inline>
           ))}
         </Stack>
       );
     case 'blockquote_open':
-      return <Stack style={styles.quote}>{inside}</Stack>;
+      return <Stack style={styles.quote}>{content}</Stack>;
     case 'fence':
     case 'code_block':
       return (
@@ -87,35 +88,28 @@ function BranchView({token, children}: Branch): ReactNode {
         </Text>
       );
     case 'table_open':
-      return <View>{inside}</View>;
+      return <Table sections={children} />;
     case 'tr_open':
       return (
         <Inline align="top" style={styles.tableRow}>
-          {inside}
+          {content}
         </Inline>
       );
     case 'th_open':
     case 'td_open':
       return (
-        <Text grow variant={token.tag === 'th' ? 'strong' : 'body'}>
-          {inside}
-        </Text>
+        <Stack grow>
+          <Text variant={token.tag === 'th' ? 'strong' : 'body'}>{content}</Text>
+        </Stack>
       );
     case 'hr':
       return <View style={styles.rule} />;
     case 'link_open':
-      return (
-        <Span
-          role="link"
-          style={styles.link}
-          onPress={() => Linking.openURL(String(token.attrGet('href')))}>
-          {inside}
-        </Span>
-      );
+      return <Link url={String(token.attrGet('href'))}>{content}</Link>;
     case 'strong_open':
     case 'em_open':
     case 's_open':
-      return <Span style={styles[token.type]}>{inside}</Span>;
+      return <Span style={styles[token.type]}>{content}</Span>;
     case 'code_inline':
       return <Span style={styles.code}>{token.content}</Span>;
     case 'softbreak':
@@ -124,8 +118,34 @@ function BranchView({token, children}: Branch): ReactNode {
     case 'text':
       return token.content;
     default:
-      return inside;
+      return content;
   }
+}
+
+const minColumnWidth = 96;
+
+/** Has columns of equal width, and scrolls sideways when they do not fit. */
+function Table({sections}: {sections: TreeNode[]}) {
+  const styles = useStyles();
+  const headerRow = sections[0]?.children[0];
+  const width = (headerRow?.children.length ?? 1) * minColumnWidth;
+  return (
+    <ScrollView horizontal focusable contentContainerStyle={styles.table}>
+      <View style={[styles.table, {width}]}>
+        <NodeList nodes={sections} />
+      </View>
+    </ScrollView>
+  );
+}
+
+function Link({url, children}: PropsWithChildren<{url: string}>) {
+  const styles = useStyles();
+  const openLink = useOpenLink();
+  return (
+    <Span role="link" style={styles.link} onPress={() => openLink(url)}>
+      {children}
+    </Span>
+  );
 }
 
 const useStyles = themedStyles(palette => ({
@@ -139,6 +159,7 @@ const useStyles = themedStyles(palette => ({
   },
   codeBlock: {padding: space.md, borderRadius: radius.field, backgroundColor: palette.page},
   code: {backgroundColor: palette.page},
+  table: {flexGrow: 1},
   tableRow: {paddingVertical: space.sm, borderBottomWidth: 1, borderColor: palette.divider},
   rule: {height: 1, backgroundColor: palette.divider},
   link: {color: palette.primary, textDecorationLine: 'underline'},

@@ -1,5 +1,4 @@
 import {useCallback, useState} from 'react';
-import {Linking} from 'react-native';
 import type {ScreenProps} from '@core/features/screens';
 import {useMembership} from '@core/session/Membership';
 import type {ArticleSummary} from '@domain/knowledge/commands';
@@ -17,6 +16,7 @@ import {
   SearchBar,
   Tile,
 } from '@shared/components';
+import {useOpenLink} from '@shared/hooks';
 import {ArticleBadges} from '../components/ArticleBadges';
 import {useArticles} from '../hooks/useArticles';
 import {useKnowledgeBase} from '../hooks/useKnowledgeBase';
@@ -24,11 +24,12 @@ import {useKnowledgeText} from '../locales';
 
 export function KnowledgeScreen({navigation}: ScreenProps<'Knowledge'>) {
   const t = useKnowledgeText();
+  const openLink = useOpenLink();
   const {categories, centreUrl} = useKnowledgeBase();
-  const [typed, setTyped] = useState('');
-  const [chosen, setChosen] = useState<string>();
-  const category = categories.find(name => name === chosen);
-  const articles = useArticles(typed, {category});
+  const [searchText, setSearchText] = useState('');
+  const [selectedCategory, setSelectedCategory] = useState<string>();
+  const category = categories.find(name => name === selectedCategory);
+  const articles = useArticles(searchText, {category});
   const add = useMembership().can('knowledge.edit') && {
     label: t('new'),
     onPress: () => navigation.navigate('NewArticle'),
@@ -46,21 +47,21 @@ export function KnowledgeScreen({navigation}: ScreenProps<'Knowledge'>) {
     [navigation],
   );
 
-  const helpCentre = centreUrl !== null && !typed && (
+  const helpCentre = centreUrl !== null && !searchText && (
     <Group>
       <GroupRow
         icon="globe"
         label={t('helpCentre')}
         hint={centreUrl}
         trailing={<Icon name="external-link" size={18} />}
-        onPress={() => Linking.openURL(centreUrl)}
+        onPress={() => openLink(centreUrl)}
       />
     </Group>
   );
   return (
     <Screen title={t('title')}>
-      <SearchBar value={typed} onChangeText={setTyped} placeholder={t('ask')} />
-      {categories.length > 0 && !typed && (
+      <SearchBar value={searchText} onChangeText={setSearchText} placeholder={t('ask')} />
+      {categories.length > 0 && !searchText && (
         <ChipBar>
           {categories.map(name => (
             <Chip
@@ -68,7 +69,7 @@ export function KnowledgeScreen({navigation}: ScreenProps<'Knowledge'>) {
               kind="checkbox"
               label={name}
               isSelected={name === category}
-              onPress={() => setChosen(name === category ? undefined : name)}
+              onPress={() => setSelectedCategory(name === category ? undefined : name)}
             />
           ))}
         </ChipBar>
@@ -78,7 +79,7 @@ export function KnowledgeScreen({navigation}: ScreenProps<'Knowledge'>) {
         renderRow={renderRow}
         header={helpCentre}
         empty={
-          typed
+          searchText
             ? noMatches()
             : {icon: 'book-open', title: t('empty.title'), hint: t('empty.hint'), action: add}
         }

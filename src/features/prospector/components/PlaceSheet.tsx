@@ -1,6 +1,8 @@
+import {useDevice} from '@core/runtime/Runtime';
 import {findPlace} from '@domain/prospects/commands';
-import {FormSheet, Notice, TextField} from '@shared/components';
+import {Button, FormSheet, Notice, TextField} from '@shared/components';
 import {useCommandForm} from '@shared/hooks';
+import {useCommonText} from '@shared/locales';
 import type {Centre} from '../hooks/useCentre';
 import {useProspectorText} from '../locales';
 
@@ -12,6 +14,8 @@ interface Props {
 
 export function PlaceSheet({lacksLocation, onFound, onClose}: Props) {
   const t = useProspectorText();
+  const common = useCommonText();
+  const {openSettings} = useDevice();
   const form = useCommandForm(findPlace, {
     defaults: {address: ''},
     onDone({name, ...point}) {
@@ -25,7 +29,17 @@ export function PlaceSheet({lacksLocation, onFound, onClose}: Props) {
       form={form}
       submitLabel={t('place.submit')}
       onClose={onClose}>
-      {lacksLocation && <Notice tone="warning" text={t('place.noLocation')} />}
+      {lacksLocation && (
+        <Notice tone="warning" text={t('place.noLocation')}>
+          {openSettings && (
+            <Button
+              variant="outline"
+              label={common('permission.openSettings')}
+              onPress={openSettings}
+            />
+          )}
+        </Notice>
+      )}
       <TextField
         form={form}
         name="address"

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {
   mostResults,
@@ -9,35 +8,44 @@ import {
 import type {Point} from '@domain/prospects/records';
 import {useCommandResult, useDebounced} from '@shared/hooks';
 
-/** The businesses around a point, as a list that reaches further as it is scrolled. */
-export function useNearby(centre: Point, radiusKm: number, typed: string) {
-  const search = {centre, radiusKm, keyword: useDebounced(typed)};
-  const key = JSON.stringify(search);
-  const [extended, setExtended] = useState<{key: string; most: number; shown: NearbyBusiness[]}>();
-  const {most = resultsPerStep, shown = []} = extended?.key === key ? extended : {};
-  // Asked again on coming back, when prospects may have been imported or a lead edited.
+interface Paging {
+  /** The search that this state belongs to. */
+  searchKey: string;
+  limit: number;
+  /** Shown while the larger result loads. */
+  previousRows: NearbyBusiness[];
+}
+
+/** The businesses around `centre`, as a list whose `loadMore` doubles the result limit. */
+export function useNearby(centre: Point, radiusKm: number, keyword: string) {
+  const search = {centre, radiusKm, keyword: useDebounced(keyword)};
+  const searchKey = JSON.stringify(search);
+  const [paging, setPaging] = useState<Paging>();
+  const {limit = resultsPerStep, previousRows = []} = paging?.searchKey === searchKey ? paging : {};
   const {record, status, retry} = useCommandResult(
     searchNearby,
-    useIsFocused() ? {...search, most} : null,
+    {...search, most: limit},
+    {refetchOnFocus: true},
   );
-  const rows = record?.found ?? shown;
-  const hasMore = record ? record.hasMore && most < mostResults : status === 'loading';
-  const loadMore = () => {
+  const rows = record?.found ?? previousRows;
+  const hasMore = record ? record.hasMore && limit < mostResults : status === 'loading';
+
+  function loadMore() {
     if (record && hasMore) {
-      setExtended({key, most: Math.min(mostResults, most * 2), shown: rows});
+      setPaging({searchKey, limit: Math.min(mostResults, limit * 2), previousRows: rows});
     }
-  };
-  // The keyword's other words may have ruled out all of the nearest.
+  }
+
+  // The server filters by the keyword's other words after the limit, which can leave a page empty.
   if (rows.length === 0) {
     loadMore();
   }
-  const waiting = status === 'ready' ? 'loading' : status;
   return {
     rows,
     hasMore,
     loadMore,
     retry,
     isCached: false,
-    status: record || rows.length > 0 ? 'ready' : waiting,
+    status: rows.length > 0 ? 'ready' : status,
   } as const;
 }

@@ -15,8 +15,8 @@ export function ProspectorScreen({navigation}: ScreenProps<'Prospector'>) {
   const common = useCommonText();
   const canImport = useMembership().can('contacts.import');
   const {centre, setCentre, asking, setAsking, locating} = useCentre();
-  const [clearings, setClearings] = useState(0);
-  const clearing = useCommandAction(deleteAllProspects, {
+  const [deletionCount, setDeletionCount] = useState(0);
+  const deleteAll = useCommandAction(deleteAllProspects, {
     confirm: {
       title: t('clear.question'),
       message: t('clear.hint'),
@@ -24,16 +24,20 @@ export function ProspectorScreen({navigation}: ScreenProps<'Prospector'>) {
       isDestructive: true,
     },
     toast: t('clear.done'),
-    onDone: () => setClearings(clearings + 1),
+    onDone: () => setDeletionCount(deletionCount + 1),
   });
 
-  const locate = {icon: 'navigation', label: t('place.locate'), onPress: locating.run} as const;
-  const typePlace = {
+  const locateAction = {
+    icon: 'navigation',
+    label: t('place.locate'),
+    onPress: locating.run,
+  } as const;
+  const enterAddressAction = {
     icon: 'edit-3',
     label: t('place.type'),
     onPress: () => setAsking('by-choice'),
   } as const;
-  const importList =
+  const importAction =
     canImport &&
     ({
       icon: 'upload',
@@ -48,12 +52,12 @@ export function ProspectorScreen({navigation}: ScreenProps<'Prospector'>) {
         <ActionMenu
           title={t('title')}
           actions={[
-            importList,
+            importAction,
             canImport && {
               icon: 'trash-2',
               label: t('clear.action'),
               isDestructive: true,
-              onPress: () => clearing.run({}),
+              onPress: () => deleteAll.run({}),
             },
           ]}
         />
@@ -61,20 +65,25 @@ export function ProspectorScreen({navigation}: ScreenProps<'Prospector'>) {
       footer={
         !centre && (
           <>
-            <Button {...locate} isBusy={locating.isBusy} />
-            <Button {...typePlace} variant="outline" />
+            <Button {...locateAction} isBusy={locating.isBusy} />
+            <Button {...enterAddressAction} variant="outline" />
           </>
         )
       }>
       {centre ? (
         <NearbyList
-          key={clearings}
+          key={deletionCount}
           centre={centre}
-          placeActions={[locate, typePlace]}
-          emptyAction={importList}
+          placeActions={[locateAction, enterAddressAction]}
+          emptyAction={importAction}
         />
       ) : (
-        <Blank icon="map-pin" title={t('intro')} hint={t('sources')} />
+        <Blank
+          icon="map-pin"
+          title={t('intro')}
+          hint={t('sources')}
+          action={importAction && {...importAction, variant: 'plain'}}
+        />
       )}
       {asking && (
         <PlaceSheet

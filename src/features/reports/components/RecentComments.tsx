@@ -1,3 +1,4 @@
+import {useAppNavigation} from '@core/features/screens';
 import {useLiveList} from '@core/live/useLiveList';
 import {useMembership} from '@core/session/Membership';
 import {periodOf, type DateRange} from '@domain/time/dateRanges';
@@ -10,7 +11,9 @@ export function RecentComments({range}: {range: DateRange}) {
   const t = useReportsText();
   const common = useCommonText();
   const format = useFormat();
-  const {start, end} = periodOf(range, useMembership().workspace.timeZone);
+  const navigation = useAppNavigation();
+  const {workspace, can} = useMembership();
+  const {start, end} = periodOf(range, workspace.timeZone);
   const {rows, hasMore, loadMore} = useLiveList('csatResponses', {
     where: {hasComment: true, at: {gte: start, lt: end}},
     orderBy: '-at',
@@ -18,12 +21,17 @@ export function RecentComments({range}: {range: DateRange}) {
   });
   return (
     <Group title={t('recentComments')}>
-      {rows.map(({id, comment, contactName, score, at}) => (
+      {rows.map(({id, conversationId, comment, contactName, score, at}) => (
         <GroupRow
           key={id}
           label={comment ?? ''}
           hint={`${contactName || common('unnamedCustomer')} · ${format.day(at)}`}
           value={`${score} ★`}
+          onPress={
+            can('inbox.view')
+              ? () => navigation.navigate('Conversation', {conversationId})
+              : undefined
+          }
         />
       ))}
       {hasMore && <ShowMoreButton onPress={loadMore} />}

@@ -19,6 +19,12 @@ const dateLabelWidth = 72;
 /** What one on the axis is, in each unit's stored form. */
 const axisUnits = {count: 1, rating: 1, share: 0.01, money: 100, duration: minutes(1)};
 
+/** Largest first. All ticks of an axis share one scale. */
+const tickScales = [
+  {threshold: 1_000_000, divisor: 1_000_000, suffix: 'M'},
+  {threshold: 10_000, divisor: 1000, suffix: 'k'},
+];
+
 /** Bars for what adds up, and a line for averages. Touching it shows the value of that step. */
 export function TrendChart({figure: {metric, parts}}: {figure: Figure}) {
   const t = useReportsText();
@@ -40,17 +46,25 @@ export function TrendChart({figure: {metric, parts}}: {figure: Figure}) {
     [0, Math.max(1, ...points.map(({amount}) => amount))],
     [height - margin.bottom, margin.top],
   ).nice(4);
-  const middleOf = ({key}: {key: string}) => (x(key) ?? 0) + x.bandwidth() / 2;
+  const getCenterX = ({key}: {key: string}) => (x(key) ?? 0) + x.bandwidth() / 2;
   const labelEvery = Math.ceil(dateLabelWidth / x.step());
   const label = {fill: palette.secondary, fontFamily: fonts.regular, fontSize: 11};
   const touched = parts.find(({key}) => key === touchedKey);
-  const touch = ({nativeEvent}: GestureResponderEvent) =>
+  const selectStep = ({nativeEvent}: GestureResponderEvent) =>
     setTouchedKey(parts[Math.floor((nativeEvent.locationX - margin.left) / x.step())]?.key);
 
-  function mark({key, amount}: (typeof points)[number]) {
+  function formatTick(tick: number) {
+    const [, maxTick = 0] = y.domain();
+    const scale = tickScales.find(({threshold}) => maxTick >= threshold);
+    return scale && tick > 0
+      ? format.number(tick / scale.divisor) + scale.suffix
+      : format.number(tick);
+  }
+
+  function renderMark({key, amount}: (typeof points)[number]) {
     const fill = key === touchedKey ? palette.text : palette.primary;
     return isAverage ? (
-      <Circle key={key} cx={middleOf({key})} cy={y(amount)} r={3.5} fill={fill} />
+      <Circle key={key} cx={getCenterX({key})} cy={y(amount)} r={3.5} fill={fill} />
     ) : (
       <Rect
         key={key}
@@ -81,8 +95,8 @@ export function TrendChart({figure: {metric, parts}}: {figure: Figure}) {
         style={styles.plot}
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
-        onResponderGrant={touch}
-        onResponderMove={touch}>
+        onResponderGrant={selectStep}
+        onResponderMove={selectStep}>
         {width > margin.left && (
           <Svg width={width} height={height}>
             {y
@@ -98,17 +112,17 @@ export function TrendChart({figure: {metric, parts}}: {figure: Figure}) {
                     stroke={palette.divider}
                   />
                   <SvgText {...label} x={margin.left - 6} y={y(tick) + 4} textAnchor="end">
-                    {tick >= 10_000 ? `${format.number(tick / 1000)}k` : format.number(tick)}
+                    {formatTick(tick)}
                   </SvgText>
                 </G>
               ))}
             {parts
-              .filter((part, index) => index % labelEvery === 0 && middleOf(part) < width - 20)
+              .filter((part, index) => index % labelEvery === 0 && getCenterX(part) < width - 20)
               .map(part => (
                 <SvgText
                   key={part.key}
                   {...label}
-                  x={middleOf(part)}
+                  x={getCenterX(part)}
                   y={height - 6}
                   textAnchor="middle">
                   {format.pattern(part.key, 'D MMM')}
@@ -117,7 +131,7 @@ export function TrendChart({figure: {metric, parts}}: {figure: Figure}) {
             {isAverage && (
               <Path
                 d={
-                  line<(typeof points)[number]>(middleOf, ({amount}) => y(amount)).curve(
+                  line<(typeof points)[number]>(getCenterX, ({amount}) => y(amount)).curve(
                     curveMonotoneX,
                   )(points) ?? ''
                 }
@@ -126,7 +140,7 @@ export function TrendChart({figure: {metric, parts}}: {figure: Figure}) {
                 strokeWidth={2}
               />
             )}
-            {points.map(mark)}
+            {points.map(renderMark)}
           </Svg>
         )}
       </View>

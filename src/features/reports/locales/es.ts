@@ -4,6 +4,7 @@ export const es: typeof en = {
   title: 'Informes',
   noData: 'Sin datos',
   noDataInPeriod: 'No hay datos en este periodo.',
+  noDataHint: 'Este informe no tiene actividad en estas fechas. Prueba con un periodo más largo.',
   comparedWith: 'Frente a {{range}}',
   export: 'Exportar como CSV',
   recount: 'Recontar desde los registros',

@@ -1,23 +1,14 @@
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {useLanguage} from '@core/i18n/defineTexts';
 import {useLiveList} from '@core/live/useLiveList';
 import {useMembership} from '@core/session/Membership';
 import {askQuestion} from '@domain/reports/commands';
 import {suggestionNames, type ReportQuestion} from '@domain/reports/questions';
-import {
-  Card,
-  Chip,
-  ChipBar,
-  PagedList,
-  Screen,
-  Stack,
-  Submit,
-  Text,
-  TextField,
-} from '@shared/components';
-import {radius, space} from '@shared/constants';
+import {Chip, ChipBar, PagedList, Screen, Stack, Text} from '@shared/components';
+import {space} from '@shared/constants';
 import {useCommandAction, useCommandForm} from '@shared/hooks';
 import {Exchange} from '../components/Exchange';
+import {QuestionCard} from '../components/QuestionCard';
 import {useReportsText} from '../locales';
 
 const renderRow = (question: ReportQuestion) => <Exchange question={question} />;
@@ -31,7 +22,10 @@ export function AskScreen() {
   const suggested = useCommandAction(askQuestion);
   const form = useCommandForm(askQuestion, {
     defaults: {text: '', language},
-    onDone: (): void => form.reset({text: '', language}),
+    onDone() {
+      Keyboard.dismiss();
+      form.reset({text: '', language});
+    },
   });
 
   return (
@@ -42,19 +36,7 @@ export function AskScreen() {
             {t('ask.greeting', {name: displayName.split(' ')[0] ?? ''})}
           </Text>
         )}
-        <Card style={styles.box}>
-          <TextField
-            form={form}
-            name="text"
-            label={t('ask.label')}
-            placeholder={t('ask.example')}
-            isLast
-          />
-          <Submit
-            form={{...form, isBusy: form.isBusy || suggested.isBusy}}
-            submitLabel={t('ask.submit')}
-          />
-        </Card>
+        <QuestionCard form={form} isBusy={form.isBusy || suggested.isBusy} />
       </Stack>
       <ChipBar>
         {suggestionNames.map(suggestion => {
@@ -81,5 +63,4 @@ export function AskScreen() {
 
 const styles = StyleSheet.create({
   top: {paddingHorizontal: space.lg, paddingTop: space.lg},
-  box: {borderRadius: radius.sheet},
 });

@@ -1,11 +1,10 @@
-import {useState} from 'react';
 import {useCommand} from '@core/commands/useCommand';
 import type {ScreenProps} from '@core/features/screens';
 import {useLanguage} from '@core/i18n/defineTexts';
 import {refusalText} from '@core/i18n/pooledText';
 import {useDevice} from '@core/runtime/Runtime';
 import {useMembership} from '@core/session/Membership';
-import {exportReport, readReport, rebuildTotals, reportRange} from '@domain/reports/commands';
+import {dateRange, exportReport, readReport, rebuildTotals} from '@domain/reports/commands';
 import {dashboardNames} from '@domain/reports/dashboards';
 import {rangeBefore} from '@domain/reports/figures';
 import {namedRanges} from '@domain/time/dateRanges';
@@ -26,21 +25,19 @@ import {Dashboard} from '../components/Dashboard';
 import {RecentComments} from '../components/RecentComments';
 import {useReportsText} from '../locales';
 
-export function ReportsScreen({route: {params}}: ScreenProps<'Reports'>) {
+export function ReportsScreen({route: {params}, navigation}: ScreenProps<'Reports'>) {
   const t = useReportsText();
   const format = useFormat();
   const {can} = useMembership();
   const {shareFile} = useDevice();
-  const [dashboard, setDashboard] = useState(
-    dashboardNames.find(name => name === params?.dashboard) ?? 'productivity',
-  );
-  const [range, setRange] = useState(
-    () => reportRange.safeParse(params).data ?? namedRanges.last30Days(format.dayOf(Date.now())),
-  );
+  // The route holds the selection, so that the portal's address reopens the same report.
+  const dashboard = dashboardNames.find(name => name === params?.dashboard) ?? 'productivity';
+  const range =
+    dateRange.safeParse(params).data ?? namedRanges.last30Days(format.dayOf(Date.now()));
   const request = {dashboard, range, language: useLanguage()};
-  const report = useCommandResult(readReport, request);
-  const makeExport = useCommand(exportReport);
-  const download = useAction(async () => shareFile(await makeExport(request)));
+  const report = useCommandResult(readReport, request, {refetchOnFocus: true});
+  const createExport = useCommand(exportReport);
+  const download = useAction(async () => shareFile(await createExport(request)));
   const rebuild = useCommandAction(rebuildTotals, {toast: t('recounting')});
 
   const menu = (
@@ -64,13 +61,13 @@ export function ReportsScreen({route: {params}}: ScreenProps<'Reports'>) {
             key={name}
             label={t(`dashboards.${name}`)}
             isSelected={name === dashboard}
-            onPress={() => setDashboard(name)}
+            onPress={() => navigation.setParams({dashboard: name})}
           />
         ))}
       </ChipBar>
-      <ScrollBody>
+      <ScrollBody key={dashboard}>
         <Inline>
-          <DateRangeChip value={range} onChange={setRange} />
+          <DateRangeChip value={range} onChange={navigation.setParams} />
           <Text variant="meta" color="secondary" grow>
             {t('comparedWith', {range: format.range(rangeBefore(range))})}
           </Text>

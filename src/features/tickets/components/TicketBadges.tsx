@@ -5,11 +5,12 @@ import {useTicketsText} from '../locales';
 
 export function TicketBadges({ticket}: {ticket: Ticket}) {
   const t = useTicketsText();
-  const {tone, wasLate, countdown} = useSla(ticket);
+  const {state, tone, wasLate, countdown} = useSla(ticket);
+  const showsPriority = state !== 'done' && ticket.priority !== 'normal';
   return (
     <>
       <Badge icon="clock" tone={wasLate ? 'error' : tone} label={countdown} />
-      <Badge icon="flag" label={t(`values.tickets.${ticket.priority}`)} />
+      {showsPriority && <Badge icon="flag" label={t(`values.tickets.${ticket.priority}`)} />}
       <Badge label={t(`values.tickets.${ticket.status}`)} />
       {ticket.missedUpdate && (
         <Badge icon="slash" tone="warning" label={t('incidents.notReached')} />

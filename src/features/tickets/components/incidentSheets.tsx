@@ -12,9 +12,10 @@ interface Props {
 
 function AddTicketSheet({incident, onClose}: Props) {
   const t = useTicketsText();
-  const change = useCommandAction(changeTicket);
+  const change = useCommandAction(changeTicket, {toast: t('incidents.ticketAdded')});
   return (
     <SearchSheet
+      staysOpen
       title={t('incidents.addTicket')}
       collection="tickets"
       query={{where: {incidentId: null}, orderBy: 'slaOrder'}}
@@ -24,7 +25,11 @@ function AddTicketSheet({incident, onClose}: Props) {
           .filter(Boolean)
           .join(' · '),
       })}
-      empty={{icon: 'life-buoy', title: t('empty.title'), hint: t('empty.hint')}}
+      empty={{
+        icon: 'life-buoy',
+        title: t('incidents.noneToAdd'),
+        hint: t('incidents.noneToAddHint'),
+      }}
       onPick={({id}) => change.run({ticketId: id, incidentId: incident.id})}
       onClose={onClose}
     />

@@ -14,7 +14,6 @@ export const en = {
   resolve: 'Resolve',
   reopen: 'Reopen',
   history: 'History',
-  openConversation: 'Open the conversation',
   empty: {
     title: 'No tickets here',
     hint: 'Make one from a conversation or a contact to follow a problem to its end.',
@@ -63,6 +62,9 @@ export const en = {
     tickets_one: '{{count}} ticket',
     tickets_other: '{{count}} tickets',
     addTicket: 'Add a ticket',
+    ticketAdded: 'Added to the incident',
+    noneToAdd: 'No tickets left to add',
+    noneToAddHint: 'Only tickets that are not in an incident are listed here.',
     noTicketsHint: 'Add the tickets that have this cause.',
     sendUpdate: 'Send an update',
     sendToAll: 'Send to all customers',

@@ -16,7 +16,6 @@ export const es: typeof en = {
   resolve: 'Resolver',
   reopen: 'Reabrir',
   history: 'Historial',
-  openConversation: 'Abrir la conversación',
   empty: {
     title: 'No hay tickets aquí',
     hint: 'Crea uno desde una conversación o un contacto para seguir un problema hasta el final.',
@@ -66,6 +65,9 @@ export const es: typeof en = {
     tickets_one: '{{count}} ticket',
     tickets_other: '{{count}} tickets',
     addTicket: 'Agregar un ticket',
+    ticketAdded: 'Agregado al incidente',
+    noneToAdd: 'No quedan tickets por agregar',
+    noneToAddHint: 'Aquí solo aparecen los tickets que no están en un incidente.',
     noTicketsHint: 'Agrega los tickets que tienen esta causa.',
     sendUpdate: 'Enviar aviso',
     sendToAll: 'Enviar a todos los clientes',

@@ -6,6 +6,7 @@ import {useMembership} from '@core/session/Membership';
 import {resolveIncident} from '@domain/tickets/commands';
 import type {Incident, Ticket} from '@domain/tickets/records';
 import {
+  Badge,
   Button,
   Card,
   IconButton,
@@ -80,16 +81,29 @@ function IncidentView({incident}: {incident: Incident}) {
       )}
     </Inline>
   );
+  const header = (
+    <>
+      <Card>
+        <Text variant="header" selectable>
+          {name}
+        </Text>
+        <Inline>
+          <Badge
+            tone={status === 'open' ? 'warning' : 'success'}
+            label={t(`values.incidents.${status}`)}
+          />
+          <Text color="secondary">{t('incidents.tickets', {count})}</Text>
+        </Inline>
+      </Card>
+      {count > 0 && <LatestUpdate incident={incident} />}
+    </>
+  );
   return (
-    <Screen
-      title={name}
-      subtitle={`${t(`values.incidents.${status}`)} · ${t('incidents.tickets', {count})}`}
-      actions={actions}
-      footer={footer}>
+    <Screen title={t('records.incidents')} actions={actions} footer={footer}>
       <PagedList
         list={tickets}
         renderRow={renderRow}
-        header={count > 0 && <LatestUpdate incident={incident} />}
+        header={header}
         empty={{
           icon: 'life-buoy',
           title: t('empty.title'),

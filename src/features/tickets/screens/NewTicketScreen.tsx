@@ -1,4 +1,5 @@
 import type {ScreenProps} from '@core/features/screens';
+import {useLiveRecord} from '@core/live/useLiveRecord';
 import {useMembership} from '@core/session/Membership';
 import {createTicket} from '@domain/tickets/commands';
 import {ContactField} from '@features/contacts/components/ContactField';
@@ -14,6 +15,7 @@ export function NewTicketScreen({route, navigation}: ScreenProps<'NewTicket'>) {
   const {member, can} = useMembership();
   const {priorities, assignees} = useTicketOptions();
   const {contactId = '', conversationId = null} = route.params ?? {};
+  const conversation = useLiveRecord('conversations', conversationId).record;
   const form = useCommandForm(createTicket, {
     defaults: {
       contactId,
@@ -28,7 +30,11 @@ export function NewTicketScreen({route, navigation}: ScreenProps<'NewTicket'>) {
   });
   const priority = form.watch('priority');
   return (
-    <FormScreen title={t('new')} form={form} submitLabel={t('create')}>
+    <FormScreen
+      title={t('new')}
+      subtitle={conversation?.contactName}
+      form={form}
+      submitLabel={t('create')}>
       <Card>
         {!conversationId && (
           <ContactField form={form} name="contactId" label={common('fields.contactId')} />

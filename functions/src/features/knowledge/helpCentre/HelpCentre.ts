@@ -4,7 +4,7 @@ import type {Channel} from '@domain/channels/records';
 import {chatPageUrl, widgetUrl} from '@domain/channels/webchat';
 import {groupBy} from '@domain/kernel/lists';
 import {articleUrl} from '@domain/knowledge/knowledgeBase';
-import {markdown, summaryOf} from '@domain/knowledge/markdown';
+import {markdown, summariseArticle} from '@domain/knowledge/markdown';
 import {knowledgeLimits, type Article} from '@domain/knowledge/records';
 import {formatsOf} from '@domain/workspace/formats';
 import {sendNotFound, sendPage, type Markup} from '@server/core/http/publicPage';
@@ -91,7 +91,7 @@ export class HelpCentre {
         <p class="quiet">
           ${this.words.updated} ${formatsOf(this.scope.workspace).date(updatedAt)}
         </p>`,
-      html`<meta name="description" content="${summaryOf(article).excerpt}" /><link
+      html`<meta name="description" content="${summariseArticle(article).excerpt}" /><link
           rel="canonical"
           href="${articleUrl(this.url, article)}" />`,
     );
@@ -141,7 +141,7 @@ export class HelpCentre {
         article =>
           html`<li>
             <a href="${articleUrl(this.url, article)}"
-              >${article.title} <span class="quiet">${summaryOf(article).excerpt}</span></a
+              >${article.title} <span class="quiet">${summariseArticle(article).excerpt}</span></a
             >
           </li>`,
       )}
