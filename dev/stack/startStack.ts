@@ -1,8 +1,6 @@
 import {rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {context} from 'esbuild';
 import {readSettings} from '@server/settings';
-import {prepareFunctions} from '../../scripts/functionsBuild';
 import {functionUrl, hostsOf, projectId, usualPorts, type Addresses} from '../addresses';
 import {Backend} from '../backend/Backend';
 import {endpointOf} from '../backend/endpointOf';
@@ -10,6 +8,7 @@ import {customerPage} from '../customers/customerPage';
 import {providerPage} from '../providers/providerPage';
 import {devSettings} from '../server/devDependencies';
 import {startStandIns} from '../standIns';
+import {createFunctionsBundler} from './createFunctionsBundler';
 import {aimAdminSdkAt, chooseEmulatorPorts, startEmulators} from './emulators';
 import {freePort, listen, loopback} from './listen';
 import {startPortal} from './portal';
@@ -60,7 +59,7 @@ export async function startStack({
     smtpPort: standIns.smtpPort,
   };
 
-  const bundler = await context(prepareFunctions(functionsEntry, join(folder, 'functions')));
+  const bundler = await createFunctionsBundler(functionsEntry, join(folder, 'functions'));
   writeFileSync(join(folder, 'functions/local.json'), JSON.stringify({addresses, ownSettings}));
   await bundler.rebuild();
   const [emulators, portal] = await Promise.all([
