@@ -1,12 +1,12 @@
 import {CommonActions, StackActions, type NavigationContainerRef} from '@react-navigation/native';
 import {ScrollView, View} from 'react-native';
-import type {Labelled} from '@core/features/AppFeature';
+import {useFeatures, type Labelled} from '@core/features/AppFeature';
 import {useMembership} from '@core/session/Membership';
 import {useMenu} from '@features/more/hooks/useMenu';
 import {Icon, Logo, Stack, Text, Touchable} from '@shared/components';
 import {radius, space} from '@shared/constants';
 import {themedStyles} from '@shared/theme/theme';
-import type {RootRoutes} from './routes';
+import {findParentRouteName, type RootRoutes} from './routes';
 import {useTabs} from './useTabs';
 
 interface Props {
@@ -18,6 +18,7 @@ interface Props {
 /** In a wide window, the tabs and the menu stand beside the screen. */
 export function Sidebar({container, openRoutes}: Props) {
   const styles = useStyles();
+  const features = useFeatures();
   const {workspace, member} = useMembership();
   // The sidebar lists the More tab's entries itself.
   const tabs = useTabs().filter(tab => tab.name !== 'More');
@@ -26,7 +27,9 @@ export function Sidebar({container, openRoutes}: Props) {
     ...tabs.map(tab => tab.name),
     ...sections.flatMap(({entries}) => entries.map(entry => entry.screen)),
   ];
-  const activeRouteName = openRoutes.filter(name => routeNames.includes(name)).at(-1);
+  const activeRouteName = openRoutes
+    .flatMap(name => findParentRouteName(features, name, routeNames) ?? [])
+    .at(-1);
 
   const openTab = (screen: string) => container.dispatch(StackActions.popTo('Tabs', {screen}));
 

@@ -27,6 +27,19 @@ export type Tab = ReturnType<typeof tabsOf>[number];
 const pathsOf = (routes: {name: string; path: string}[]) =>
   Object.fromEntries(routes.map(({name, path}) => [name, path]));
 
+/** The one of `candidateNames` whose path is the longest prefix of `routeName`'s path, if any. */
+export function findParentRouteName(
+  features: readonly AppFeature[],
+  routeName: string,
+  candidateNames: readonly string[],
+): string | undefined {
+  const paths = pathsOf([...tabsOf(features), ...screensOf(features)]);
+  const getPath = (name: string) => `${paths[name]}/`;
+  return candidateNames
+    .filter(name => getPath(routeName).startsWith(getPath(name)))
+    .sort((a, b) => getPath(b).length - getPath(a).length)[0];
+}
+
 /** Gives every screen an address, in the portal and in phone links. Back leads to `firstScreen`. */
 export const linkingOf = (
   features: readonly AppFeature[],

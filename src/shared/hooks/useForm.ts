@@ -22,6 +22,7 @@ export interface FormStatus {
   submit(): Promise<void>;
   isBusy: boolean;
   isDirty: boolean;
+  hasFieldErrors: boolean;
   /** True from the moment that a submission succeeds, before React has rendered that. */
   isLeavingAfterSave(): boolean;
   /** A refusal that belongs beside none of the fields on screen. */
@@ -99,13 +100,14 @@ export function useForm<Values extends FieldValues, Result>(
     }
   }
 
-  const {isSubmitting, isDirty} = form.formState;
+  const {isSubmitting, isDirty, errors} = form.formState;
   return {
     ...form,
     shownFields,
     submit,
     refusal,
     isDirty,
+    hasFieldErrors: Object.keys(errors).length > 0,
     isBusy: isSubmitting,
     isLeavingAfterSave: () => isSaved.current,
   };

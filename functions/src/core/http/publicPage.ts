@@ -22,7 +22,7 @@ header>*,main{max-width:720px;margin:auto;padding:16px}
 header>*{display:flex;align-items:center;gap:12px;font-size:18px;font-weight:700;color:inherit;text-decoration:none}
 header img{height:36px;max-width:120px;object-fit:contain;border-radius:8px}
 h1{font-size:26px;line-height:1.25;margin:8px 0 12px}h2{font-size:18px}
-a{color:var(--primary)}
+:where(main) a{color:var(--primary)}
 .card{background:var(--card);border-radius:16px;padding:20px;margin:12px 0;box-shadow:0 1px 3px #00000014}
 .card>:first-child{margin-top:0}.card>:last-child{margin-bottom:0}
 .quiet{color:var(--secondary)}

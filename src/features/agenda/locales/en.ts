@@ -133,7 +133,6 @@ export const en = {
       'This overlaps the appointment with {{name}}, {{from}} – {{to}}. The next free time is {{next}}.',
     'appointment-overlap-none-free':
       'This overlaps the appointment with {{name}}, {{from}} – {{to}}. Nothing is free in the next 60 days.',
-    'time-required': 'Choose a time.',
     'start-in-past': 'That time has already passed.',
     'outside-hours': "This is outside the agent's working hours.",
     'agent-away': 'The agent has time off then, or is busy in their own calendar.',

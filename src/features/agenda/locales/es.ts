@@ -135,7 +135,6 @@ export const es: typeof en = {
       'Se cruza con la cita de {{name}}, {{from}} – {{to}}. El próximo horario libre es {{next}}.',
     'appointment-overlap-none-free':
       'Se cruza con la cita de {{name}}, {{from}} – {{to}}. No hay nada libre en los próximos 60 días.',
-    'time-required': 'Elige una hora.',
     'start-in-past': 'Esa hora ya pasó.',
     'outside-hours': 'Está fuera del horario de trabajo del agente.',
     'agent-away': 'A esa hora el agente está ausente u ocupado en su propio calendario.',

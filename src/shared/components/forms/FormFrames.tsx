@@ -5,6 +5,7 @@ import {refusalText} from '@core/i18n/pooledText';
 import type {FormStatus} from '../../hooks/useForm';
 import {useCommonText} from '../../locales';
 import {Button} from '../basics/Button';
+import {Text} from '../basics/Text';
 import {Notice} from '../feedback/Notice';
 import {Screen, ScrollBody, type FrameProps} from '../frame/Screen';
 import {discardQuestion, useConfirm} from '../overlays/Confirmations';
@@ -42,6 +43,7 @@ export function FormScreen({
   children,
   ...frame
 }: SubmitProps & FrameProps) {
+  const t = useCommonText();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   usePreventRemove(form.isDirty, async ({data}) => {
@@ -55,6 +57,12 @@ export function FormScreen({
       footer={
         <>
           {footer}
+          {/* The invalid field may be scrolled out of view. */}
+          {form.hasFieldErrors && !form.refusal && (
+            <Text variant="meta" color="error" align="center">
+              {t('checkFields')}
+            </Text>
+          )}
           <Submit form={form} submitLabel={submitLabel} isDestructive={isDestructive} />
         </>
       }>
