@@ -66,6 +66,13 @@ test('an ambiguous date is reported for a field that the import will create', ()
   expect(problems).toMatchObject([{row: 2, reason: {asks: 'dateOrder'}}]);
 });
 
+test('a code that the spreadsheet turned into scientific notation is reported', () => {
+  const {problems} = readItems(Buffer.from('Name;Tax id\nAna;2,05E+13'), format, {
+    mapping: ['names', 'newField'],
+  });
+  expect(problems).toMatchObject([{row: 2, reason: {en: expect.stringContaining('scientific')}}]);
+});
+
 test('the headers of a business customer list are recognised', () => {
   expect(read('Persona de contacto;Dirección fiscal\nAna Ruiz;Av. Iquitos 100').rows).toMatchObject(
     [{names: 'Ana Ruiz', address: 'Av. Iquitos 100'}],

@@ -46,7 +46,7 @@ function readNames(row: MappedRow) {
 function readPhones(row: MappedRow, country: string) {
   return filled(row, 'phones').flatMap(cell => {
     if (scientificNotation.test(cell)) {
-      row.report(contactReasons.roundedPhone(cell));
+      row.report(contactReasons.scientificNotation(cell));
       return [];
     }
     // A spreadsheet may have grouped its digits in thousands.
@@ -122,6 +122,11 @@ function readCustomValue(
   const text = row.text(key);
   switch (field.type) {
     case 'text':
+      // Without the plus sign it may be a real code, such as the part number `1E5`.
+      if (scientificNotation.test(text) && text.includes('+')) {
+        row.report(contactReasons.scientificNotation(text));
+        return null;
+      }
       return row.within(text, limits.longestFieldValue) || null;
     case 'number': {
       const decimal = row.decimal(key);

@@ -5,9 +5,9 @@ export const contactReasons = {
     en: 'This row has no name, phone or email.',
     es: 'Esta fila no tiene nombre, teléfono ni correo.',
   }),
-  roundedPhone: (text: string): Reason => ({
-    en: `The spreadsheet turned this phone into scientific notation (${quoted(text)}) and lost digits. Format the column as text, enter the number again and save.`,
-    es: `La hoja de cálculo convirtió este teléfono a notación científica (${quoted(text)}) y perdió dígitos. Da formato de texto a la columna, escribe el número de nuevo y guarda.`,
+  scientificNotation: (text: string): Reason => ({
+    en: `The spreadsheet turned this number into scientific notation (${quoted(text)}) and lost digits. Format the column as text, enter it again and save.`,
+    es: `La hoja de cálculo convirtió este número a notación científica (${quoted(text)}) y perdió dígitos. Da formato de texto a la columna, escríbelo de nuevo y guarda.`,
   }),
   notAPhone: (text: string): Reason => ({
     en: `${quoted(text)} is not a valid phone. One from another country needs its + and country code.`,
@@ -32,6 +32,10 @@ export const contactReasons = {
   tooMany: (limit: number): Reason => ({
     en: `Only the first ${limit} values of a list were taken.`,
     es: `Solo se tomaron los primeros ${limit} valores de una lista.`,
+  }),
+  multipleMatches: (): Reason => ({
+    en: 'This row matches more than one contact and filled in only one. Merge them with Find duplicates.',
+    es: 'Esta fila coincide con más de un contacto y solo completó uno. Únelos con Buscar duplicados.',
   }),
   shares: (identifier: string, row: number): Reason => ({
     en: `This row shares ${identifier} with row ${row}, so it only filled in what that contact lacked.`,

@@ -76,6 +76,17 @@ test('a mobile number is stored before a landline, because WhatsApp uses the fir
   expect(phones).toEqual(['+51987000201', '+5113240000']);
 });
 
+test('a row that matches two contacts is reported', async () => {
+  const shop = await testShop();
+  await addContact(shop.business, {phones: ['+51987000201']});
+  await addContact(shop.business, {emails: ['ana@example.com']});
+  const {id: importId} = await imported(shop, 'Phone,Email\n987000201,ana@example.com');
+  const {first} = await shop.business.run(contactImport.readProblems, {importId});
+  expect(first).toMatchObject([
+    {row: 2, reasons: [{en: expect.stringContaining('more than one')}]},
+  ]);
+});
+
 test('an interrupted import goes on where it stopped', async () => {
   const shop = await testShop();
   const rows = Array.from({length: 300}, (_, index) => `Person ${index},${987000000 + index}`);

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import {contactImport} from '@domain/contacts/commands';
 import {contactFormat, type ContactItem} from '@domain/contacts/csv/contactFormat';
+import {contactReasons} from '@domain/contacts/csv/reasons';
 import {filledIn} from '@domain/contacts/details';
 import {matchKeysOf} from '@domain/contacts/matching';
 import {blankContact, type Contact} from '@domain/contacts/records';
@@ -81,7 +82,7 @@ export const importContacts = importFlow<ContactItem>({
     const holders = await findHolders(scope, allItems.flatMap(matchKeysOf));
     const nameOnlyIds = idsOfNameOnly(allItems.filter(item => matchKeysOf(item).length === 0));
 
-    async function place(unit: Unit, item: ContactItem) {
+    async function resolveContactId(unit: Unit, item: ContactItem) {
       const id = nameOnlyIds.get(item);
       return {
         item,
@@ -91,11 +92,18 @@ export const importContacts = importFlow<ContactItem>({
       };
     }
 
+    const countMatches = (item: ContactItem) =>
+      new Set(matchKeysOf(item).flatMap(key => holders.get(key) ?? [])).size;
+
     return async (unit, items) => {
       const stored: Stored[] = [];
-      // Read together, but written in turn: two rows may fill in one contact.
-      for (const {id, item} of await Promise.all(items.map(each => place(unit, each)))) {
-        stored.push(await storeContact(unit, id, item));
+      // Reads run in parallel and writes sequentially, because two rows may match one contact.
+      for (const {id, item} of await Promise.all(items.map(each => resolveContactId(unit, each)))) {
+        const {outcome} = await storeContact(unit, id, item);
+        stored.push({
+          outcome,
+          reason: countMatches(item) > 1 ? contactReasons.multipleMatches() : undefined,
+        });
       }
       return stored;
     };
