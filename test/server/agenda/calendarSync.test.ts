@@ -10,15 +10,19 @@ const meeting = (id, hour, more = {}) => ({
   ...more,
 });
 
-async function linkedClinic() {
-  const shop = await clinic();
-  const {backend, business} = shop;
+async function linkCalendar({backend, business}) {
   const {searchParams} = new URL((await business.run(startCalendarLink, {})).url);
   await fetch(
     `${searchParams.get('redirect_uri')}?code=dentist&state=${searchParams.get('state')}`,
     {method: 'POST'},
   );
   await backend.settle();
+}
+
+async function linkedClinic() {
+  const shop = await clinic();
+  const {backend, business} = shop;
+  await linkCalendar(shop);
   const google = (method, path, body) =>
     backend.standIns.call(method, `/google/accounts/dentist${path}`, body);
   async function busyStartsAfterSync() {
@@ -109,4 +113,16 @@ test('the sync continues after a pull fails before it reaches Google', async () 
   });
   expect(await busyStartsAfterSync()).toEqual([]);
   expect(await busyStartsAfterSync()).toEqual(['03-02T15:00']);
+});
+
+test('relinking deletes the event of an appointment cancelled while unlinked', async () => {
+  const {backend, business, book, google} = await linkedClinic();
+  const appointmentId = await book('2027-03-02T10:00');
+  await backend.settle();
+  await business.run(unlinkCalendar, {});
+  await business.run(setAppointmentStatus, {appointmentId, status: 'cancelled'});
+  await backend.settle();
+  expect(await google('GET', '/events')).toHaveLength(1);
+  await linkCalendar({backend, business});
+  expect(await google('GET', '/events')).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import {saveService} from '@domain/agenda/commands';
 import {rehearse, suggestReply, switchAssistant} from '@domain/assistant/commands';
 import {assignConversation} from '@domain/inbox/commands';
 import {rosa} from '@test/support/customers';
@@ -135,4 +136,20 @@ test('search_articles returns a working URL without the title slug', async () =>
   const [{sourceId, url}] = JSON.parse(toolTurn.content).results;
   expect(url).toMatch(new RegExp(`/articles/${sourceId}$`));
   expect((await fetch(url)).status).toBe(200);
+});
+
+test('book_appointment books the agent named in agentName', async () => {
+  const {ask, backend, business, script, serviceId} = await assistedShop();
+  const dentist = await business.addMember(
+    await backend.createPerson({name: 'Tomás Paz'}),
+    'agent',
+  );
+  const service = await business.get('services', serviceId);
+  await business.run(saveService, {...service, serviceId, agentUids: [business.uid, dentist.uid]});
+  await script(
+    calls('book_appointment', {serviceId, start: '2027-03-02T15:00', agentName: 'Tomas Paz'}),
+    says('You are booked at 15:00.'),
+  );
+  await ask('Tomorrow at 3 pm with Tomás, please');
+  expect(await business.list('appointments')).toMatchObject([{agentUid: dentist.uid}]);
 });

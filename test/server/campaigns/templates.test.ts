@@ -8,7 +8,7 @@ import {
   submitTemplate,
 } from '@domain/templates/commands';
 import {hours, minutes} from '@domain/time/durations';
-import {approve, offer} from '@test/support/campaigns';
+import {approve, offer, readyTemplate} from '@test/support/campaigns';
 import {rosa} from '@test/support/customers';
 import {refusalOf, testShop} from '@test/support/testBackend';
 
@@ -119,4 +119,13 @@ test('with the window shut, the survey goes as its approved template and can be 
   expect(text).toMatch(/^Template satisfaction_survey/);
   await shop.whatsapp.write(rosa, choices[3]);
   expect(await shop.business.list('csatResponses')).toMatchObject([{score: 4}]);
+});
+
+test('sendTemplate refuses a marketing template for a contact who opted out', async () => {
+  const shop = await testShop();
+  const templateId = await readyTemplate(shop, 'whatsapp');
+  await shop.whatsapp.write(rosa, 'STOP');
+  const conversationId = await shutConversation(shop);
+  const refusal = await refusalOf(shop.business.run(sendTemplate, {templateId, conversationId}));
+  expect(refusal.code).toBe('opted-out');
 });

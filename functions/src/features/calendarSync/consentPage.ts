@@ -41,10 +41,14 @@ const wording = {
   },
 };
 
-async function link(scope: Scope, {uid: agentUid, displayName}: Member, refreshToken: string) {
+async function linkCalendar(
+  scope: Scope,
+  {uid: agentUid, displayName}: Member,
+  refreshToken: string,
+) {
   await scope.transact(async unit => {
     const {calendarLinks} = unit.store;
-    const fresh = {
+    const initialState = {
       agentName: displayName,
       status: 'connected',
       isFailing: false,
@@ -54,17 +58,18 @@ async function link(scope: Scope, {uid: agentUid, displayName}: Member, refreshT
       calendarLinks.get(agentUid),
       setInUse(unit, 'calendar', true),
     ]);
-    calendarLinks.put(existing, {...fresh, id: agentUid});
+    calendarLinks.put(existing, {...initialState, id: agentUid});
     writeSecret(unit, tokenId(agentUid), refreshToken);
     startListing(unit, agentUid);
   });
-  for await (const coming of pagesOf(scope, 'appointments', {
+  for await (const appointments of pagesOf(scope, 'appointments', {
     where: {agentUid, start: {gt: scope.services.clock()}},
     orderBy: 'start',
   })) {
+    // An appointment cancelled while the calendar was unlinked still has an event to delete.
     await scope.batch(unit =>
-      coming
-        .filter(isPlanned)
+      appointments
+        .filter(appointment => isPlanned(appointment) || appointment.externalCalendarId)
         .forEach(({id}) => enqueue(unit, pushJob, {appointmentId: id, agentUid})),
     );
   }
@@ -96,7 +101,7 @@ export function consentRoutes(router: Router, database: Database, calendar: Outs
     const refreshToken =
       code && (await calendar.redeem(`${scope.services.publicUrl}${consentPath}`, code));
     if (refreshToken) {
-      await link(scope, member, refreshToken);
+      await linkCalendar(scope, member, refreshToken);
     }
     return show(refreshToken ? words.linked : words.refused);
   });

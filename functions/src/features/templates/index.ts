@@ -16,7 +16,7 @@ import {createReviewPollJob, syncTemplates} from './sync';
 
 const sendTemplate = handle(
   commands.sendTemplate,
-  async (unit, {templateId, conversationId, values: typed}) => {
+  async (unit, {templateId, conversationId, values: inputValues}) => {
     const {store, workspace} = unit;
     const [template, conversation] = await Promise.all([
       store.templates.require(templateId),
@@ -26,8 +26,11 @@ const sendTemplate = handle(
       throw new Refusal('template-not-approved');
     }
     const contact = await store.contacts.get(conversation.contactId);
+    if (template.category === 'marketing' && contact?.optOuts.includes('whatsapp')) {
+      throw new Refusal('opted-out');
+    }
     const values = Object.fromEntries(
-      template.variables.map(({name}, index) => [name, typed[index] ?? '']),
+      template.variables.map(({name}, index) => [name, inputValues[index] ?? '']),
     );
     await reply(unit, conversation, {
       content: whatsappContent(template, {workspace, contact, values}),

@@ -32,8 +32,8 @@ const statusIcons = {
 
 const laneStyles: Record<Lane, ViewStyle> = {
   full: {left: 0, right: 0},
-  left: {left: 0, right: '60%'},
-  right: {left: '40%', right: 0},
+  left: {left: 0, right: '70%'},
+  right: {left: '30%', right: 0},
 };
 
 export function AppointmentBlock({appointment, frame, lane, isNarrow}: Props) {
@@ -55,6 +55,17 @@ export function AppointmentBlock({appointment, frame, lane, isNarrow}: Props) {
       {`${time} ${serviceName}`}
     </Text>
   );
+  const content = (
+    <>
+      <Inline gap="none">
+        <Text variant={isNarrow ? 'tab' : 'label'} numberOfLines={1} grow>
+          {isNarrow ? name.split(' ')[0] : name}
+        </Text>
+        {!isNarrow && statusIcon}
+      </Inline>
+      {frame.height >= twoLineHeight && details}
+    </>
+  );
   return (
     <Touchable
       aria-label={[name, time, serviceName, t(`values.appointments.${status}`)]
@@ -68,13 +79,7 @@ export function AppointmentBlock({appointment, frame, lane, isNarrow}: Props) {
         frame,
         {backgroundColor: palette[`${tone}Tint`], borderColor: palette[tone]},
       ]}>
-      <Inline gap="none">
-        <Text variant={isNarrow ? 'tab' : 'label'} numberOfLines={1} grow>
-          {isNarrow ? name.split(' ')[0] : name}
-        </Text>
-        {!isNarrow && statusIcon}
-      </Inline>
-      {frame.height >= twoLineHeight && details}
+      {lane === 'left' ? statusIcon : content}
     </Touchable>
   );
 }

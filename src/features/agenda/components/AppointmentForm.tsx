@@ -4,6 +4,7 @@ import {refusalText} from '@core/i18n/pooledText';
 import {saveAppointment} from '@domain/agenda/commands';
 import type {InputOf} from '@domain/kernel/defineCommand';
 import {Refusal} from '@domain/kernel/Refusal';
+import {minutes} from '@domain/time/durations';
 import {ContactField} from '@features/contacts/components/ContactField';
 import {
   Card,
@@ -14,7 +15,7 @@ import {
   TextField,
   useConfirm,
 } from '@shared/components';
-import {useForm} from '@shared/hooks';
+import {useForm, useFormat} from '@shared/hooks';
 import {useCommonText} from '@shared/locales';
 import {useServices} from '../hooks/useAgendaRecords';
 import {useAgentOptions} from '../hooks/useAgentOptions';
@@ -29,13 +30,16 @@ const warningCodes = ['outside-hours', 'agent-away'];
 
 export function AppointmentForm({
   defaults,
+  subtitle,
   onSaved,
 }: {
   defaults: Values;
+  subtitle?: string;
   onSaved(appointmentId: string): void;
 }) {
   const t = useAgendaText();
   const common = useCommonText();
+  const format = useFormat();
   const confirm = useConfirm();
   const save = useCommand(saveAppointment);
   const services = useServices().rows;
@@ -80,10 +84,16 @@ export function AppointmentForm({
     }
   }
 
+  const serviceOptions = services.map(service => ({
+    value: service.id,
+    label: service.name,
+    hint: `${format.duration(minutes(service.durationMin))} · ${format.money(service.price)}`,
+  }));
   const isNew = !defaults.appointmentId;
   return (
     <FormScreen
       title={t(isNew ? 'form.newTitle' : 'reschedule')}
+      subtitle={subtitle}
       form={form}
       submitLabel={isNew ? t('form.book') : undefined}>
       {reminders?.includes('whatsapp') && <ReminderTemplatesNotice />}
@@ -94,10 +104,7 @@ export function AppointmentForm({
             form={form}
             name="serviceId"
             label={t('fields.serviceName')}
-            options={[
-              ...services.map(({id, name}) => ({value: id, label: name})),
-              {value: null, label: common('none')},
-            ]}
+            options={[...serviceOptions, {value: null, label: common('none')}]}
             onPicked={applyServiceDefaults}
           />
         )}

@@ -8,12 +8,13 @@ export function useAgentOptions() {
   const services = useServices().rows;
   return useMemo(() => {
     const providerUids = new Set(services.flatMap(({agentUids}) => agentUids));
-    const options = team
+    return team
       .membersWho('agenda.book')
-      .map(({uid, displayName}) => ({value: uid, label: displayName}));
-    return [
-      ...options.filter(({value}) => providerUids.has(value)),
-      ...options.filter(({value}) => !providerUids.has(value)),
-    ];
+      .map(({uid, displayName}) => ({
+        value: uid,
+        label: displayName,
+        isProvider: providerUids.has(uid),
+      }))
+      .sort((a, b) => Number(b.isProvider) - Number(a.isProvider));
   }, [team, services]);
 }

@@ -77,6 +77,9 @@ export const en = {
     disconnectMessage:
       'Its busy times stop blocking slots. Events that were already added stay in it.',
     howTitle: 'Your own calendar, both ways',
+    outbound: 'Appointments go out',
+    inbound: 'Busy time comes in',
+    privacy: 'Your events stay private',
     howOut: 'Your bookings, changes and cancellations appear in it.',
     howIn: 'Its busy times block your slots within five minutes.',
     howPrivate: 'Your team sees only that you are busy, never why.',

@@ -79,6 +79,9 @@ export const es: typeof en = {
     disconnectMessage:
       'Sus horas ocupadas dejarán de bloquear horarios. Los eventos ya agregados se quedan en él.',
     howTitle: 'Tu propio calendario, en ambos sentidos',
+    outbound: 'Envía tus citas',
+    inbound: 'Trae tus horas ocupadas',
+    privacy: 'Tus eventos son privados',
     howOut: 'Tus reservas, cambios y cancelaciones aparecen en él.',
     howIn: 'Sus horas ocupadas bloquean tus horarios en cinco minutos.',
     howPrivate: 'Tu equipo solo ve que estás ocupado, nunca el motivo.',

@@ -46,8 +46,11 @@ export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
   const [isWeek, setIsWeek] = useState(false);
   const [selectedUid, setSelectedUid] = useState<string>();
 
-  // A week has room for one agent; a day shows everyone side by side.
-  const defaultWeekUid = can('agenda.book') ? member.uid : bookableAgents[0]?.value;
+  // The week view fits one agent: by default the user, unless only colleagues provide services.
+  const providers = bookableAgents.filter(({isProvider}) => isProvider);
+  const candidateUids = (providers.length > 0 ? providers : bookableAgents).map(({value}) => value);
+  const defaultWeekUid =
+    candidateUids.find(uid => uid === member.uid) ?? candidateUids[0] ?? member.uid;
   const agentUid = selectedUid ?? (isWeek ? defaultWeekUid : undefined);
   const first = isWeek ? startOfWeek(date) : date;
   const dayCount = isWeek ? 7 : 1;
@@ -116,9 +119,8 @@ export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
         <Chip label={t('day')} isSelected={!isWeek} onPress={() => setIsWeek(false)} />
         <Chip label={t('week')} isSelected={isWeek} onPress={() => setIsWeek(true)} />
         <FilterChip
-          label={t('everyone')}
-          anyLabel={isWeek ? undefined : t('everyone')}
-          options={agents}
+          label={t('fields.agentUid')}
+          options={isWeek ? agents : [{value: undefined, label: t('everyone')}, ...agents]}
           value={agentUid}
           onChange={setSelectedUid}
         />

@@ -59,8 +59,9 @@ export function EditAppointmentScreen({
       forEditing
       title={t('reschedule')}
       live={useLiveRecord('appointments', appointmentId)}>
-      {({contactId, agentUid, serviceId, start, durationMin, reminders, note}) => (
+      {({contactId, contactName, agentUid, serviceId, start, durationMin, reminders, note}) => (
         <AppointmentForm
+          subtitle={contactName}
           defaults={{
             appointmentId,
             contactId,

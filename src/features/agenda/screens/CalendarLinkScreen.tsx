@@ -51,11 +51,11 @@ export function CalendarLinkScreen() {
               <SyncState link={link} />
             </Inline>
           )}
-          <Notice
-            icon="calendar"
-            title={t('sync.howTitle')}
-            steps={[t('sync.howOut'), t('sync.howIn'), t('sync.howPrivate')]}
-          />
+          <Group title={t('sync.howTitle')}>
+            <GroupRow icon="upload" label={t('sync.outbound')} hint={t('sync.howOut')} />
+            <GroupRow icon="download" label={t('sync.inbound')} hint={t('sync.howIn')} />
+            <GroupRow icon="lock" label={t('sync.privacy')} hint={t('sync.howPrivate')} />
+          </Group>
           {consent.refusal && <Notice tone="warning" text={refusalText(consent.refusal)} />}
           <Group>
             {isLinked && (

@@ -69,22 +69,24 @@ export function CampaignMenu({campaign: {id: campaignId, name, status}}: {campai
 
 export function DraftButtons({
   campaign: {id: campaignId, channel, scheduledAt},
-  recipients,
+  recipientCount,
+  disabled,
 }: {
   campaign: Campaign;
-  recipients?: number;
+  recipientCount?: number;
+  disabled: boolean;
 }) {
   const t = useCampaignsText();
   const {email} = useMembership().member;
   const picker = useDisclosure();
-  const testing = useCommandAction(sendTest, {toast: t(`test.sent.${channel}`, {email})});
+  const testSend = useCommandAction(sendTest, {toast: t(`test.sent.${channel}`, {email})});
   const question = {
-    title: recipients ? t('launch.toCount', {count: recipients}) : t('launch.title'),
+    title: recipientCount ? t('launch.toCount', {count: recipientCount}) : t('launch.title'),
     message: t('launch.hint'),
     confirmLabel: t('launch.confirm'),
   };
-  const launching = useCommandAction(launchCampaign, {
-    confirm: scheduledAt || recipients === 0 ? undefined : question,
+  const launch = useCommandAction(launchCampaign, {
+    confirm: scheduledAt || recipientCount === 0 ? undefined : question,
   });
   return (
     <Inline>
@@ -92,19 +94,21 @@ export function DraftButtons({
         grow
         variant="outline"
         label={t('test.action')}
-        isBusy={testing.isBusy}
+        isBusy={testSend.isBusy}
+        disabled={disabled}
         onPress={picker.open}
       />
       <Button
         grow
         label={t(scheduledAt ? 'launch.schedule' : 'launch.now')}
-        isBusy={launching.isBusy}
-        onPress={() => launching.run({campaignId})}
+        isBusy={launch.isBusy}
+        disabled={disabled}
+        onPress={() => launch.run({campaignId})}
       />
       {picker.isOpen && (
         <ContactPicker
           title={t(`test.pick.${channel}`)}
-          onPick={({id}) => testing.run({campaignId, contactId: id})}
+          onPick={({id}) => testSend.run({campaignId, contactId: id})}
           onClose={picker.close}
         />
       )}

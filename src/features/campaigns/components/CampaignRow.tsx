@@ -1,6 +1,6 @@
 import type {Campaign} from '@domain/campaigns/records';
 import {MediumTile} from '@features/templates/components/TemplateParts';
-import {Badge, RecordRow} from '@shared/components';
+import {Badge, Group, GroupRow, RecordRow} from '@shared/components';
 import {useFormat} from '@shared/hooks';
 import {useCampaignsText} from '../locales';
 
@@ -14,23 +14,36 @@ export const statusTones = {
   cancelled: 'secondary',
 } as const;
 
-export function CampaignRow({
-  campaign: {name, channel, status, startedAt, scheduledAt},
-  onPress,
-}: {
-  campaign: Campaign;
-  onPress?(): void;
-}) {
+function useSummaryParts({channel, status, startedAt, scheduledAt}: Campaign) {
   const t = useCampaignsText();
   const format = useFormat();
-  const at = startedAt ?? scheduledAt;
+  const sendTime = startedAt ?? scheduledAt;
+  return {
+    tile: <MediumTile channel={channel} />,
+    schedule: sendTime ? format.dayAndTime(sendTime) : t('notScheduled'),
+    badge: <Badge tone={statusTones[status]} label={t(`values.campaigns.${status}`)} />,
+  };
+}
+
+export function CampaignRow({campaign, onPress}: {campaign: Campaign; onPress(): void}) {
+  const {tile, schedule, badge} = useSummaryParts(campaign);
   return (
     <RecordRow
-      leading={<MediumTile channel={channel} />}
-      title={name}
-      subtitle={at ? format.dayAndTime(at) : t('notScheduled')}
-      trailing={<Badge tone={statusTones[status]} label={t(`values.campaigns.${status}`)} />}
+      leading={tile}
+      title={campaign.name}
+      subtitle={schedule}
+      trailing={badge}
       onPress={onPress}
     />
+  );
+}
+
+/** The content of `CampaignRow` without truncation, for the detail screen. */
+export function CampaignSummary({campaign}: {campaign: Campaign}) {
+  const {tile, schedule, badge} = useSummaryParts(campaign);
+  return (
+    <Group>
+      <GroupRow leading={tile} label={campaign.name} hint={schedule} trailing={badge} />
+    </Group>
   );
 }

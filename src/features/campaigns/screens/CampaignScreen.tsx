@@ -9,7 +9,7 @@ import {Button, Notice, Screen, ScreenOfRecord, ScrollBody} from '@shared/compon
 import {useCommandResult} from '@shared/hooks';
 import {Audience} from '../components/Audience';
 import {CampaignMenu, DraftButtons, RunningButton} from '../components/CampaignControls';
-import {CampaignRow} from '../components/CampaignRow';
+import {CampaignSummary} from '../components/CampaignRow';
 import {Results} from '../components/Results';
 import {useCampaignsText} from '../locales';
 
@@ -33,13 +33,18 @@ function CampaignDetail({campaign}: {campaign: Campaign}) {
   const audience = useCommandResult(
     countAudience,
     isUnstarted ? {channel, channelId, segmentId} : null,
+    {refetchOnFocus: true},
   );
   const template = useLiveRecord('templates', templateId).record;
   const segment = useLiveRecord('segments', segmentId).record;
   const segmentName = segmentId ? segment?.name : t('allContacts');
   const footer =
     status === 'draft' ? (
-      <DraftButtons campaign={campaign} recipients={audience.record?.recipients} />
+      <DraftButtons
+        campaign={campaign}
+        recipientCount={audience.record?.recipients}
+        disabled={template?.approved === false}
+      />
     ) : (
       activeStatuses.includes(status) && <RunningButton campaign={campaign} />
     );
@@ -50,7 +55,7 @@ function CampaignDetail({campaign}: {campaign: Campaign}) {
       actions={canSend && <CampaignMenu campaign={campaign} />}
       footer={canSend && footer}>
       <ScrollBody>
-        <CampaignRow campaign={campaign} />
+        <CampaignSummary campaign={campaign} />
         {status === 'paused' && pauseReason && (
           <Notice tone="error" text={t(`paused.${pauseReason}`)} />
         )}

@@ -6,11 +6,11 @@ import {
   Badge,
   Blank,
   Button,
+  Group,
+  GroupRow,
   Notice,
-  RecordRow,
   Screen,
   ScrollBody,
-  Tile,
   WithRecord,
 } from '@shared/components';
 import {useCommandAction, useDisclosure, useFormat} from '@shared/hooks';
@@ -85,14 +85,13 @@ function DomainDetail({
   const format = useFormat();
   return (
     <ScrollBody>
-      <RecordRow
-        leading={<Tile icon="at-sign" />}
-        title={email}
-        subtitle={
-          checkedAt ? t('checkedAt', {time: format.recent(checkedAt)}) : t('state.unchecked')
-        }
-        trailing={<Badge tone={tones[status]} label={t(`values.emailDomains.${status}`)} />}
-      />
+      <Group>
+        <GroupRow
+          label={email}
+          hint={checkedAt ? t('checkedAt', {time: format.recent(checkedAt)}) : t('state.unchecked')}
+          trailing={<Badge tone={tones[status]} label={t(`values.emailDomains.${status}`)} />}
+        />
+      </Group>
       {status === 'verified' ? (
         <Notice tone="success" text={t('verified')} />
       ) : (

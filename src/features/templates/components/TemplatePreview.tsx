@@ -15,7 +15,14 @@ import {useTemplatesText} from '../locales';
 
 type Wording = Pick<Template, 'subject' | 'body' | 'buttons'>;
 
-const longestChipLabel = 22;
+const maxLabelLength = 18;
+
+function truncateLabel(label: string): string {
+  const characters = [...label];
+  return characters.length > maxLabelLength
+    ? `${characters.slice(0, maxLabelLength - 1).join('')}…`
+    : label;
+}
 
 export function FilledMessage({
   template: {subject, body, buttons},
@@ -70,7 +77,7 @@ export function TemplatePreview({
           <Chip
             kind="picker"
             icon="user"
-            label={shownName(contact).slice(0, longestChipLabel)}
+            label={truncateLabel(shownName(contact))}
             onPress={picker.open}
           />
         )}

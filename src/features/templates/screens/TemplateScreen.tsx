@@ -4,9 +4,10 @@ import {deleteTemplate, submitTemplate} from '@domain/templates/commands';
 import {isSubmittable, type Template} from '@domain/templates/records';
 import {
   ActionMenu,
+  Group,
+  GroupRow,
   IconButton,
   Notice,
-  RecordRow,
   Screen,
   ScrollBody,
   WithRecord,
@@ -84,12 +85,14 @@ export function TemplateScreen({
           const isWhatsapp = channel === 'whatsapp';
           return (
             <ScrollBody>
-              <RecordRow
-                leading={<MediumTile channel={channel} />}
-                title={name}
-                subtitle={t(`values.templates.${isWhatsapp ? category : channel}`)}
-                trailing={isWhatsapp && <ReviewBadge status={status} />}
-              />
+              <Group>
+                <GroupRow
+                  leading={<MediumTile channel={channel} />}
+                  label={name}
+                  hint={t(`values.templates.${isWhatsapp ? category : channel}`)}
+                  trailing={isWhatsapp && <ReviewBadge status={status} />}
+                />
+              </Group>
               {isOrphaned ? (
                 <Notice tone="warning" text={t('review.otherAccount')} />
               ) : (

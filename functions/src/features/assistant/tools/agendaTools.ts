@@ -11,12 +11,17 @@ import type {Unit} from '@server/core/store/Unit';
 import {setStatus} from '../../agenda/booking';
 import {findNextSlots} from '../../agenda/freeTime';
 import {waitForSlot} from '../../selling/earlierSlots';
-import {agentsFor, bookOwn, moveOwn, requireOwn, upcomingOf} from './ownAppointments';
+import {bookOwn, getProviders, moveOwn, requireOwn, upcomingOf} from './ownAppointments';
 import {defineTool, type Finding} from './Tool';
 
 const source = 'agenda';
 const slotsOffered = 8;
 const localTime = localDateTime.describe('Local time of the business, as YYYY-MM-DDTHH:mm');
+const agentName = z
+  .string()
+  .max(200)
+  .nullish()
+  .describe('One of the service’s agentNames, exactly, if the customer asks for that person');
 
 const when = ({workspace}: Unit, at: number) => ({
   start: toLocalDateTime(at, workspace.timeZone),
@@ -25,9 +30,32 @@ const when = ({workspace}: Unit, at: number) => ({
 
 const citationOf = ({id, name}: Service) => ({kind: 'service', id, label: name}) as const;
 
-function findingOf(unit: Unit, {id, serviceName, start, status}: Appointment): Finding {
+async function toServiceFinding(unit: Unit, service: Service): Promise<Finding> {
+  const providers = await getProviders(unit, service);
+  return {
+    citation: citationOf(service),
+    ids: {serviceId: service.id},
+    facts: {
+      name: service.name,
+      minutes: service.durationMin,
+      price: formatsOf(unit.workspace).money(service.price),
+      agentNames: providers.map(({displayName}) => displayName).join('; '),
+    },
+  };
+}
+
+async function toAppointmentFinding(
+  unit: Unit,
+  {id, serviceName, agentUid, start, status}: Appointment,
+): Promise<Finding> {
+  const agent = await unit.store.members.get(agentUid);
   const {weekdayAndDate, time} = formatsOf(unit.workspace);
-  const facts = {service: serviceName, status, ...when(unit, start)};
+  const facts = {
+    service: serviceName,
+    agentName: agent?.displayName ?? '',
+    status,
+    ...when(unit, start),
+  };
   return {
     citation: {kind: 'appointment', id, label: `${weekdayAndDate(start)}, ${time(start)}`},
     ids: {appointmentId: id},
@@ -39,17 +67,14 @@ function findingOf(unit: Unit, {id, serviceName, start, status}: Appointment): F
 export const agendaTools = [
   defineTool({
     name: 'list_services',
-    description: 'Lists what can be booked, with lengths and prices.',
+    description: 'Lists what can be booked, with lengths, prices and who gives each service.',
     source,
     input: z.object({}),
-    async read({batch, workspace}) {
-      const {money} = formatsOf(workspace);
-      return (await batch(({store}) => store.services.find())).map(service => ({
-        citation: citationOf(service),
-        ids: {serviceId: service.id},
-        facts: {name: service.name, minutes: service.durationMin, price: money(service.price)},
-      }));
-    },
+    read: ({batch}) =>
+      batch(async unit => {
+        const services = await unit.store.services.find();
+        return Promise.all(services.map(service => toServiceFinding(unit, service)));
+      }),
   }),
 
   defineTool({
@@ -57,13 +82,13 @@ export const agendaTools = [
     description:
       'Lists the next free starts for a service, from a time on, or from now when that is null.',
     source,
-    input: z.object({serviceId: recordId, from: localTime.nullable()}),
+    input: z.object({serviceId: recordId, from: localTime.nullable(), agentName}),
     read: ({batch}, input) =>
       batch(async unit => {
         const service = await unit.store.services.require(input.serviceId);
         const from = input.from ? toInstantOrLater(input.from, unit.workspace.timeZone) : unit.now;
         const starts = await Promise.all(
-          (await agentsFor(unit, service)).map(agentUid =>
+          (await getProviders(unit, service, input.agentName)).map(({uid: agentUid}) =>
             findNextSlots(unit, {
               agentUid,
               from,
@@ -86,16 +111,21 @@ export const agendaTools = [
     isPersonal: true,
     input: z.object({}),
     read: ({batch}, _input, contactId) =>
-      batch(async unit => (await upcomingOf(unit, contactId)).map(each => findingOf(unit, each))),
+      batch(async unit => {
+        const appointments = await upcomingOf(unit, contactId);
+        return Promise.all(
+          appointments.map(appointment => toAppointmentFinding(unit, appointment)),
+        );
+      }),
   }),
 
   defineTool({
     name: 'book_appointment',
     description: 'Books a free start for this customer, once they have chosen it.',
     source,
-    input: z.object({serviceId: recordId, start: localTime}),
+    input: z.object({serviceId: recordId, start: localTime, agentName}),
     change: async (unit, input, contactId) =>
-      findingOf(unit, await bookOwn(unit, contactId, input)),
+      toAppointmentFinding(unit, await bookOwn(unit, contactId, input)),
   }),
 
   defineTool({
@@ -104,7 +134,7 @@ export const agendaTools = [
     source,
     input: z.object({appointmentId: recordId, start: localTime}),
     change: async (unit, input, contactId) =>
-      findingOf(unit, await moveOwn(unit, contactId, input)),
+      toAppointmentFinding(unit, await moveOwn(unit, contactId, input)),
   }),
 
   defineTool({
@@ -113,7 +143,7 @@ export const agendaTools = [
     source,
     input: z.object({appointmentId: recordId}),
     change: async (unit, {appointmentId}, contactId) =>
-      findingOf(
+      toAppointmentFinding(
         unit,
         setStatus(unit, await requireOwn(unit, contactId, appointmentId), 'cancelled'),
       ),
@@ -126,7 +156,10 @@ export const agendaTools = [
     source,
     input: z.object({appointmentId: recordId, partOfDay: z.enum(partsOfDay)}),
     async change(unit, wish, contactId) {
-      const finding = findingOf(unit, await requireOwn(unit, contactId, wish.appointmentId));
+      const finding = await toAppointmentFinding(
+        unit,
+        await requireOwn(unit, contactId, wish.appointmentId),
+      );
       await waitForSlot(unit, wish);
       return {...finding, facts: {...finding.facts, earlierTime: 'waiting'}};
     },

@@ -2,6 +2,8 @@
 import {isPlanned, reminderChannels, type Appointment} from '@domain/agenda/appointment';
 import type {Service} from '@domain/agenda/records';
 import {Refusal} from '@domain/kernel/Refusal';
+import {fold} from '@domain/search/searchKeys';
+import type {Member} from '@domain/team/records';
 import {minutes} from '@domain/time/durations';
 import {toInstant, type LocalDateTime} from '@domain/time/zonedTime';
 import type {Unit} from '@server/core/store/Unit';
@@ -9,7 +11,7 @@ import {membersWho} from '@server/core/team/members';
 import {book, rebook} from '../../agenda/booking';
 
 /** So that one visitor cannot fill the agenda. */
-const mostUpcoming = 3;
+const maxUpcomingCount = 3;
 const mostRead = 50;
 
 export async function upcomingOf({store, now}: Unit, contactId: string): Promise<Appointment[]> {
@@ -34,9 +36,20 @@ export async function requireOwn(
   return appointment;
 }
 
-export async function agentsFor(unit: Unit, {agentUids}: Service): Promise<string[]> {
-  const able = await membersWho(unit, 'agenda.book');
-  return agentUids.filter(agentUid => able.some(({uid}) => uid === agentUid));
+/** The bookable members who provide `service`. With `agentName`, only those of that name. */
+export async function getProviders(
+  unit: Unit,
+  service: Service,
+  agentName?: string | null,
+): Promise<Member[]> {
+  const bookable = await membersWho(unit, 'agenda.book');
+  const providers = service.agentUids
+    .flatMap(agentUid => bookable.find(({uid}) => uid === agentUid) ?? [])
+    .filter(({displayName}) => !agentName || fold(displayName) === fold(agentName));
+  if (agentName && providers.length === 0) {
+    throw new Refusal('member-unavailable');
+  }
+  return providers;
 }
 
 function requireCustomerFree(others: Appointment[], start: number, durationMin: number) {
@@ -61,27 +74,34 @@ async function withFirstFree(
   throw new Refusal('time-not-free');
 }
 
-/** Asking again for the same booking gives the one that exists. */
+/** Idempotent: returns the existing appointment for the same `serviceId` and `start`. */
 export async function bookOwn(
   unit: Unit,
   contactId: string,
-  {serviceId, start}: {serviceId: string; start: LocalDateTime},
+  {
+    serviceId,
+    start,
+    agentName,
+  }: {serviceId: string; start: LocalDateTime; agentName?: string | null},
 ): Promise<Appointment> {
   const [service, upcoming] = await Promise.all([
     unit.store.services.require(serviceId),
     upcomingOf(unit, contactId),
   ]);
   const {durationMin} = service;
-  const at = toInstant(start, unit.workspace.timeZone);
-  const same = upcoming.find(each => each.serviceId === serviceId && each.start === at);
-  if (same) {
-    return same;
+  const startInstant = toInstant(start, unit.workspace.timeZone);
+  const existing = upcoming.find(
+    each => each.serviceId === serviceId && each.start === startInstant,
+  );
+  if (existing) {
+    return existing;
   }
-  if (upcoming.length >= mostUpcoming) {
-    throw new Refusal('too-many', {values: {limit: mostUpcoming}});
+  if (upcoming.length >= maxUpcomingCount) {
+    throw new Refusal('too-many', {values: {limit: maxUpcomingCount}});
   }
-  requireCustomerFree(upcoming, at, durationMin);
-  return withFirstFree(await agentsFor(unit, service), agentUid =>
+  requireCustomerFree(upcoming, startInstant, durationMin);
+  const providerUids = (await getProviders(unit, service, agentName)).map(({uid}) => uid);
+  return withFirstFree(providerUids, agentUid =>
     book(unit, {
       contactId,
       serviceId,
