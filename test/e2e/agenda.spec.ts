@@ -42,7 +42,12 @@ test.describe('the agenda, from another time zone', {tag: '@agenda'}, () => {
     await app.sees('10:30 – 11:00');
   });
 
-  test('a customer confirms from the emailed link', async ({app, context, backend, business}) => {
+  test('a customer confirms and cancels from the emailed link', async ({
+    app,
+    context,
+    backend,
+    business,
+  }) => {
     const email = `${newId().toLowerCase()}@example.com`;
     const {id: contactId} = await addContact(business, {emails: [email]});
     const {appointmentId} = await business.run(saveAppointment, {
@@ -61,6 +66,10 @@ test.describe('the agenda, from another time zone', {tag: '@agenda'}, () => {
     await customer.getByRole('button', {name: 'Confirm'}).click();
     await expect(customer.getByText(/it is confirmed.*11:00/)).toBeVisible();
     await app.sees('Confirmed');
+
+    await customer.getByText('Cancel appointment').click();
+    await customer.getByRole('button', {name: 'Yes, cancel it'}).click();
+    await expect(app.button('Book again')).toBeVisible();
   });
 
   test('the booking form submits the reminder templates', async ({app, business, whatsapp}) => {

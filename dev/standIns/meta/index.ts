@@ -2,7 +2,7 @@ import {Router, type RequestHandler} from 'express';
 import type {Deliveries} from '../Deliveries';
 import {accountsStandIn} from './accounts';
 import {graphError} from './graphError';
-import {templatesStandIn} from './templates';
+import {templatesStandIn, type TemplateStore} from './templates';
 import {whatsappStandIn} from './whatsapp';
 
 /** Any token that starts as real ones do is a good one. */
@@ -13,13 +13,15 @@ const requireToken =
       ? next()
       : response.status(401).json(graphError(190, 'Invalid OAuth access token'));
 
-export const metaStandIn = (deliveries: Deliveries, names: ReadonlyMap<string, string>) =>
-  Router().use(
+export function metaStandIn(deliveries: Deliveries, names: ReadonlyMap<string, string>) {
+  const templates: TemplateStore = new Map();
+  return Router().use(
     requireToken('EAA'),
-    templatesStandIn(),
-    whatsappStandIn(deliveries),
+    templatesStandIn(templates),
+    whatsappStandIn(deliveries, templates),
     accountsStandIn('facebook', deliveries, names),
   );
+}
 
 export const instagramStandIn = (deliveries: Deliveries, names: ReadonlyMap<string, string>) =>
   Router()

@@ -29,11 +29,19 @@ type Stored = z.infer<typeof creation> & {
   rejected_reason: string;
 };
 
-const usualPageSize = 25;
+/** Keyed by template id. */
+export type TemplateStore = Map<string, Stored>;
+
+/** Empty for a template that was submitted to an earlier stand-in process. */
+export function getButtonLabels(templates: TemplateStore, templateName: unknown): string[] {
+  const template = [...templates.values()].findLast(({name}) => name === templateName);
+  return template?.components.flatMap(({buttons = []}) => buttons.map(({text}) => text)) ?? [];
+}
+
+const defaultPageSize = 25;
 
 /** Message templates and the daily tier. `POST /:id/review` and `POST /:id/tier` are ours, to act as Meta. */
-export function templatesStandIn(): Router {
-  const templates = new Map<string, Stored>();
+export function templatesStandIn(templates: TemplateStore): Router {
   const tiers = new Map<string, string>();
   const ofAccount = (accountId: string) =>
     [...templates.values()].filter(each => each.accountId === accountId);
@@ -56,7 +64,7 @@ export function templatesStandIn(): Router {
     .get('/:accountId/message_templates', ({params, query, originalUrl}, response) => {
       const all = ofAccount(params.accountId);
       const start = Number(query.after ?? 0);
-      const end = start + Number(query.limit ?? usualPageSize);
+      const end = start + Number(query.limit ?? defaultPageSize);
       response.json({
         data: all.slice(start, end),
         paging: {

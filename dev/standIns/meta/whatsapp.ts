@@ -5,6 +5,7 @@ import type {Deliveries, Shown} from '../Deliveries';
 import {limited} from '../limited';
 import {originOf, serveMedia} from '../media';
 import {graphError} from './graphError';
+import {getButtonLabels, type TemplateStore} from './templates';
 
 const option = (titleLength: number) =>
   z
@@ -97,7 +98,7 @@ const content: z.ZodType<Shown> = z.union([
     }),
 ]);
 
-export const whatsappStandIn = (deliveries: Deliveries) =>
+export const whatsappStandIn = (deliveries: Deliveries, templates: TemplateStore) =>
   Router()
     .get('/:phoneNumberId', ({params, query}, response, next) =>
       String(query.fields).includes('display_phone_number')
@@ -120,11 +121,23 @@ export const whatsappStandIn = (deliveries: Deliveries) =>
       }
       const address = addressing.safeParse(body).data;
       const to = address?.to ?? address?.recipient;
-      const shown = content.safeParse(body).data;
+      const shown: Shown | undefined = content.safeParse(body).data;
       if (!to || !shown) {
         return response.status(400).json(graphError(100, 'Invalid parameter'));
       }
       const providerId = `wamid.${newId()}`;
-      deliveries.add({...shown, accountId: params.phoneNumberId, to, providerId, request: body});
+      const buttonLabels = getButtonLabels(templates, body.template?.name);
+      const choices = (shown.choices ?? []).map((choice, index) => ({
+        ...choice,
+        label: buttonLabels[index] ?? choice.label,
+      }));
+      deliveries.add({
+        ...shown,
+        choices,
+        accountId: params.phoneNumberId,
+        to,
+        providerId,
+        request: body,
+      });
       return response.json({messaging_product: 'whatsapp', messages: [{id: providerId}]});
     });

@@ -110,6 +110,7 @@ test('outside the window an approved template carries the confirmation and its b
   await backend.settle();
   const [{request, choices}] = await whatsapp.received(rosa);
   expect(request.type).toBe('template');
+  expect(choices.map(({label}) => label)).toEqual(['Confirm', 'Cancel']);
   await whatsapp.write(rosa, choices[0]);
   expect((await business.get('appointments', id)).status).toBe('confirmed');
 });

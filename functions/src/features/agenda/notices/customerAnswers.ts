@@ -1,6 +1,5 @@
 /** A customer confirms or cancels, with a button in the chat or on the page that a mail links to. */
 import type {RequestHandler, Router} from 'express';
-import {html} from 'hono/html';
 import {standingOf, type Appointment} from '@domain/agenda/appointment';
 import type {CustomerMessage, FeatureHost} from '@server/core/Feature';
 import {limitRate} from '@server/core/http/limitRate';
@@ -9,6 +8,7 @@ import {obstacleTo} from '@server/core/messaging/deliver';
 import {queueMessage} from '@server/core/messaging/queueMessage';
 import type {Unit} from '@server/core/store/Unit';
 import {setStatus} from '../booking';
+import {renderAnswerForm} from './answerForm';
 import {answerLinks, answers, readChoiceId, type Answer} from './answers';
 import {getWhatsappUrl} from './whatsappUrl';
 import {getAppointmentTexts} from './wording';
@@ -69,15 +69,7 @@ export function answerPageRoutes(router: Router, {database}: FeatureHost) {
     const whatsappUrl = await link.scope.batch(getWhatsappUrl);
     return sendPage(response, link.scope, {
       title: texts.title,
-      body: html`<form method="post" class="card">
-        <h1>${texts.heading}</h1>
-        <p>${texts.standing[standing]}</p>
-        <div class="actions">
-          ${standing === 'booked' && html`<button name="answer" value="confirm">${texts.confirm}</button>`}
-          ${(standing === 'booked' || standing === 'confirmed') && html`<button name="answer" value="cancel" class="outline">${texts.cancelOnPage}</button>`}
-        </div>
-        ${whatsappUrl && html`<p><a href="${whatsappUrl}" rel="noreferrer">${texts.openWhatsapp}</a></p>`}
-      </form>`,
+      body: renderAnswerForm(texts, standing, whatsappUrl),
     });
   };
   router.route(answerLinks.path).all(limitRate(60)).get(showPage).post(showPage);

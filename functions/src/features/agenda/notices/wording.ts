@@ -6,6 +6,8 @@ const en = (title: string, dateTime: string, isMoved: boolean) => ({
   confirm: 'Confirm',
   cancel: 'Cancel',
   cancelOnPage: 'Cancel appointment',
+  cancelWarning: 'Your time will be offered to someone else.',
+  confirmCancel: 'Yes, cancel it',
   answerOnPage: 'Confirm or cancel',
   openWhatsapp: 'Write to us on WhatsApp',
   subject: {
@@ -35,6 +37,8 @@ const es: typeof en = (title, dateTime, isMoved) => ({
   confirm: 'Confirmar',
   cancel: 'Cancelar',
   cancelOnPage: 'Cancelar la cita',
+  cancelWarning: 'Tu horario quedará libre para otra persona.',
+  confirmCancel: 'Sí, cancelarla',
   answerOnPage: 'Confirmar o cancelar',
   openWhatsapp: 'Escríbenos por WhatsApp',
   subject: {
@@ -84,3 +88,5 @@ export function getAppointmentTexts(
     templateValues: {service: serviceName || workspace.name, date, time},
   };
 }
+
+export type AppointmentTexts = ReturnType<typeof getAppointmentTexts>;
