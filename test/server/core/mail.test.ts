@@ -47,3 +47,8 @@ test('without a mail server, sending says so', async () => {
   const {business} = await testShop({settings: {SMTP_URL: ''}});
   expect((await refusalOf(business.write(mailTo('ana@example.com')))).code).toBe('mail-not-set-up');
 });
+
+test('mailBody renders a URL as a link with an escaped href', () => {
+  const {html} = mailBody({business: 'Shop', text: 'See https://shop.example/?a="1"&b=2.'});
+  expect(html).toContain('<a href="https://shop.example/?a=&quot;1&quot;&amp;b=2">');
+});

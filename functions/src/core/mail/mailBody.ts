@@ -1,5 +1,6 @@
 import {html} from 'hono/html';
 import {palettes} from '@domain/brand/palettes';
+import {splitByUrls} from '@domain/text/splitByUrls';
 
 interface Link {
   label: string;
@@ -25,8 +26,13 @@ const styles = {
   footer: `display:block;padding:16px;color:${secondary};font-size:13px;text-align:center`,
 };
 
-const paragraph = (lines: string) =>
-  html`<p>${lines.split('\n').map((line, index) => html`${index > 0 && html`<br />`}${line}`)}</p>`;
+const renderLine = (line: string) =>
+  splitByUrls(line).map(({text, isUrl}) => (isUrl ? html`<a href="${text}">${text}</a>` : text));
+
+const renderParagraph = (paragraph: string) =>
+  html`<p>
+    ${paragraph.split('\n').map((line, index) => html`${index > 0 && html`<br />`}${renderLine(line)}`)}
+  </p>`;
 
 /** The same words as text and as HTML. Whatever users typed stays text in both. */
 export function mailBody({business, text, action, footer}: MailParts): {
@@ -37,7 +43,7 @@ export function mailBody({business, text, action, footer}: MailParts): {
   const markup = html`<body style="${styles.page}">
     <div style="${styles.card}">
       <strong>${business}</strong
-      >${text.split(/\n{2,}/).map(paragraph)}${action && html`<a href="${action.url}" style="${styles.button}">${action.label}</a>`}
+      >${text.split(/\n{2,}/).map(renderParagraph)}${action && html`<a href="${action.url}" style="${styles.button}">${action.label}</a>`}
     </div>
     ${footer && html`<a href="${footer.url}" style="${styles.footer}">${footer.label}</a>`}
   </body>`;
