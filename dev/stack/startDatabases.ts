@@ -1,8 +1,8 @@
 import {rmSync} from 'node:fs';
 import {hostsOf} from '../addresses';
+import {createTempDirectory} from './createTempDirectory';
 import {aimAdminSdkAt, chooseEmulatorPorts, startEmulators} from './emulators';
 import {runningStack} from './runningStack';
-import {scratchFolder} from './scratchFolder';
 
 /** Auth and Firestore for a server that runs in process. `REUSE_DEV=1` takes `npm run dev`'s. */
 export async function startDatabases(): Promise<{stop(): Promise<void>}> {
@@ -10,7 +10,7 @@ export async function startDatabases(): Promise<{stop(): Promise<void>}> {
     aimAdminSdkAt(runningStack().addresses);
     return {stop: async () => {}};
   }
-  const folder = scratchFolder();
+  const folder = createTempDirectory();
   const config = await chooseEmulatorPorts(false);
   const emulators = await startEmulators({folder, config});
   aimAdminSdkAt(hostsOf(config));

@@ -9,11 +9,11 @@ import {providerPage} from '../providers/providerPage';
 import {devSettings} from '../server/devDependencies';
 import {startStandIns} from '../standIns';
 import {createFunctionsBundler} from './createFunctionsBundler';
+import {createTempDirectory} from './createTempDirectory';
 import {aimAdminSdkAt, chooseEmulatorPorts, startEmulators} from './emulators';
 import {freePort, listen, loopback} from './listen';
 import {startPortal} from './portal';
 import {proxyTo} from './proxy';
-import {scratchFolder} from './scratchFolder';
 import {startTicker} from './ticker';
 
 export interface StackOptions {
@@ -39,7 +39,7 @@ export async function startStack({
   onLine,
   prepare,
 }: StackOptions = {}) {
-  const folder = scratchFolder();
+  const folder = createTempDirectory();
   const port = (name: keyof typeof usualPorts) => freePort(isLive ? usualPorts[name] : undefined);
   const config = await chooseEmulatorPorts(isLive);
   const hosts = hostsOf(config);

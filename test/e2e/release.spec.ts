@@ -1,10 +1,10 @@
 import {rmSync, writeFileSync} from 'node:fs';
 import {functionUrl, hostsOf} from '@dev/addresses';
 import {samplePassword} from '@dev/sample/logins';
+import {createTempDirectory} from '@dev/stack/createTempDirectory';
 import {chooseEmulatorPorts, startEmulators} from '@dev/stack/emulators';
 import {listen} from '@dev/stack/listen';
 import {proxyTo} from '@dev/stack/proxy';
-import {scratchFolder} from '@dev/stack/scratchFolder';
 import {startCalendarLink} from '@domain/agenda/commands';
 import {createWorkspace} from '@domain/workspace/commands';
 import {callOverHttp} from '@test/support/callOverHttp';
@@ -22,7 +22,7 @@ test.describe('the production entry, with only its required settings', {tag: '@r
 
   test.beforeAll(async () => {
     test.setTimeout(360_000);
-    directory = scratchFolder();
+    directory = createTempDirectory();
     await buildRelease(`${directory}/functions`);
     writeFileSync(
       `${directory}/functions/.secret.local`,
