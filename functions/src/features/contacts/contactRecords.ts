@@ -48,6 +48,6 @@ export type RecordPage = Awaited<ReturnType<typeof readRecordPage>>;
 export const readFirstPages = (unit: Unit, names: readonly CollectionName[], contactId: string) =>
   Promise.all(names.map(name => readRecordPage(unit, name, contactId)));
 
-/** Attributes a job's audit entries to the member `uid`, or to the system when it is undefined. */
-export const attributeToMember = (scope: Scope, uid: string | undefined) =>
-  uid ? scope.as({kind: 'member', uid, permissions: []}) : scope;
+/** Attributes a job's audit entries to the member `uid`. */
+export const attributeToMember = (scope: Scope, uid: string) =>
+  scope.as({kind: 'member', uid, permissions: []});

@@ -16,7 +16,7 @@ function removeRecords(pages: RecordPage[]) {
  * Removes one page of each collection per run, and the contact last: a customer who writes again
  * afterwards gets the same id, which must have no records left.
  */
-export const deleteContactJob: JobDefinition<{contactId: string; uid?: string}> = defineJob({
+export const deleteContactJob: JobDefinition<{contactId: string; uid: string}> = defineJob({
   kind: 'contacts.delete',
   run: (scope, {contactId, uid}) =>
     attributeToMember(scope, uid).transact(async unit => {
@@ -24,8 +24,8 @@ export const deleteContactJob: JobDefinition<{contactId: string; uid?: string}> 
         unit.store.contacts.get(contactId),
         readFirstPages(unit, allCollections, contactId),
       ]);
-      // A repeated run may find a new contact under the id. Jobs without `uid` predate `isDeleting`.
-      if (!contact || (uid && !contact.isDeleting)) {
+      // A repeated run may find a new contact under the id.
+      if (!contact?.isDeleting) {
         return;
       }
       removeRecords(pages);

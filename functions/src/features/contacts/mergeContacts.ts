@@ -32,7 +32,7 @@ function reassignRecords(pages: RecordPage[], target: Contact | null) {
 }
 
 /** Reassigns one page of each collection per run. */
-export const finishMergeJob: JobDefinition<{mergedId: string; uid?: string}> = defineJob({
+export const finishMergeJob: JobDefinition<{mergedId: string; uid: string}> = defineJob({
   kind: 'contacts.finishMerge',
   run: (scope, {mergedId, uid}) =>
     attributeToMember(scope, uid).transact(async unit => {
