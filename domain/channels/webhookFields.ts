@@ -25,7 +25,14 @@ export const webhookFields: Record<Network | 'whatsapp', Partial<Record<ChannelT
     social_comments: ['feed'],
   },
   instagram: {
-    instagram: ['messages', 'message_reactions', 'messaging_postbacks', 'messaging_seen'],
+    instagram: [
+      'messages',
+      'message_edit',
+      'message_reactions',
+      'messaging_postbacks',
+      'messaging_seen',
+      'standby',
+    ],
     social_comments: ['comments', 'live_comments'],
   },
 };

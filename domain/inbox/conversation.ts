@@ -25,6 +25,8 @@ export interface Conversation {
   channelType: ChannelType;
   /** Where replies go: the identifiers that the customer last wrote from. */
   recipient: Omit<Sender, 'name'>;
+  /** Provider time of the last number change. Older messages do not update `recipient`. */
+  recipientChangedAt?: Instant;
   assigneeUid: string | null;
   status: 'open' | 'closed';
   aiEnabled: boolean;

@@ -30,6 +30,7 @@ export const inboxCollections = {
         'contactName',
         'channelType',
         'recipient',
+        'recipientChangedAt',
         'aiQueue',
         'unread',
         'preview',

@@ -65,6 +65,46 @@ test.describe('channels', {tag: '@channels'}, () => {
     await app.sees(/^Private reply · /);
   });
 
+  test('a restored comment draft cannot be sent until its audience is chosen', async ({
+    app,
+    backend,
+    business,
+  }) => {
+    const line = await connectLine(backend, business, 'social_comments');
+    await line.write(rosa, 'Where is my order?');
+    await app.signIn(business);
+    await app.row('Where is my order?').click();
+    await app.choose('Private reply');
+    await app.fill({'Write a reply': 'It is at your door'});
+
+    await app.press('Back');
+    await app.row('Where is my order?').click();
+
+    await app.sees('Choose who will read this reply.');
+    await expect(app.button('Send')).toBeDisabled();
+  });
+
+  test('a read-only member is not offered a download retry', async ({
+    app,
+    backend,
+    business,
+    whatsapp,
+  }) => {
+    const reader = await business.addMember(await backend.createPerson(), ['inbox.view']);
+    await whatsapp.write(rosa, 'A photo');
+    const [message] = await business.list('messages');
+    await business.write(({store}) =>
+      store.messages.update(message, {
+        attachments: [{...photo, fileId: null, problem: 'download-failed'}],
+      }),
+    );
+
+    await app.signIn(reader, `/conversations/${message.conversationId}`);
+
+    await app.sees('It could not be downloaded.');
+    await expect(app.row('It could not be downloaded.')).toHaveCount(0);
+  });
+
   test('a visitor chats through the widget on another site, and finds it again after a reload', async ({
     app,
     context,

@@ -1,6 +1,6 @@
 import {samplePassword} from '@dev/sample/logins';
 import {newId} from '@domain/kernel/newId';
-import {saveRole, setMemberStatus} from '@domain/team/commands';
+import {inviteMember, saveRole, setMemberStatus} from '@domain/team/commands';
 import {rosa} from '@test/support/customers';
 import {expect, test} from './support/fixtures';
 
@@ -130,6 +130,36 @@ test.describe('running the business', {tag: '@team'}, () => {
     await app.row('erp.example/in').click();
     await app.press('Send a test');
     await app.sees('Attempt 1: HTTP 204');
+  });
+
+  test('the audit log marks records that the role cannot read', async ({
+    app,
+    backend,
+    business,
+    whatsapp,
+  }) => {
+    const auditor = await business.addMember(await backend.createPerson(), ['admin.audit']);
+    await whatsapp.write(rosa, 'Hello');
+    await app.signIn(auditor, '/admin/audit');
+
+    await app.row('Conversation: Rosa Quispe').click();
+
+    await expect(app.front).toContainText('(hidden from your role)');
+  });
+
+  test('an invite to a role that the member cannot grant has no resend action', async ({
+    app,
+    backend,
+    business,
+  }) => {
+    const recruiter = await business.addMember(await backend.createPerson(), ['admin.members']);
+    await business.run(inviteMember, {email: 'nora@example.com', roleId: 'agent'});
+    await app.signIn(recruiter, '/admin/team');
+
+    await app.press('More actions');
+
+    await expect(app.button(/^Revoke/)).toBeVisible();
+    await expect(app.button(/^Send/)).toHaveCount(0);
   });
 
   test('the chosen language outlasts a restart', async ({app, page, business}) => {

@@ -75,3 +75,26 @@ test('Telegram refuses an unknown token, and an update without our secret', asyn
   });
   expect(unsigned.status).toBe(401);
 });
+
+test("a marketing opt-out delivered to a disconnected number's URL is applied", async () => {
+  const {business, line} = await shopOn('whatsapp');
+  await business.run(disconnectChannel, {channelId: line.channel.id});
+  const preference = {wa_id: rosa.id, category: 'marketing_messages', value: 'stop'};
+
+  await line.deliver(line.change({user_preferences: [preference]}, 'user_preferences'));
+
+  expect(await business.list('contacts')).toMatchObject([{optOuts: ['whatsapp']}]);
+});
+
+test('an Instagram account is subscribed to edits and standby messages', async () => {
+  const {backend, business, line} = await shopOn('instagram');
+  const {accessToken} = await credentialsOf(business, line);
+
+  const response = await fetch(`${backend.standIns.url}/instagram/v25.0/me/subscribed_apps`, {
+    headers: {Authorization: `Bearer ${accessToken}`},
+  });
+
+  expect((await response.json()).data[0].subscribed_fields).toEqual(
+    expect.arrayContaining(['message_edit', 'standby']),
+  );
+});

@@ -1,4 +1,4 @@
-import {hours} from '@domain/time/durations';
+import {hours, minutes} from '@domain/time/durations';
 import {credentialsId} from '@server/core/channels/channelAccess';
 import {rosa} from '@test/support/customers';
 import {shopOn} from './shopOn';
@@ -47,4 +47,19 @@ test('a late echo finds a reply that is in doubt, however much the customer has 
   expect(await business.list('messages', {where: {direction: 'out'}})).toMatchObject([
     {status: 'sent'},
   ]);
+});
+
+test('a transient failure in a status webhook is retried once, even if redelivered', async () => {
+  const {backend, line, answer, messages} = await shopOn('whatsapp');
+  await answer('It is in stock');
+  const [firstAttempt] = await line.received();
+  const rateLimitStatus = line.statusOf(firstAttempt, 'failed', 130429);
+
+  await line.deliver(rateLimitStatus);
+  await backend.passTime(minutes(1));
+  await line.deliver(rateLimitStatus);
+  await backend.passTime(minutes(1));
+
+  expect(await line.received()).toHaveLength(2);
+  expect(await messages()).toMatchObject([{text: 'Hello'}, {status: 'sent'}]);
 });

@@ -72,3 +72,14 @@ test('a later message starts a new conversation, and the old one stays closed', 
     'newer-conversation',
   );
 });
+
+test('a score tapped after a new conversation has started rates the surveyed one', async () => {
+  const {backend, business, whatsapp, conversationId} = await closedAfter();
+  const [{choices}] = await whatsapp.received(rosa);
+  backend.clock.advance(hours(25));
+  await whatsapp.write(rosa, 'Hello again');
+
+  await whatsapp.write(rosa, choices[4]);
+
+  expect(await business.list('csatResponses')).toMatchObject([{conversationId, score: 5}]);
+});

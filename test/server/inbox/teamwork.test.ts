@@ -6,6 +6,7 @@ import {
   snoozeConversation,
 } from '@domain/inbox/commands';
 import {addVoiceNote, deleteNote, retryTranscription} from '@domain/inbox/notes';
+import {setMemberStatus} from '@domain/team/commands';
 import {hours, minutes} from '@domain/time/durations';
 import {hugo, rosa} from '@test/support/customers';
 import {refusalOf, testShop} from '@test/support/testBackend';
@@ -113,4 +114,15 @@ test('a voice note keeps its audio through a failed transcription, and takes it 
   expect((await refusalOf(agent.run(deleteNote, {noteId: note.id}))).code).toBe('forbidden');
   await business.run(deleteNote, {noteId: note.id});
   expect(await business.list('files')).toEqual([]);
+});
+
+test("the team is notified when a disabled assignee's customer writes", async () => {
+  const {backend, business, whatsapp, agent, conversationId, newsFor} = await team();
+  await agent.run(sendReply, {conversationId, messageId: 'reply', text: 'Good morning'});
+  await business.run(setMemberStatus, {uid: agent.uid, status: 'disabled'});
+
+  await whatsapp.write(rosa, 'One more question');
+  await backend.settle();
+
+  expect(await newsFor(business)).toEqual(['new-message']);
 });

@@ -133,3 +133,17 @@ test('ownership passes only to someone who owns no other workspace', async () =>
   await agent.run(team.changeRole, {uid: business.uid, roleId: 'agent'});
   expect((await business.get('workspaces', business.workspaceId)).ownerId).toBe(agent.uid);
 });
+
+test('conversations handed over to a member without inbox.reply go to the owner', async () => {
+  const {backend, business, whatsapp} = await testShop();
+  const agent = await business.addMember(await backend.createPerson(), 'agent');
+  const inventoryMember = await business.addMember(await backend.createPerson(), 'inventory');
+  await whatsapp.write(rosa, 'Hello');
+  const {id: conversationId} = await whatsapp.conversationWith(rosa);
+  await business.run(assignConversation, {conversationId, assigneeUid: agent.uid});
+
+  await business.run(team.handOverWork, {uid: agent.uid, heirUid: inventoryMember.uid});
+  await backend.settle();
+
+  expect((await whatsapp.conversationWith(rosa)).assigneeUid).toBe(business.uid);
+});

@@ -50,6 +50,18 @@ test('nobody subscribes to what they may not read', async () => {
   expect((await refusalOf(subscribe(integrator, '/in'))).code).toBe('beyond-own-permissions');
 });
 
+test('a webhook whose URL no longer passes the address check can be paused', async () => {
+  const {business} = await testShop();
+  const settings = {url: 'https://127.0.0.1/in', events: ['message.received']};
+  const {id: webhookId} = await business.write(({store}) =>
+    store.webhooks.create({...settings, active: true, secretHash: ''}),
+  );
+
+  await business.run(saveWebhook, {...settings, webhookId, active: false});
+
+  expect(await business.get('webhooks', webhookId)).toMatchObject({active: false});
+});
+
 describe('the address guard', () => {
   const resolvingTo = (...addresses) => ({
     resolve: async () =>

@@ -44,6 +44,8 @@ export interface StatusReport {
   /** Our id for the message, where the provider hands it back. */
   messageId?: string;
   report: DeliveryReport;
+  /** Set when the failure means that the account must be reconnected. */
+  channelError?: string;
 }
 
 /** Everything sent to the customer up to a time has reached them, or been read. */
@@ -63,6 +65,7 @@ export interface BlockChanged extends CustomerEvent {
 export interface IdentityChanged extends CustomerEvent {
   kind: 'identity';
   becomes: Sender;
+  at: Instant;
 }
 
 /** Something about the account that is no part of a conversation, such as a template's review. */

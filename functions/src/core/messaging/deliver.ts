@@ -14,9 +14,9 @@ import type {Scope, Unit} from '../store/Unit';
 
 /** No call to a provider lasts this long, so a send that began earlier has lost its worker. */
 const longestSend = minutes(2);
-const mostAttempts = 6;
+const maxSendAttempts = 6;
 
-const pauseAfter = (attempts: number) => seconds(2) * 4 ** (attempts - 1);
+const getBackoff = (attempts: number) => seconds(2) * 4 ** (attempts - 1);
 
 export const deliverMessageJob: JobDefinition<{messageId: string}> = defineJob({
   kind: 'messages.deliver',
@@ -120,7 +120,6 @@ async function recordOutcome(unit: Unit, messageId: string, outcome: SendOutcome
   if (!message) {
     return;
   }
-  const attempts = message.sendAttempts ?? 1;
   store.messages.update(message, {sendingSince: null, earlierPartIds: outcome.earlierPartIds});
   if (outcome.result === 'accepted') {
     store.messages.update(message, {
@@ -133,17 +132,26 @@ async function recordOutcome(unit: Unit, messageId: string, outcome: SendOutcome
     if (outcome.channelError) {
       await flagChannel(unit, message.channelId, outcome.channelError);
     }
-  } else if (attempts < mostAttempts) {
-    enqueue(
-      unit,
-      deliverMessageJob,
-      {messageId},
-      {delay: outcome.retryAfter ?? pauseAfter(attempts)},
-    );
-    unschedule(unit, deliverMessageJob, messageId);
+  } else if (hasAttemptsLeft(message)) {
+    retryWithBackoff(unit, message, outcome.retryAfter);
   } else {
     fail(unit, message, {reason: 'provider-busy', code: outcome.code});
   }
+}
+
+/** False for a message that was sent from the provider's own app, which has no `sendAttempts`. */
+export const hasAttemptsLeft = ({sendAttempts}: Message) =>
+  sendAttempts !== undefined && sendAttempts < maxSendAttempts;
+
+/** Enqueues the next attempt of a pending message. `retryAfter` (ms) overrides the backoff. */
+export function retryWithBackoff(unit: Unit, {id, sendAttempts = 1}: Message, retryAfter?: number) {
+  enqueue(
+    unit,
+    deliverMessageJob,
+    {messageId: id},
+    {delay: retryAfter ?? getBackoff(sendAttempts)},
+  );
+  unschedule(unit, deliverMessageJob, id);
 }
 
 async function giveUp(unit: Unit, messageId: string) {

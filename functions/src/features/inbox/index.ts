@@ -8,7 +8,9 @@ import {
 } from './conversationCommands';
 import {copyMediaJob, dropUnusedMedia} from './media/copyMedia';
 import {catchUpJob} from './receiving/applyEvent';
+import {reapplyBlockJob} from './receiving/customerChanges';
 import {lookUpPostJob, lookUpSenderJob} from './receiving/lookUps';
+import {reapplyWatermarkJob} from './receiving/receiveWatermark';
 import {webhookRoutes} from './receiving/webhookRoutes';
 import {retryMessage, sendPhoto, sendReply} from './replyCommands';
 import {deleteSavedReply, saveSavedReply} from './savedReplies';
@@ -31,6 +33,8 @@ export const inboxFeature: Feature = {
   jobs: [
     deliverMessageJob,
     catchUpJob,
+    reapplyBlockJob,
+    reapplyWatermarkJob,
     copyMediaJob,
     lookUpSenderJob,
     lookUpPostJob,

@@ -8,6 +8,7 @@ import {mailBody} from '@server/core/mail/mailBody';
 import {queueMail} from '@server/core/mail/queueMail';
 import {spend} from '@server/core/store/allowances';
 import type {Unit} from '@server/core/store/Unit';
+import {loadMembership} from '@server/core/team/loadMembership';
 import {membersWho} from '@server/core/team/members';
 import {notifyAllWho} from '@server/core/team/notify';
 
@@ -50,20 +51,32 @@ const emailLater = (unit: Unit, {id}: Conversation) =>
     {at: unit.now + minutes(waitBeforeEmailMinutes), key: id},
   );
 
-/** Telling everyone means reading the team, which a webhook leaves to a timer. */
+/** Reading the team would slow a webhook down, so a timer does that. */
 export function watchWait(unit: Unit, conversation: Conversation) {
-  const {id, assigneeUid} = conversation;
-  if (!assigneeUid && unit.actor.kind === 'customer') {
+  const {id} = conversation;
+  if (unit.actor.kind === 'customer') {
     schedule(unit, announceWaitingJob, {conversationId: id}, {at: unit.now, key: id});
   } else {
     emailLater(unit, conversation);
   }
 }
 
+/** Unassigns the conversation if its assignee was removed, disabled or lost `inbox.reply`. */
+async function clearUnavailableAssignee({store}: Unit, conversation: Conversation) {
+  if (!conversation.assigneeUid) {
+    return conversation;
+  }
+  const membership = await loadMembership(store, conversation.assigneeUid);
+  return membership?.permissions.includes('inbox.reply')
+    ? conversation
+    : store.conversations.update(conversation, {assigneeUid: null});
+}
+
 export const announceWaitingJob = whileWaiting(
   'notifications.announceWaiting',
   async (unit, conversation) => {
-    if (!conversation.assigneeUid && conversation.unread > 0) {
+    const {assigneeUid, unread} = await clearUnavailableAssignee(unit, conversation);
+    if (!assigneeUid && unread > 0) {
       await notifyAllWho(unit, 'inbox.reply', {
         ...newsOf(conversation),
         topic: 'messages',

@@ -1,7 +1,8 @@
 import type {Conversation} from '@domain/inbox/conversation';
 import type {MessageContent} from '@domain/inbox/message';
+import type {Instant} from '@domain/kernel/fields';
 import {readSurveyAnswer, surveyMessage} from '@domain/surveys/survey';
-import {days} from '@domain/time/durations';
+import {days, seconds} from '@domain/time/durations';
 import {formatsOf} from '@domain/workspace/formats';
 import type {CustomerMessage, Feature} from '@server/core/Feature';
 import {obstacleTo} from '@server/core/messaging/deliver';
@@ -11,6 +12,9 @@ import {standardTemplateContent} from '../templates/standardTemplates';
 
 /** After this, a bare number is more likely the start of something new. */
 const typedAnswerPeriod = days(7);
+/** Most providers truncate message times to whole seconds. */
+const timestampResolution = seconds(1);
+const maxSearchedConversations = 5;
 
 /** In plain words while the reply window is open, else as its template. Null when neither can go. */
 async function surveyFor(unit: Unit, conversation: Conversation): Promise<MessageContent | null> {
@@ -58,17 +62,37 @@ const followDelivery = react('messages', async ({before, after}, {store}) => {
   }
 });
 
-async function claimAnswer({store}: Unit, {conversation, content, at}: CustomerMessage) {
-  const {id, survey, closedAt, contactId, contactName, assigneeUid, closedByUid} = conversation;
-  // In a reopened conversation a typed "2" answers the agent; a tapped score is always a score.
-  const awaitsTypedAnswer =
-    survey === 'sent' && closedAt !== null && at - closedAt <= typedAnswerPeriod;
-  const answer = (content.choiceId || awaitsTypedAnswer) && readSurveyAnswer(content);
+/** A typed "2" is a score only if it was written after the closing, and no agent has written since. */
+function acceptsTypedAnswer({survey, closedAt, preview}: Conversation, at: Instant): boolean {
+  if (survey !== 'sent' || closedAt === null || preview?.author === 'agent') {
+    return false;
+  }
+  return at > closedAt - timestampResolution && at <= closedAt + typedAnswerPeriod;
+}
+
+/** A survey's buttons remain tappable after a newer conversation has started. */
+async function findSurveyedConversation({store}: Unit, latest: Conversation) {
+  if (latest.survey !== null) {
+    return latest;
+  }
+  const recent = await store.conversations.find({
+    where: {contactId: latest.contactId, channelId: latest.channelId},
+    orderBy: '-createdAt',
+    limit: maxSearchedConversations,
+  });
+  return recent.find(({survey}) => survey !== null);
+}
+
+async function claimAnswer(unit: Unit, {conversation, content, at}: CustomerMessage) {
+  const answer =
+    (content.choiceId || acceptsTypedAnswer(conversation, at)) && readSurveyAnswer(content);
   if (!answer) {
     return false;
   }
-  if (survey === 'sent') {
-    store.csatResponses.create({
+  const surveyed = await findSurveyedConversation(unit, conversation);
+  if (surveyed?.survey === 'sent') {
+    const {id, contactId, contactName, assigneeUid, closedByUid} = surveyed;
+    unit.store.csatResponses.create({
       ...answer,
       id,
       conversationId: id,
@@ -77,7 +101,7 @@ async function claimAnswer({store}: Unit, {conversation, content, at}: CustomerM
       agentUid: assigneeUid ?? closedByUid,
       at,
     });
-    store.conversations.update(conversation, {survey: 'answered'});
+    unit.store.conversations.update(surveyed, {survey: 'answered'});
   }
   return true;
 }

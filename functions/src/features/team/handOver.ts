@@ -2,10 +2,12 @@ import {isPlanned} from '@domain/agenda/appointment';
 import type {CollectionName, RowOf} from '@domain/collections';
 import type {Query} from '@domain/kernel/query';
 import {Refusal} from '@domain/kernel/Refusal';
+import type {Permission} from '@domain/team/permissions';
 import {toLocalDateTime} from '@domain/time/zonedTime';
 import {defineJob} from '@server/core/jobs/defineJob';
 import {pagesOf} from '@server/core/store/reading';
 import type {Scope} from '@server/core/store/Unit';
+import {loadMembership} from '@server/core/team/loadMembership';
 import {notify} from '@server/core/team/notify';
 import {rebook} from '../agenda/booking';
 
@@ -62,19 +64,29 @@ async function moveAppointments(scope: Scope, uid: string, heirUid: string) {
 export const handOverJob = defineJob<{uid: string; heirUid: string}>({
   kind: 'team.handOver',
   async run(scope, {uid, heirUid}) {
+    const membership = await scope.batch(({store}) => loadMembership(store, heirUid));
+    // Records that the chosen member's role cannot work on go to the owner.
+    const getAssigneeUid = (permission: Permission) =>
+      membership?.permissions.includes(permission) ? heirUid : scope.workspace.ownerId;
+
     await reassign(
       scope,
       'conversations',
       {where: {assigneeUid: uid, status: 'open'}, orderBy: '-lastMessageAt'},
-      {assigneeUid: heirUid},
+      {assigneeUid: getAssigneeUid('inbox.reply')},
     );
-    await reassign(scope, 'deals', {where: {ownerUid: uid, status: 'open'}}, {ownerUid: heirUid});
+    await reassign(
+      scope,
+      'deals',
+      {where: {ownerUid: uid, status: 'open'}},
+      {ownerUid: getAssigneeUid('deals.edit')},
+    );
     await reassign(
       scope,
       'tickets',
       {where: {assigneeUid: uid, resolvedAt: null}},
-      {assigneeUid: heirUid},
+      {assigneeUid: getAssigneeUid('tickets.edit')},
     );
-    await moveAppointments(scope, uid, heirUid);
+    await moveAppointments(scope, uid, getAssigneeUid('agenda.book'));
   },
 });

@@ -16,13 +16,17 @@ import {deliverWebhookJob, queueDelivery, signingSecretId} from './delivery';
 const saveWebhook = (network: Network) =>
   handleInSteps(
     commands.saveWebhook,
-    async ({actor, commit}, {webhookId, url, active, ...input}) => {
+    async ({actor, batch, commit}, {webhookId, url, active, ...input}) => {
       const events = unique(input.events);
       requireCovered(
         actor.permissions,
         events.map(event => webhookEventReaders[event]),
       );
-      await resolvePublic(network, url);
+      const stored = webhookId ? await batch(({store}) => store.webhooks.require(webhookId)) : null;
+      // Pausing must work when the stored URL's host no longer resolves.
+      if (active || url !== stored?.url) {
+        await resolvePublic(network, url);
+      }
 
       return commit(async unit => {
         const {webhooks} = unit.store;

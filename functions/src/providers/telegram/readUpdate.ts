@@ -84,7 +84,12 @@ export function readUpdate(body: unknown, channelId: string): ChannelEvent[] {
           {
             ...subject,
             kind: 'revision',
-            revision: {action: 'edit', text: added.content.text, at: said.edit_date ?? said.date},
+            revision: {
+              action: 'edit',
+              text: added.content.text,
+              place: added.content.place,
+              at: said.edit_date ?? said.date,
+            },
           },
         ]
       : [added];

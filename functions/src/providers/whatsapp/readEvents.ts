@@ -1,11 +1,21 @@
 import {z} from 'zod';
 import {channelIdOf, type Channel} from '@domain/channels/records';
+import {phoneKey} from '@domain/contacts/phones';
 import type {DeliveryReport} from '@domain/inbox/deliveryState';
 import {recordId} from '@domain/kernel/fields';
 import type {ChannelEvent} from '@server/core/channels/ChannelEvent';
-import {epochSeconds, ifReadable, providerId, readableItems} from '../http/readableItems';
+import {
+  epochSeconds,
+  ifReadable,
+  providerId,
+  readableItems,
+  textOrEmpty,
+} from '../http/readableItems';
+import {cut} from '../http/wording';
 import {reasonOfCode} from './errors';
 import {message, phoneDigits, readMessage, senderOf, userId} from './readMessage';
+
+const maxErrorTitleLength = 300;
 
 const profile = z.object({
   wa_id: phoneDigits,
@@ -23,7 +33,7 @@ const status = z.object({
   timestamp: epochSeconds,
   status: z.enum(['sent', 'delivered', 'read', 'played', 'failed']),
   biz_opaque_callback_data: ifReadable(recordId),
-  errors: readableItems(z.object({code: z.number()})),
+  errors: readableItems(z.object({code: z.number(), title: textOrEmpty})),
 });
 
 const messagesValue = z.object({
@@ -58,11 +68,14 @@ export function readEvents(body: unknown, channel: Channel): ChannelEvent[] {
         return [{kind: 'notice', channelId: channel.id, topic: field, payload: value}];
       }
       const {data} = messagesValue.safeParse(value);
-      return messageFields.has(field) && data ? eventsOf(data) : [];
+      return messageFields.has(field) && data ? readMessageEvents(data) : [];
     });
 }
 
-function eventsOf({
+/** `wa_id` and `from` may hold different forms of one number. */
+const toPhoneKey = (digits: string | undefined) => (digits ? phoneKey(`+${digits}`) : '');
+
+function readMessageEvents({
   metadata,
   contacts,
   messages,
@@ -72,12 +85,12 @@ function eventsOf({
   const channelId = channelIdOf('whatsapp', metadata.phone_number_id);
   const profiles = new Map(
     contacts.flatMap(each =>
-      [each.user_id, each.wa_id].flatMap(id => (id ? [[id, each] as const] : [])),
+      [each.user_id, toPhoneKey(each.wa_id)].flatMap(id => (id ? [[id, each] as const] : [])),
     ),
   );
 
   const incoming = messages.flatMap(each => {
-    const known = profiles.get(each.from_user_id ?? '') ?? profiles.get(each.from ?? '');
+    const known = profiles.get(each.from_user_id ?? '') ?? profiles.get(toPhoneKey(each.from));
     const sender = senderOf(each.from_user_id ?? known?.user_id, each.from ?? known?.wa_id);
     return readMessage('message', each, channelId, {
       ...sender,
@@ -92,12 +105,13 @@ function eventsOf({
     channelId,
     providerId: each.id,
     messageId: each.biz_opaque_callback_data,
-    report: reportOf(each),
+    report: readDeliveryReport(each),
+    channelError: getChannelError(each),
   }));
   return [...incoming, ...echoes, ...reports];
 }
 
-function reportOf({
+function readDeliveryReport({
   status: state,
   timestamp: at,
   errors: [error],
@@ -111,4 +125,10 @@ function reportOf({
     };
   }
   return {status: state === 'played' ? 'read' : state, at};
+}
+
+function getChannelError({errors: [error]}: z.infer<typeof status>): string | undefined {
+  return error && reasonOfCode(error.code) === 'channel-unavailable'
+    ? `${cut(error.title, maxErrorTitleLength)} (${error.code})`
+    : undefined;
 }

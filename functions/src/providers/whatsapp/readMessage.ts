@@ -85,13 +85,17 @@ export function readMessage(
   if (!customer.handle && !customer.phone) {
     return [];
   }
+  // `Message.reaction` holds the customer's reaction, which the business's own must not replace.
+  if (kind === 'echo' && item.reaction) {
+    return [];
+  }
   const revised = revisionIn(item);
   if (revised) {
     return [{kind: 'revision', channelId, customer, ...revised}];
   }
   if (system?.user_id || system?.wa_id) {
     return [
-      {kind: 'identity', channelId, customer, becomes: senderOf(system.user_id, system.wa_id)},
+      {kind: 'identity', channelId, customer, at, becomes: senderOf(system.user_id, system.wa_id)},
     ];
   }
   if (silentTypes.has(item.type)) {

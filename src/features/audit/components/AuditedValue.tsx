@@ -69,5 +69,8 @@ function RecordName({collection, id}: {collection: CollectionName; id: string}) 
   if (record && audit) {
     return audit.label(record);
   }
+  if (status === 'forbidden') {
+    return t('hiddenRecord');
+  }
   return status === 'ready' ? t('deletedRecord') : '…';
 }

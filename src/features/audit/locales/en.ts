@@ -13,6 +13,7 @@ export const en = {
   removed: 'Removed',
   withheld: 'content not logged',
   deletedRecord: '(deleted)',
+  hiddenRecord: '(hidden from your role)',
   actor: {system: 'Hilanda', assistant: 'AI assistant', customer: 'Customer'},
   action: {
     create: 'Created by {{who}}',

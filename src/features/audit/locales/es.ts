@@ -15,6 +15,7 @@ export const es: typeof en = {
   removed: 'Se quitó',
   withheld: 'contenido no registrado',
   deletedRecord: '(eliminado)',
+  hiddenRecord: '(oculto para tu rol)',
   actor: {system: 'Hilanda', assistant: 'Asistente de IA', customer: 'Cliente'},
   action: {
     create: 'Creado por {{who}}',

@@ -18,13 +18,16 @@ export function ReplyInput({conversation, now}: {conversation: Conversation; now
   const draft = useDraft(conversation.id);
   const typing = useTypingSignal(conversation.id);
   const hasKeyboard = useIsWide();
-  // Never reset automatically: a draft written as a private reply must not be sent publicly.
-  const [isPrivate, setIsPrivate] = useState(false);
+  // A restored draft may have been written as a private reply, so it has no default audience.
+  const [audience, setAudience] = useState<'public' | 'private' | null>(
+    conversation.lastComment && draft.text ? null : 'public',
+  );
+  const isPrivate = audience === 'private';
   const refusal =
     isPrivate && !canReplyPrivately(conversation, now)
       ? {code: 'no-private-reply'}
       : textTooLong(carrierOf(conversation, isPrivate), draft.text)?.details;
-  const canSend = draft.text.trim() !== '' && !refusal;
+  const canSend = draft.text.trim() !== '' && audience !== null && !refusal;
 
   function updateDraft(text: string) {
     draft.setText(text);
@@ -53,16 +56,21 @@ export function ReplyInput({conversation, now}: {conversation: Conversation; now
           <Chip
             icon="globe"
             label={t('publicReply')}
-            isSelected={!isPrivate}
-            onPress={() => setIsPrivate(false)}
+            isSelected={audience === 'public'}
+            onPress={() => setAudience('public')}
           />
           <Chip
             icon="lock"
             label={t('privateReply')}
             isSelected={isPrivate}
-            onPress={() => setIsPrivate(true)}
+            onPress={() => setAudience('private')}
           />
         </ChipGroup>
+      )}
+      {audience === null && (
+        <Text variant="meta" color="secondary">
+          {t('composer.chooseAudience')}
+        </Text>
       )}
       {refusal && (
         <Text variant="meta" color={draft.text ? 'error' : 'secondary'} role="alert">

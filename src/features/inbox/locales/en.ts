@@ -49,7 +49,8 @@ export const en = {
     downloading: 'Downloading…',
     unavailable: 'No longer available',
     'too-large': 'Larger than the limit of {{limit}} MB',
-    'download-failed': 'It could not be downloaded. Tap to try again.',
+    'download-failed': 'It could not be downloaded.',
+    tapToRetry: 'Tap to try again.',
   },
   search: 'Search by customer',
   publicReply: 'Public reply',
@@ -83,6 +84,7 @@ export const en = {
   },
   composer: {
     audience: 'Who reads the reply',
+    chooseAudience: 'Choose who will read this reply.',
     replying_one: '{{names}} is replying…',
     replying_other: '{{names}} are replying…',
     tools: 'Add to reply',

@@ -51,7 +51,8 @@ export const es: typeof en = {
     downloading: 'Descargando…',
     unavailable: 'Ya no está disponible',
     'too-large': 'Supera el límite de {{limit}} MB',
-    'download-failed': 'No se pudo descargar. Toca para reintentar.',
+    'download-failed': 'No se pudo descargar.',
+    tapToRetry: 'Toca para reintentar.',
   },
   search: 'Buscar por cliente',
   publicReply: 'Respuesta pública',
@@ -85,6 +86,7 @@ export const es: typeof en = {
   },
   composer: {
     audience: 'Quién lee la respuesta',
+    chooseAudience: 'Elige quién leerá esta respuesta.',
     replying_one: '{{names}} está respondiendo…',
     replying_other: '{{names}} están respondiendo…',
     tools: 'Agregar a la respuesta',

@@ -3,6 +3,7 @@ import {useTeam} from '@core/session/useTeam';
 import {resendInvite, revokeInvite} from '@domain/team/commands';
 import {ActionMenu, Group, GroupRow, ShowMoreButton} from '@shared/components';
 import {useCommandAction, useFormat, useNow} from '@shared/hooks';
+import {useGrantableRoles} from '../hooks/useGrantableRoles';
 import {useTeamText} from '../locales';
 
 export function PendingInvites() {
@@ -10,6 +11,7 @@ export function PendingInvites() {
   const format = useFormat();
   const now = useNow();
   const {roles} = useTeam();
+  const grantableRoleIds = useGrantableRoles().map(({value}) => value);
   const {rows, hasMore, loadMore} = useLiveList('invites', {orderBy: 'email'});
   const resend = useCommandAction(resendInvite, {toast: t('invite.sent')});
   const revoke = useCommandAction(revokeInvite);
@@ -25,7 +27,11 @@ export function PendingInvites() {
             <ActionMenu
               title={email}
               actions={[
-                {icon: 'send', label: t('invite.resend'), onPress: () => resend.run({inviteId})},
+                grantableRoleIds.includes(roleId) && {
+                  icon: 'send',
+                  label: t('invite.resend'),
+                  onPress: () => resend.run({inviteId}),
+                },
                 {
                   icon: 'x-circle',
                   label: t('invite.revoke'),

@@ -33,7 +33,13 @@ export function WebhookSheet({webhook, onCreated, onClose}: Props) {
     <FormSheet title={t(webhook ? 'records.webhooks' : 'add')} form={form} onClose={onClose}>
       <TextField form={form} name="url" label={t('fields.url')} kind="url" placeholder="https://" />
       {webhook && <SwitchField form={form} name="active" label={t('fields.active')} />}
-      <MultiChoiceField form={form} name="events" label={t('fields.events')} options={options} />
+      <MultiChoiceField
+        form={form}
+        name="events"
+        label={t('fields.events')}
+        hint={options.length < webhookEvents.length ? t('limitedEventsHint') : undefined}
+        options={options}
+      />
     </FormSheet>
   );
 }

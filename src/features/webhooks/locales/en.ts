@@ -5,6 +5,7 @@ export const en = {
   test: 'Send a test',
   emptyTitle: 'No webhooks yet',
   emptyHint: 'Tell your other systems when a contact, deal or appointment changes.',
+  limitedEventsHint: 'You can only use events about records that your role may see.',
   deleteTitle: 'Delete this webhook?',
   deleteMessage: 'Its address gets no more events, and its secret stops working.',
   secret: {

@@ -7,6 +7,7 @@ export const es: typeof en = {
   test: 'Enviar una prueba',
   emptyTitle: 'Aún no hay webhooks',
   emptyHint: 'Avisa a tus otros sistemas cuando cambie un contacto, una oportunidad o una cita.',
+  limitedEventsHint: 'Solo puedes usar eventos de los registros que tu rol puede ver.',
   deleteTitle: '¿Eliminar este webhook?',
   deleteMessage: 'Su dirección no recibirá más eventos y su secreto dejará de servir.',
   secret: {

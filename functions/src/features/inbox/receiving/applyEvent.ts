@@ -4,12 +4,13 @@ import type {EarlyEvents} from '@domain/inbox/records';
 import {minutes} from '@domain/time/durations';
 import type {ChannelEvent} from '@server/core/channels/ChannelEvent';
 import type {Feature} from '@server/core/Feature';
-import {defineJob, schedule, type JobDefinition} from '@server/core/jobs/defineJob';
+import {defineJob, enqueue, schedule, type JobDefinition} from '@server/core/jobs/defineJob';
 import {automatic, type Unit} from '@server/core/store/Unit';
-import {receiveBlock, receiveIdentity, receiveWatermark} from './customerChanges';
+import {receiveBlock, receiveIdentity} from './customerChanges';
 import {receiveEcho, receiveOwnComment} from './receiveEcho';
 import {receiveMessage} from './receiveMessage';
-import {receiveStatus} from './receiveStatus';
+import {findReportedMessage, receiveStatus} from './receiveStatus';
+import {receiveWatermark} from './receiveWatermark';
 import {bytesOf, storable} from './storable';
 import {findMessage, messageIdOf, reviseMessage} from './storedMessages';
 
@@ -20,14 +21,16 @@ const latestThatFit = (events: unknown[]): unknown[] =>
     ? latestThatFit(events.slice(1))
     : events;
 
-/** Keeps an event until the message that it is about arrives, if it ever does. */
-async function holdBack(unit: Unit, event: ChannelEvent, providerId: string) {
+/** Stores `event` until the message with `providerId` exists, if it ever does. */
+async function deferEvent(unit: Unit, event: ChannelEvent, providerId: string) {
   const {earlyEvents} = unit.store;
   const {channelId} = event;
   const id = messageIdOf(channelId, providerId);
-  const waiting = (await earlyEvents.get(id)) ?? earlyEvents.create({id, events: []});
-  const others = waiting.events.filter(each => !isEqual(each, event));
-  earlyEvents.update(waiting, {events: latestThatFit([...others, event])});
+  const deferred = (await earlyEvents.get(id)) ?? earlyEvents.create({id, events: []});
+  const otherEvents = deferred.events.filter(each => !isEqual(each, event));
+  earlyEvents.update(deferred, {events: latestThatFit([...otherEvents, event])});
+  // The job covers a concurrent commit of the message, and the timer covers a slow send response.
+  enqueue(unit, catchUpJob, {channelId, providerId});
   schedule(unit, catchUpJob, {channelId, providerId}, {at: unit.now + minutes(1), key: id});
 }
 
@@ -81,16 +84,20 @@ export async function applyEvent(
       const parent = await findMessage(unit, channel.id, event.comment.threadId);
       return parent
         ? catchUpAfter(receiveOwnComment(unit, parent, event), event.providerId)
-        : holdBack(unit, event, event.comment.threadId);
+        : deferEvent(unit, event, event.comment.threadId);
     }
     case 'revision': {
       const message = await findMessage(unit, channel.id, event.providerId);
       return message
         ? reviseMessage(unit, message, event.revision)
-        : holdBack(unit, event, event.providerId);
+        : deferEvent(unit, event, event.providerId);
     }
-    case 'status':
-      return receiveStatus(unit, event);
+    case 'status': {
+      const message = await findReportedMessage(unit, event);
+      return message
+        ? receiveStatus(unit, message, event)
+        : deferEvent(unit, event, event.providerId);
+    }
     case 'watermark':
       return receiveWatermark(unit, channel, event);
     case 'block':

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import type {Channel} from '@domain/channels/records';
+import {phoneKey} from '@domain/contacts/phones';
 import {groupBy} from '@domain/kernel/lists';
 import type {ChannelEvent} from '@server/core/channels/ChannelEvent';
 import type {Feature} from '@server/core/Feature';
@@ -7,11 +8,11 @@ import {inTurn} from '@server/core/store/conflicts';
 import type {Scope} from '@server/core/store/Unit';
 import {applyEvent} from './applyEvent';
 
-const subjectsAtOnce = 10;
+const maxConcurrentGroups = 10;
 
 /**
- * Stores each event in a commit of its own: in order for one customer, side by side for several.
- * It rejects only after every event has had its turn.
+ * Commits each event separately: sequentially for one customer, concurrently across customers.
+ * Rejects with the first error, after every event has been attempted.
  */
 export async function applyEvents(
   scope: Scope,
@@ -19,40 +20,47 @@ export async function applyEvents(
   addressed: Channel,
   events: readonly ChannelEvent[],
 ) {
-  const channels = await channelsOf(scope, addressed, events);
-  const failures: unknown[] = [];
+  const channels = await loadChannels(scope, addressed, events);
+  const errors: unknown[] = [];
 
-  async function applyInOrder(ofOneSubject: readonly ChannelEvent[]) {
-    for (const event of ofOneSubject) {
-      const channel = channels.find(({id}) => id === event.channelId);
-      if (channel) {
-        await scope
-          .batch(unit => applyEvent(unit, features, channel, event))
-          .catch((error: unknown) => failures.push(error));
-      }
+  async function commitEvent(event: ChannelEvent) {
+    const channel = channels.find(({id}) => id === event.channelId);
+    // Notices, such as opt-outs, also concern the other numbers that share this webhook URL.
+    if (!channel || (channel.status === 'disconnected' && event.kind !== 'notice')) {
+      return;
+    }
+    const commit = () => scope.batch(unit => applyEvent(unit, features, channel, event));
+    // One sender's events with and without a handle are in different groups, but share a contact.
+    const phone = 'customer' in event && event.customer.phone;
+    await (phone ? inTurn(`${scope.workspace.id}/phone/${phoneKey(phone)}`, commit) : commit());
+  }
+
+  async function commitGroup(group: readonly ChannelEvent[]) {
+    for (const event of group) {
+      await commitEvent(event).catch((error: unknown) => errors.push(error));
     }
   }
 
-  const limit = pLimit(subjectsAtOnce);
+  const limit = pLimit(maxConcurrentGroups);
   await Promise.all(
-    [...groupBy(events, subjectOf)].map(([subject, group]) =>
-      limit(() => inTurn(`${scope.workspace.id}/${subject}`, () => applyInOrder(group))),
+    [...groupBy(events, getGroupKey)].map(([key, group]) =>
+      limit(() => inTurn(`${scope.workspace.id}/events/${key}`, () => commitGroup(group))),
     ),
   );
-  if (failures.length > 0) {
-    throw failures[0];
+  if (errors.length > 0) {
+    throw errors[0];
   }
 }
 
-/** One Meta app has one webhook address for all its accounts. Only this workspace's are taken. */
-async function channelsOf(scope: Scope, addressed: Channel, events: readonly ChannelEvent[]) {
+/** A Meta app has one webhook URL for all its accounts. Only this workspace's are returned. */
+async function loadChannels(scope: Scope, addressed: Channel, events: readonly ChannelEvent[]) {
   const otherIds = events.map(event => event.channelId).filter(id => id !== addressed.id);
   const others =
     otherIds.length > 0 ? await scope.batch(({store}) => store.channels.getMany(otherIds)) : [];
-  return [addressed, ...others].filter(channel => channel.status !== 'disconnected');
+  return [addressed, ...others];
 }
 
-function subjectOf(event: ChannelEvent) {
+function getGroupKey(event: ChannelEvent) {
   switch (event.kind) {
     case 'status':
       return event.providerId;

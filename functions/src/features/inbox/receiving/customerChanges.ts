@@ -1,19 +1,17 @@
-/** Events about a customer and no single message. Those about someone unknown are dropped. */
+/** Events about a customer and no single message. They never create a contact. */
 import type {Channel} from '@domain/channels/records';
-import {afterReport} from '@domain/inbox/deliveryState';
+import type {Conversation} from '@domain/inbox/conversation';
 import type {
   BlockChanged,
   CustomerEvent,
   IdentityChanged,
-  Watermark,
 } from '@server/core/channels/ChannelEvent';
+import {defineJob, schedule} from '@server/core/jobs/defineJob';
 import {latestConversation} from '@server/core/messaging/conversations';
 import type {Unit} from '@server/core/store/Unit';
 import {findContact, learnFromSender} from './contactOfSender';
 
-const mostUnderWatermark = 20;
-
-async function findThread(unit: Unit, channel: Channel, {customer}: CustomerEvent) {
+export async function findThread(unit: Unit, channel: Channel, {customer}: CustomerEvent) {
   const contact = await findContact(unit, channel.type, customer);
   return {
     contact,
@@ -21,32 +19,33 @@ async function findThread(unit: Unit, channel: Channel, {customer}: CustomerEven
   };
 }
 
-export async function receiveWatermark(unit: Unit, channel: Channel, event: Watermark) {
-  const {messages} = unit.store;
-  const {conversation} = await findThread(unit, channel, event);
-  const covered = conversation
-    ? await messages.find({
-        where: {conversationId: conversation.id, createdAt: {lte: event.upTo}},
-        orderBy: '-createdAt',
-        limit: mostUnderWatermark,
-      })
-    : [];
-  covered
-    .filter(
-      ({direction, status}) => direction === 'out' && (status === 'sent' || status === 'delivered'),
-    )
-    .forEach(message =>
-      messages.update(message, afterReport(message, {status: event.status, at: unit.now})),
-    );
+function applyBlock({store}: Unit, conversation: Conversation, {isOn, at}: BlockChanged) {
+  if (at >= (conversation.block?.at ?? 0)) {
+    const hasWrittenSince = (conversation.lastCustomerMessageAt ?? 0) > at;
+    store.conversations.update(conversation, {block: {isOn: isOn && !hasWrittenSince, at}});
+  }
 }
+
+/** A single retry, for a block that was delivered before the customer's first message. */
+export const reapplyBlockJob = defineJob<BlockChanged>({
+  kind: 'inbox.reapplyBlock',
+  run: ({batch}, event) =>
+    batch(async unit => {
+      const channel = await unit.store.channels.require(event.channelId);
+      const {conversation} = await findThread(unit, channel, event);
+      if (conversation) {
+        applyBlock(unit, conversation, event);
+      }
+    }),
+});
 
 export async function receiveBlock(unit: Unit, channel: Channel, event: BlockChanged) {
   const {conversation} = await findThread(unit, channel, event);
-  if (conversation && event.at >= (conversation.block?.at ?? 0)) {
-    const hasWrittenSince = (conversation.lastCustomerMessageAt ?? 0) > event.at;
-    unit.store.conversations.update(conversation, {
-      block: {isOn: event.isOn && !hasWrittenSince, at: event.at},
-    });
+  if (conversation) {
+    applyBlock(unit, conversation, event);
+  } else {
+    const key = `${channel.id}/${event.customer.handle}/${event.at}`;
+    schedule(unit, reapplyBlockJob, event, {at: unit.now, key});
   }
 }
 
@@ -55,7 +54,10 @@ export async function receiveIdentity(unit: Unit, channel: Channel, event: Ident
   if (contact) {
     learnFromSender(unit, contact, channel.type, event.becomes);
   }
-  if (conversation) {
-    unit.store.conversations.update(conversation, {recipient: event.becomes});
+  if (conversation && event.at >= (conversation.recipientChangedAt ?? 0)) {
+    unit.store.conversations.update(conversation, {
+      recipient: event.becomes,
+      recipientChangedAt: Math.min(event.at, unit.now),
+    });
   }
 }

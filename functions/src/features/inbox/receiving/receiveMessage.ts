@@ -51,7 +51,7 @@ export async function receiveMessage(
     ...rowAfter(conversation, message),
     ...(at >= (lastCustomerMessageAt ?? 0) && {
       lastCustomerMessageAt: at,
-      recipient,
+      recipient: at > (conversation.recipientChangedAt ?? 0) ? recipient : conversation.recipient,
       lastComment: comment,
     }),
     ...(block?.isOn && at > block.at && {block: {isOn: false, at}}),

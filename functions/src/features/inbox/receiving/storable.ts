@@ -25,8 +25,10 @@ function storableContent(content: MessageContent): MessageContent {
 function storableRevision(revision: Revision, now: Instant): Revision {
   const at = timeOr(now, revision.at);
   switch (revision.action) {
-    case 'edit':
-      return {...revision, at, text: storableContent(revision).text};
+    case 'edit': {
+      const {text, place} = storableContent(revision);
+      return {action: 'edit', at, text, ...(place && {place})};
+    }
     case 'react':
       return {...revision, at, emoji: revision.emoji.slice(0, longestReaction)};
     case 'unsend':

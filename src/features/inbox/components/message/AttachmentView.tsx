@@ -1,5 +1,6 @@
 import {useFileUrl} from '@core/files/useFileUrl';
 import {useDevice} from '@core/runtime/Runtime';
+import {useMembership} from '@core/session/Membership';
 import {filePurposes} from '@domain/files/records';
 import {retryMessage} from '@domain/inbox/commands';
 import type {Attachment} from '@domain/inbox/message';
@@ -30,6 +31,7 @@ export function AttachmentView({
   const save = useAction(useDevice().shareFile);
   const openLink = useOpenLink();
   const retry = useCommandAction(retryMessage);
+  const canRetry = useMembership().can('inbox.reply') && problem === 'download-failed';
   const panelProps = {icon: icons[kind], title: (kind === 'document' && name) || t(`kind.${kind}`)};
 
   if (!fileId && !url) {
@@ -38,8 +40,9 @@ export function AttachmentView({
         {...panelProps}
         lines={[
           t(`media.${problem ?? 'downloading'}`, {limit: filePurposes.received.mostMegabytes}),
+          canRetry ? t('media.tapToRetry') : '',
         ]}
-        onPress={problem === 'download-failed' ? () => retry.run({messageId}) : undefined}
+        onPress={canRetry ? () => retry.run({messageId}) : undefined}
       />
     );
   }
