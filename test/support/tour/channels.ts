@@ -7,6 +7,8 @@ import {newWhatsappCredentials} from '@dev/customers/WhatsappLine';
 import * as commands from '@domain/channels/commands';
 import {chatPageUrl} from '@domain/channels/webchat';
 import {newId} from '@domain/kernel/newId';
+import {enqueue} from '@server/core/jobs/defineJob';
+import {reapplyWatermarkJob} from '@server/features/inbox/receiving/receiveWatermark';
 import {newCustomer, smallPhoto, type Tour} from './Tour';
 
 async function connectAndHear(tour: Tour, command, credentials) {
@@ -60,10 +62,25 @@ async function webchat(tour: Tour) {
   );
 }
 
+async function reapplyWatermark(tour: Tour, channelId) {
+  const {business} = tour.sample;
+  const [{id: conversationId}] = await business.list('conversations', {where: {channelId}});
+  await business.write(unit =>
+    enqueue(unit, reapplyWatermarkJob, {conversationId, status: 'read', upTo: unit.now}),
+  );
+  await tour.runJobs();
+}
+
 export async function tourChannels(tour: Tour) {
   await connectAndHear(tour, commands.connectInstagram, newMetaCredentials('instagram'));
   await tour.runTimer('channels.renewToken');
-  await connectAndHear(tour, commands.connectTelegram, newBotCredentials());
+  const telegram = await connectAndHear(tour, commands.connectTelegram, newBotCredentials());
+  await tour.webhook(
+    'telegram: early block',
+    telegram,
+    telegram.membershipOf(newCustomer(), 'kicked'),
+  );
+  await tour.runTimer('inbox.reapplyBlock');
   await connectAndHear(tour, commands.connectComments, {
     ...newMetaCredentials('facebook'),
     network: 'facebook',
@@ -81,6 +98,7 @@ export async function tourChannels(tour: Tour) {
     messenger.event(newCustomer().id, {message: {mid: 'm_late', is_deleted: true}}),
   );
   await tour.runTimer('inbox.catchUp');
+  await reapplyWatermark(tour, messenger.channel.id);
 
   const channelId = (await connectAndHear(tour, commands.connectWhatsapp, newWhatsappCredentials()))
     .channel.id;
