@@ -256,7 +256,7 @@ test.describe('channels', {tag: '@channels'}, () => {
 
     await desk.row('Rosa Quispe').click();
     await expect(desk.page).toHaveURL(/inbox\?conversationId=/);
-    await desk.sees('+51987000101');
+    await desk.sees('+51 987 000 101');
     await pickTool(desk, 'Private note');
     await desk.fill({Note: 'A regular'});
     await desk.press('Save');
