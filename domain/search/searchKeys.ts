@@ -49,5 +49,17 @@ export function searchTermsOf(typed: string): string[] {
     .sort((a, b) => b.length - a.length);
 }
 
+/** A trunk prefix (0) or an international prefix (00), followed by at least 7 digits. */
+const dialledPhonePattern = /^00?([1-9]\d{6,})$/;
+
+/**
+ * Returns the keys that satisfy `term`. Phones are stored in E.164, without a dialling prefix, while
+ * a code keeps its leading zeros, so a term that could be either has two keys.
+ */
+export function getTermKeys(term: string): string[] {
+  const phoneSuffix = dialledPhonePattern.exec(term)?.[1];
+  return phoneSuffix ? [term, phoneSuffix] : [term];
+}
+
 export const matchesTerms = (row: {searchKeys: readonly string[]}, terms: readonly string[]) =>
-  terms.every(term => row.searchKeys.includes(term));
+  terms.every(term => getTermKeys(term).some(key => row.searchKeys.includes(key)));

@@ -4,7 +4,7 @@ import {useRuntime} from '@core/runtime/Runtime';
 import {useMembership} from '@core/session/Membership';
 import {collectionPath, type CollectionName, type RowOf} from '@domain/collections';
 import {matchesWhere} from '@domain/kernel/query';
-import {matchesTerms, searchTermsOf} from '@domain/search/searchKeys';
+import {getTermKeys, matchesTerms, searchTermsOf} from '@domain/search/searchKeys';
 
 export type SearchableName = {
   [Name in CollectionName]: RowOf<Name> extends {searchKeys: string[]} ? Name : never;
@@ -23,45 +23,45 @@ export function useDebounced<Value>(value: Value, delay = typingPause): Value {
 }
 
 /**
- * A list narrowed by typed text. The server is asked for the longest word and the other words are
- * matched here; until it answers, matches among cached records show. It needs an index on
- * `[]searchKeys` and the list's order.
+ * A live list filtered by `searchText`. It queries by the longest term and filters by the others on
+ * the client, showing matches among cached rows until the query returns. It needs an index on
+ * `[]searchKeys` and `query.orderBy`.
  */
 export function useSearch<Name extends SearchableName>(
   name: Name,
-  typed: string,
+  searchText: string,
   query: ListQuery<RowOf<Name>>,
 ): LiveList<RowOf<Name>> {
   const {live} = useRuntime();
   const path = collectionPath(name, useMembership().workspace.id);
-  const terms = useMemo(() => searchTermsOf(typed), [typed]);
+  const terms = useMemo(() => searchTermsOf(searchText), [searchText]);
   const debouncedKey = useDebounced(terms[0]);
   const key = terms[0] && debouncedKey;
   const list = useLiveList(name, {
     ...query,
-    where: Object.assign({}, query.where, key && {searchKeys: {contains: key}}),
+    where: Object.assign({}, query.where, key && {searchKeys: {containsAny: getTermKeys(key)}}),
   });
 
-  const isAnswered = key === terms[0] && list.status === 'ready' && !list.isCached;
-  const cached = () =>
+  const hasServerResult = key === terms[0] && list.status === 'ready' && !list.isCached;
+  const getCachedRows = () =>
     (live.cachedRows(path) as RowOf<Name>[]).filter(row => matchesWhere(row, query.where));
   const rows =
     terms.length === 0
       ? list.rows
-      : (isAnswered ? list.rows : cached()).filter(row => matchesTerms(row, terms));
+      : (hasServerResult ? list.rows : getCachedRows()).filter(row => matchesTerms(row, terms));
 
   // The other words may have ruled out this whole page, while a later one holds a match.
-  const isDigging = terms.length > 1 && isAnswered && rows.length === 0 && list.hasMore;
-  useEffect(() => (isDigging ? list.loadMore() : undefined), [isDigging, list]);
+  const needsNextPage = terms.length > 1 && hasServerResult && rows.length === 0 && list.hasMore;
+  useEffect(() => (needsNextPage ? list.loadMore() : undefined), [needsNextPage, list]);
 
   if (terms.length === 0) {
     return list;
   }
-  const isWaiting = isDigging || key !== terms[0];
+  const isPending = needsNextPage || key !== terms[0];
   return {
     ...list,
     rows,
-    hasMore: isAnswered && list.hasMore,
-    status: rows.length > 0 ? 'ready' : isWaiting ? 'loading' : list.status,
+    hasMore: hasServerResult && list.hasMore,
+    status: rows.length > 0 ? 'ready' : isPending ? 'loading' : list.status,
   };
 }
