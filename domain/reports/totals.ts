@@ -1,5 +1,6 @@
 /** Report totals: sums by day and by who or what they belong to, kept a month to a document. */
 import type {Instant} from '../kernel/fields';
+import {unique} from '../kernel/lists';
 import {toLocalDate, type LocalDate} from '../time/zonedTime';
 
 export const dimensions = [
@@ -55,6 +56,8 @@ export type MonthOfTotals = Record<string, Record<string, Record<string, number>
 export interface Totals {
   id: string;
   days: MonthOfTotals;
+  /** Change count by day of the month, from which a recount detects concurrent changes. */
+  revisions?: Record<string, number>;
 }
 
 /** More shards take more writes a second, but a year beside the one before reads 25 of each. */
@@ -83,6 +86,11 @@ export class Tally {
     for (const {at, slice, amounts} of contributions) {
       this.addLine({date: toLocalDate(at, this.zone), slice, amounts}, sign);
     }
+    return this;
+  }
+
+  addLines(lines: readonly Line[], sign = 1): this {
+    lines.forEach(line => this.addLine(line, sign));
     return this;
   }
 
@@ -128,3 +136,21 @@ export const linesOf = (documents: readonly Totals[]): Line[] =>
       })),
     ),
   );
+
+/** Sums the `revisions` of each date over its shards. */
+export function getRevisionsByDate(documents: readonly Totals[]): Record<LocalDate, number> {
+  const revisionsByDate: Record<LocalDate, number> = {};
+  for (const {id, revisions = {}} of documents) {
+    for (const [day, revision] of Object.entries(revisions)) {
+      const date = `${id.slice(0, 7)}-${day}`;
+      revisionsByDate[date] = (revisionsByDate[date] ?? 0) + revision;
+    }
+  }
+  return revisionsByDate;
+}
+
+/** Returns the dates on which any amount in `left` differs from that in `right`. */
+export function getDifferingDates(left: Totals[], right: Totals[], zone: string): LocalDate[] {
+  const difference = new Tally(zone).addLines(linesOf(left)).addLines(linesOf(right), -1);
+  return unique(linesOf(difference.documents()).map(line => line.date));
+}

@@ -1,7 +1,7 @@
 import type {Backend} from '@dev/backend/Backend';
 import {collectionNames, definitionOf, type CollectionName, type RowOf} from '@domain/collections';
 import {automatic} from '@server/core/store/Unit';
-import {totalsDrift} from '@server/features/reports/keepTotals';
+import {getTotalsDrift} from '@test/support/getTotalsDrift';
 import {missingIndexes} from '@test/support/missingIndexes';
 import type {Shop} from './openShop';
 import type {Soak} from './runSoak';
@@ -36,10 +36,10 @@ export async function evidenceOf(soak: Soak) {
   const {business, acknowledged} = shop;
   const names = collectionNames.filter(name => !definitionOf(name).global);
   const scope = await backend.server.database.open(business.workspaceId, automatic('system'));
-  const [lists, arrivals, {corrections}, lackingIndexes] = await Promise.all([
+  const [lists, arrivals, corrections, lackingIndexes] = await Promise.all([
     Promise.all(names.map(async name => [name, await business.list(name)])),
     arrivalsFrom(backend, shop),
-    totalsDrift(scope!),
+    getTotalsDrift(scope!),
     missingIndexes(backend.projectId),
   ]);
   const stored: {[Name in CollectionName]: RowOf<Name>[]} = Object.fromEntries(lists);

@@ -1,4 +1,6 @@
 export default {
   totals: {read: 'nobody'},
+  recounts: {read: 'nobody'},
+  recountedTotals: {read: 'nobody'},
   reportQuestions: {read: 'owner', ownerNeeds: ['reports.view']},
 };

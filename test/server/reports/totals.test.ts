@@ -9,13 +9,16 @@ import {changeTicket, createTicket} from '@domain/tickets/commands';
 import {hours} from '@domain/time/durations';
 import {updateWorkspace} from '@domain/workspace/commands';
 import {automatic} from '@server/core/store/Unit';
-import {totalsDrift} from '@server/features/reports/keepTotals';
+import {recountJobs, recountPageSize} from '@server/features/reports/recountTotals';
 import {rosa} from '@test/support/customers';
+import {failCommits} from '@test/support/failCommits';
+import {getTotalsDrift} from '@test/support/getTotalsDrift';
 import {testShop} from '@test/support/testBackend';
 
-const driftOf = async ({backend, business}) =>
-  (await totalsDrift(await backend.server.database.open(business.workspaceId, automatic('system'))))
-    .corrections;
+const openScope = ({backend, business}) =>
+  backend.server.database.open(business.workspaceId, automatic('system'));
+
+const getDrift = async shop => getTotalsDrift(await openScope(shop));
 
 /** Each acts on whichever record `pick` finds, and may well be refused. */
 const actions = {
@@ -81,30 +84,114 @@ test('after any series of changes, the totals equal a recount', async () => {
       const shop = await testShop();
       await play(shop, [...opening, ...series]);
       expect((await shop.business.list('totals')).length).toBeGreaterThan(0);
-      expect(await driftOf(shop)).toEqual([]);
+      expect(await getDrift(shop)).toEqual([]);
     }),
     {numRuns: 5, endOnFailure: true},
   );
 });
 
-test('damaged totals are rebuilt on request, and again for a new time zone', async () => {
-  const shop = await testShop();
-  const {backend, business} = shop;
-  backend.clock.set('2027-04-01T02:00Z');
-  await play(shop, opening);
-  await business.write(({store}) =>
-    store.totals.overwrite({id: '2027-03-0', days: {'05': {'||||||': {replies: 9}}}}),
-  );
-  expect(await driftOf(shop)).not.toEqual([]);
-  await business.run(rebuildTotals, {});
-  await backend.settle();
-  expect(await driftOf(shop)).toEqual([]);
+describe('recount', () => {
+  /** Creates activity on 31 March in Lima, which is 1 April in Madrid. */
+  async function createShop() {
+    const shop = await testShop();
+    shop.backend.clock.set('2027-04-01T02:00Z');
+    await play(shop, opening);
+    await shop.backend.settle();
+    return shop;
+  }
 
-  await business.run(updateWorkspace, {
-    ...(await business.get('workspaces', business.workspaceId)),
-    timeZone: 'Europe/Madrid',
+  const corruptMarchDay = ({business}, day) =>
+    business.write(({store}) =>
+      store.totals.increment('2027-03-0', {days: {[day]: {'||||||': {replies: 9}}}}),
+    );
+
+  /** Starts a recount and runs its jobs until the queued job matches `predicate`, which it returns. */
+  async function recountUntil({backend, business}, predicate) {
+    await business.run(rebuildTotals, {});
+    while (await backend.server.jobs.runDueJobs(backend.clock.now())) {
+      const job = (await business.list('jobs')).find(predicate);
+      if (job) {
+        return job;
+      }
+    }
+    throw new Error('No job of the recount matched the predicate');
+  }
+
+  const isCounting = collection => job => job.payload.collection === collection;
+
+  async function setTimeZone({business}, timeZone) {
+    const workspace = await business.get('workspaces', business.workspaceId);
+    await business.run(updateWorkspace, {...workspace, timeZone});
+  }
+
+  test('corrects corrupt totals and deletes its state', async () => {
+    const shop = await createShop();
+    await corruptMarchDay(shop, '05');
+    expect(await getDrift(shop)).not.toEqual([]);
+    await shop.business.run(rebuildTotals, {});
+    await shop.backend.settle();
+    expect(await getDrift(shop)).toEqual([]);
+    expect(await shop.business.list('recounts')).toEqual([]);
+    expect(await shop.business.list('recountedTotals')).toEqual([]);
   });
-  expect(await driftOf(shop)).not.toEqual([]);
-  await backend.settle();
-  expect(await driftOf(shop)).toEqual([]);
+
+  test('resumes at the page whose commit failed', async () => {
+    const shop = await createShop();
+    const {backend, business} = shop;
+    const [reply] = await business.list('messages', {where: {author: 'agent'}});
+    // Written past the store, so that the totals do not include them.
+    const {firestore} = backend.services;
+    const batch = firestore.batch();
+    for (let index = 0; index < recountPageSize + 5; index++) {
+      batch.set(firestore.doc(`workspaces/${business.workspaceId}/messages/copy${index}`), reply);
+    }
+    await batch.commit();
+
+    const {id} = await recountUntil(shop, job => job.payload.afterId);
+    failCommits(backend, {writingTo: 'recounts'});
+    await backend.settle();
+    expect(await business.list('jobs')).toMatchObject([{id, attempts: 1}]);
+    await backend.passTime(hours(1));
+    expect(await getDrift(shop)).toEqual([]);
+  });
+
+  test('counts a page once when its job runs twice', async () => {
+    const shop = await createShop();
+    const {kind, payload} = await recountUntil(shop, isCounting('messages'));
+    const {run} = recountJobs.find(job => job.kind === kind);
+    const scope = await openScope(shop);
+    await Promise.all([run(scope, payload), run(scope, payload)]);
+    await shop.backend.settle();
+    expect(await shop.business.list('recounts')).toEqual([]);
+    expect(await getDrift(shop)).toEqual([]);
+  });
+
+  test('keeps a change made to a collection that it has already counted', async () => {
+    const shop = await createShop();
+    await corruptMarchDay(shop, '05');
+    await recountUntil(shop, isCounting('deals'));
+    await play(shop, [['reply', 0]]);
+    await shop.backend.settle();
+    expect(await getDrift(shop)).toEqual([]);
+  });
+
+  test('corrects a date that changed during one pass in the next pass', async () => {
+    const shop = await createShop();
+    await corruptMarchDay(shop, '31');
+    await recountUntil(shop, isCounting('deals'));
+    await play(shop, [['reply', 0]]);
+    await shop.backend.settle();
+    expect(await getDrift(shop)).not.toEqual([]);
+    await shop.backend.passTime(hours(1));
+    expect(await getDrift(shop)).toEqual([]);
+  });
+
+  test('restarts when the time zone changes', async () => {
+    const shop = await createShop();
+    await recountUntil(shop, isCounting('deals'));
+    await setTimeZone(shop, 'Europe/Madrid');
+    expect(await getDrift(shop)).not.toEqual([]);
+    await shop.backend.settle();
+    expect(await getDrift(shop)).toEqual([]);
+  });
 });

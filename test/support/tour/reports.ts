@@ -12,5 +12,4 @@ export async function tourReports(tour: Tour) {
   await tour.run(exportReport, {dashboard: 'conversion', range, language: 'en'});
   await tour.run(askQuestion, {text: 'How much did we sell last month?', language: 'en'});
   await tour.run(rebuildTotals, {});
-  await tour.runTimer('reports.rebuild');
 }

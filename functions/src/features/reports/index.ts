@@ -1,10 +1,10 @@
 import {rebuildTotals} from '@domain/reports/commands';
 import {handle} from '@server/core/commands/handle';
 import type {Feature} from '@server/core/Feature';
-import {schedule} from '@server/core/jobs/defineJob';
 import {askQuestion} from './askQuestion';
 import {exportReport, readReport} from './dashboardCommands';
-import {rebuildTotalsJob, totalsReactions} from './keepTotals';
+import {totalsReactions} from './keepTotals';
+import {recountJobs, recountOnTimeZoneChange, startRecount} from './recountTotals';
 
 export const reportsFeature: Feature = {
   name: 'reports',
@@ -12,10 +12,8 @@ export const reportsFeature: Feature = {
     readReport,
     exportReport,
     askQuestion,
-    handle(rebuildTotals, async unit =>
-      schedule(unit, rebuildTotalsJob, null, {key: 'asked', at: unit.now}),
-    ),
+    handle(rebuildTotals, async unit => startRecount(unit)),
   ],
-  jobs: [rebuildTotalsJob],
-  reactions: totalsReactions,
+  jobs: recountJobs,
+  reactions: [...totalsReactions, recountOnTimeZoneChange],
 };
