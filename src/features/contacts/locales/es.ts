@@ -148,7 +148,7 @@ export const es: typeof en = {
       prospector: 'Del Prospector',
       inbound: 'Te escribió',
     },
-    contactFields: {text: 'Texto', number: 'Número', date: 'Fecha', choice: 'Opciones'},
+    contactFields: {text: 'Texto', number: 'Número', date: 'Fecha', choice: 'Lista'},
   },
   refusals: {
     'invalid-phone': 'Este teléfono no es válido. Si es de otro país, empieza con + y su código.',

@@ -3,7 +3,7 @@ export const en = {
   noData: 'No data',
   noDataInPeriod: 'No data for this period.',
   noDataHint: 'Nothing in this report happened on these dates. Try a longer period.',
-  comparedWith: 'Compared with {{range}}',
+  comparedWith: 'Versus {{range}}',
   export: 'Export as CSV',
   recount: 'Recount from the records',
   recounting: 'Recounting. It may take a few minutes.',
