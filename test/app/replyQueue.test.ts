@@ -44,14 +44,31 @@ test('a refused reply is kept with its reason and holds up no other', async () =
   expect(statesIn(store)).toEqual(['refused', 'accepted']);
 });
 
-test('nothing is tried offline, and losing the workspace drops its replies', async () => {
-  const store = await restart();
-  const callCommand = jest.fn();
-  store.dispatch(connection.actions.changed(false));
-  sendQueuedReplies(store, auth, callCommand);
-  store.dispatch(queued('waiting'));
-  store.dispatch(unsent.actions.accessNarrowed({uid: 'ana', workspaceIds: ['another']}));
-  store.dispatch(connection.actions.changed(true));
-  expect(callCommand).not.toHaveBeenCalled();
-  expect(statesIn(await restart())).toEqual([]);
+describe('a reply queued offline', () => {
+  async function queueOffline() {
+    const store = await restart();
+    const callCommand = jest.fn(async () => {});
+    store.dispatch(connection.actions.changed(false));
+    sendQueuedReplies(store, auth, callCommand);
+    store.dispatch(queued('waiting'));
+    await jest.runAllTimersAsync();
+    return {store, callCommand};
+  }
+
+  test('is sent only after reconnecting', async () => {
+    const {store, callCommand} = await queueOffline();
+    expect(callCommand).not.toHaveBeenCalled();
+    store.dispatch(connection.actions.changed(true));
+    await jest.runAllTimersAsync();
+    expect(callCommand).toHaveBeenCalledTimes(1);
+  });
+
+  test('is dropped when access to its workspace is lost', async () => {
+    const {store, callCommand} = await queueOffline();
+    store.dispatch(unsent.actions.accessNarrowed({uid: 'ana', workspaceIds: ['another']}));
+    store.dispatch(connection.actions.changed(true));
+    await jest.runAllTimersAsync();
+    expect(callCommand).not.toHaveBeenCalled();
+    expect(statesIn(await restart())).toEqual([]);
+  });
 });

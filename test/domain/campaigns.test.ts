@@ -47,6 +47,12 @@ test('only a whole stop word opts out', () => {
   ).toEqual([true, true, true, false, false]);
 });
 
+test('spendFromTier grants up to the remaining allowance', () => {
+  const first = spendFromTier([], 250, 200, 0);
+  expect(first.granted).toBe(200);
+  expect(spendFromTier(first.spent, 250, 200, minutes(1)).granted).toBe(50);
+});
+
 test('no 24 hours ever hold more than the tier', () => {
   const step = fc.tuple(fc.nat(900).map(minutes), fc.nat(120));
   fc.assert(

@@ -1,9 +1,9 @@
-import {readdirSync, readFileSync} from 'node:fs';
 import fc from 'fast-check';
 import {devSettings} from '@dev/server/devDependencies';
 import {afterRevision} from '@domain/inbox/revisions';
 import {addressedTo} from '@domain/inbox/savedReplies';
 import {createChannelProviders} from '@server/providers/channels';
+import {recordedWebhooks} from '@test/support/recordedWebhooks';
 
 test('revisions give the same message in any order, however often they come', () => {
   const revisions = [
@@ -29,11 +29,9 @@ test('revisions give the same message in any order, however often they come', ()
 
 test('a webhook with any one value replaced is still read without a fault', () => {
   const providers = createChannelProviders(devSettings({standInsUrl: 'http://stand-ins.test'}));
-  const folder = 'test/cases/webhooks';
-  const recorded = readdirSync(folder)
-    .filter(name => name.endsWith('.json'))
-    .map(name => JSON.parse(readFileSync(`${folder}/${name}`, 'utf8')))
-    .flatMap(({channel, deliveries}) => deliveries.map(body => [channel, JSON.stringify(body)]));
+  const recorded = recordedWebhooks.flatMap(({channel, deliveries}) =>
+    deliveries.map(body => [channel, JSON.stringify(body)]),
+  );
   fc.assert(
     fc.property(
       fc.constantFrom(...recorded),

@@ -1,30 +1,23 @@
 import {readdirSync, readFileSync} from 'node:fs';
+import {pooledKeys} from '@test/support/pooledWords';
 
-const filesIn = folder =>
-  readdirSync(folder, {recursive: true})
-    .map(name => `${folder}/${name}`)
+const listSourceFiles = directory =>
+  readdirSync(directory, {recursive: true})
+    .map(name => `${directory}/${name}`)
     .filter(path => /\.tsx?$/.test(path));
 
-const locales = filesIn('src')
-  .filter(path => path.endsWith('locales/en.ts'))
-  .map(path => require(`../../${path}`).en);
+const refusalKeys = pooledKeys('refusals');
 
-test('every refusal that the code can raise has a sentence', () => {
-  const worded = locales
-    .flatMap(({refusals = {}}) => Object.keys(refusals))
-    .map(key => key.replace(/_(one|other)$/, ''));
-  const raised = ['domain', 'functions/src', 'src']
-    .flatMap(filesIn)
-    .flatMap(path =>
-      [...readFileSync(path, 'utf8').matchAll(/new Refusal\(\s*'([\w-]+)'/g)].map(
-        ([, code]) => code,
-      ),
-    );
-  expect(raised.length).toBeGreaterThan(20);
-  expect([...new Set(raised)].filter(code => !worded.includes(code))).toEqual([]);
+test('every refusal code in the source has a translation', () => {
+  const translatedCodes = refusalKeys.map(key => key.replace(/_(one|other)$/, ''));
+  const thrownCodes = ['domain', 'functions/src', 'src']
+    .flatMap(listSourceFiles)
+    .flatMap(path => [...readFileSync(path, 'utf8').matchAll(/new Refusal\(\s*'([\w-]+)'/g)])
+    .map(([, code]) => code);
+  expect(thrownCodes.length).toBeGreaterThan(20);
+  expect([...new Set(thrownCodes)].filter(code => !translatedCodes.includes(code))).toEqual([]);
 });
 
-test('no two features word the same refusal', () => {
-  const codes = locales.flatMap(({refusals = {}}) => Object.keys(refusals));
-  expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([]);
+test('no two features translate the same refusal code', () => {
+  expect(refusalKeys.filter((key, index) => refusalKeys.indexOf(key) !== index)).toEqual([]);
 });

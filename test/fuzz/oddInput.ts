@@ -2,6 +2,7 @@
 import {createContext, runInContext} from 'node:vm';
 import fc from 'fast-check';
 import {Refusal} from '@domain/kernel/Refusal';
+import {listNodes, replaceNode} from './jsonPaths';
 
 const troublesome = [
   '',
@@ -106,35 +107,19 @@ const ofAnyType = fc.constantFrom(
   ),
 );
 
-function placesIn(value: unknown, path: string[] = []): {path: string[]; type: string}[] {
-  const inner = value && typeof value === 'object' ? Object.entries(value) : [];
-  return [
-    {path, type: typeof value},
-    ...inner.flatMap(([key, each]) => placesIn(each, [...path, key])),
-  ];
-}
-
-function replacedAt(value, [key, ...rest]: string[], replace) {
-  return key === undefined
-    ? replace(value)
-    : Object.assign(Array.isArray(value) ? [...value] : {...value}, {
-        [key]: replacedAt(value[key], rest, replace),
-      });
-}
-
-/** One change to one place in a valid body. `mutated` applies it. */
+/** An arbitrary for a mutation of one node of `body`, which `mutated` applies. */
 export const mutationOf = (body: unknown) =>
   fc.noBias(
     fc
-      .constantFrom(...placesIn(body))
-      .chain(({path, type}) =>
+      .constantFrom(...listNodes(body))
+      .chain(({path, value}) =>
         fc
-          .oneof({arbitrary: ofSameType[type] ?? ofAnyType, weight: 4}, ofAnyType)
+          .oneof({arbitrary: ofSameType[typeof value] ?? ofAnyType, weight: 4}, ofAnyType)
           .map(change => ({path, change})),
       ),
   );
 
-export const mutated = (body: unknown, {path, change}) => replacedAt(body, path, change.of);
+export const mutated = (body: unknown, {path, change}) => replaceNode(body, path, change.of);
 
 /** Far beyond what any input needs on a busy machine. Jest's own timeout cannot stop a busy loop. */
 const hangsAfter = 20_000;

@@ -1,11 +1,6 @@
-import {readdirSync, readFileSync} from 'node:fs';
 import {photo, voiceMessage, type Line} from '@dev/customers/Line';
 import {rosa} from '@test/support/customers';
-
-const folder = 'test/cases/webhooks';
-const recorded = readdirSync(folder)
-  .filter(name => name.endsWith('.json'))
-  .map(name => JSON.parse(readFileSync(`${folder}/${name}`, 'utf8')));
+import {recordedWebhooks} from '@test/support/recordedWebhooks';
 
 const onMessenger = line => [
   line.event(rosa.id, {message_edit: {mid: 'm_1', text: 'Edited', num_edit: 1}}),
@@ -58,7 +53,7 @@ export const webhookSamples = (line: Line): object[] => [
   line.fileFrom(rosa, photo),
   line.fileFrom(rosa, voiceMessage),
   ...(rarer[line.channel.type]?.(line) ?? []),
-  ...recorded
+  ...recordedWebhooks
     .filter(({channel}) => channel === line.channel.type)
     .flatMap(({deliveries}) => deliveries),
 ];

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-
-type Path = (string | number)[];
+import {listNodes, replaceNode} from '@test/fuzz/jsonPaths';
 
 const nested = (depth: number, open: string, close: string) =>
   JSON.parse(`${open.repeat(depth)}1${close.repeat(depth)}`);
@@ -37,19 +36,6 @@ const oversized = [
   nested(2000, '{"a":', '}'),
 ];
 
-function placesIn(value, path: Path = []): {path: Path; value: unknown}[] {
-  const children = value && typeof value === 'object' ? Object.entries(value) : [];
-  return [{path, value}, ...children.flatMap(([key, child]) => placesIn(child, [...path, key]))];
-}
-
-function replaced(value, [key, ...rest]: Path, replacement) {
-  if (key === undefined) {
-    return replacement;
-  }
-  const child = replaced(value[key], rest, replacement);
-  return Array.isArray(value) ? value.with(Number(key), child) : {...value, [key]: child};
-}
-
 /** Values of the same type, which are the ones that get past a schema. */
 function lookalikesOf(value): unknown[] {
   if (Array.isArray(value)) {
@@ -66,13 +52,13 @@ function lookalikesOf(value): unknown[] {
     : awkwardNumbers;
 }
 
-/** Every way of spoiling one place in a valid input, in an order that follows from the seed and the turn. */
+/** Returns every single-node mutation of `input`, shuffled by the global seed and `turn`. */
 export function mutationsOf(input: unknown, turn: number) {
-  const all = placesIn(input).flatMap(({path, value}) =>
+  const all = listNodes(input).flatMap(({path, value}) =>
     [...lookalikesOf(value), ...wrongTypes, ...oversized].map(replacement => ({
       path: path.join('.'),
       replacement,
-      input: replaced(input, path, replacement),
+      input: replaceNode(input, path, () => replacement),
     })),
   );
   const seed = fc.readConfigureGlobal().seed! + 7919 * turn;

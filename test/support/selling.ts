@@ -13,9 +13,11 @@ export async function chatWith(line: Line, customer: Customer, text = 'Hello') {
 export const lastTo = async (line: Line, customer: Customer) =>
   (await line.received(customer)).at(-1);
 
+/** Computed once, so that it does not move when a test run crosses the start of a week. */
+const futureTuesday = addDays(startOfWeek(toLocalDate(Date.now(), 'America/Lima')), 15);
+
 /** A time on a Tuesday that is more than a week ahead. */
-export const onTuesday = (time: string) =>
-  `${addDays(startOfWeek(toLocalDate(Date.now(), 'America/Lima')), 15)}T${time}`;
+export const onTuesday = (time: string) => `${futureTuesday}T${time}`;
 
 export const bookOnTuesday = (business: Business, {contactId}, time: string, details = {}) =>
   business.run(saveAppointment, {

@@ -36,6 +36,7 @@ test('an unknown address fails for good, and a temporary refusal is tried again'
 
 test("mail stops at the day's cap", async () => {
   const {backend, business} = await testShop({settings: {MAIL_DAILY_CAP: '1'}});
+  backend.clock.set('2027-03-02T17:00Z');
   for (let count = 0; count < 2; count++) {
     await business.write(mailTo('ana@example.com'));
     await backend.settle();

@@ -1,4 +1,4 @@
-import {setTimeout as sleep} from 'node:timers/promises';
+import {setImmediate} from 'node:timers/promises';
 import {hours} from '@domain/time/durations';
 import {schedule} from '@server/core/jobs/defineJob';
 import {JobRunner} from '@server/core/jobs/JobRunner';
@@ -39,19 +39,33 @@ test("one workspace's slow jobs do not delay another's reminder", async () => {
   expect([await busy.list('timers'), await quiet.list('timers')]).toEqual([[], []]);
 });
 
-test('no job starts near the end of the period', async () => {
-  const run = jest.fn(() => sleep(550, true));
-  expect(await new Sweep(600).run(Array(20).fill({lane: 'slow', run}))).toBe(8);
-  expect(run).toHaveBeenCalledTimes(8);
-});
+describe('Sweep', () => {
+  let elapsedMs: number;
+  beforeEach(() => {
+    elapsedMs = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => elapsedMs);
+  });
+  afterEach(() => jest.restoreAllMocks());
 
-test('while a job outlasts its period, what falls due in other lanes still runs', async () => {
-  const reminded = gate();
-  const slow = {lane: 'slow', run: jest.fn(() => reminded.opened)};
-  const reminder = {lane: 'other', run: jest.fn(reminded.open)};
-  const dueInEachPeriod = [[slow], [slow, reminder]];
-  await new Sweep(300).keepRunning(async () => dueInEachPeriod.shift() ?? []);
-  expect([slow.run.mock.calls.length, reminder.run.mock.calls.length]).toEqual([1, 1]);
+  test('starts no job near the end of the period', async () => {
+    const run = jest.fn(async () => {
+      await setImmediate();
+      elapsedMs = 550;
+      return true;
+    });
+    expect(await new Sweep(600).run(Array(20).fill({lane: 'slow', run}))).toBe(8);
+    expect(run).toHaveBeenCalledTimes(8);
+  });
+
+  test('runs the jobs of other lanes while a job outlasts its period', async () => {
+    const reminded = gate();
+    const slow = {lane: 'slow', run: jest.fn(() => reminded.opened)};
+    const reminder = {lane: 'other', run: jest.fn(reminded.open)};
+    const dueInEachPeriod = [[slow], [slow, reminder]];
+    await new Sweep(10).keepRunning(async () => dueInEachPeriod.shift() ?? []);
+    expect(slow.run).toHaveBeenCalledTimes(1);
+    expect(reminder.run).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('a large backlog is dealt out to the trigger, and a share that is lost or repeated does no harm', async () => {
