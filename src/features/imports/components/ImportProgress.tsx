@@ -68,7 +68,7 @@ export function ImportProgress({title, definition, importId, onImportAnother}: P
             <ScrollBody>
               <Card>
                 <Inline>
-                  <Text variant="cardTitle" grow>
+                  <Text variant="cardTitle" numberOfLines={1} ellipsizeMode="middle" grow>
                     {fileName}
                   </Text>
                   <Badge tone={tones[status]} label={t(`values.imports.${status}`)} />
