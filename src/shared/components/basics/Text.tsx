@@ -31,7 +31,7 @@ export function Text({variant = 'body', color = 'text', align, grow, style, ...p
 
 const useStyles = themedStyles(palette => ({
   ...typeScale,
-  base: {flexShrink: 1},
+  base: {flexShrink: 1, minWidth: 0},
   grow: {flex: 1},
   center: {textAlign: 'center'},
   right: {textAlign: 'right'},
