@@ -1,4 +1,4 @@
-import {CommonActions} from '@react-navigation/native';
+import {useNavigationState,CommonActions} from '@react-navigation/native';
 import {useAppNavigation} from '@core/features/screens';
 import {useMembership} from '@core/session/Membership';
 import {SignOutRow} from '@features/account/components/SignOutRow';
@@ -11,8 +11,9 @@ export function MoreScreen() {
   const t = useMoreText();
   const navigation = useAppNavigation();
   const {member, role, workspace} = useMembership();
+  const isOnlyTab = useNavigationState(state => state.routes.length === 1);
   return (
-    <Screen title={t('title')}>
+    <Screen title={isOnlyTab ? workspace.name : t('title')}>
       <ScrollBody>
         <RecordRow
           leading={<Avatar name={member.displayName} />}
