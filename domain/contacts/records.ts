@@ -2,6 +2,7 @@ import type {ChannelType} from '../channels/channelTypes';
 import {defineCollection} from '../kernel/defineCollection';
 import type {Instant} from '../kernel/fields';
 import {fold, searchKeysOf} from '../search/searchKeys';
+import type {Counter} from '../system/records';
 import type {CustomField} from './customFields';
 import {matchKeysOf, type Identifiers} from './matching';
 
@@ -149,6 +150,11 @@ export const contactCollections = {
     readers: 'members',
     audit: {label: field => field.name},
     unindexed: ['choices'],
+  }),
+  contactKeyCounts: defineCollection<Counter>({
+    readers: 'nobody',
+    audit: false,
+    unindexed: ['count'],
   }),
   contactMerges: defineCollection<ContactMerge>({readers: 'nobody', audit: false}),
 };

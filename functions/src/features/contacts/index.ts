@@ -6,6 +6,7 @@ import {findDuplicates, keepApart} from './duplicates';
 import {exportContacts} from './exportContacts';
 import {followRenames, renameJob} from './followRenames';
 import {importContacts} from './importContacts';
+import {updateKeyCounts} from './keyCounts';
 import {finishMergeJob} from './mergeContacts';
 
 export const contactsFeature: Feature = {
@@ -20,5 +21,5 @@ export const contactsFeature: Feature = {
     ...importContacts.commands,
   ],
   jobs: [renameJob, finishMergeJob, deleteContactJob, clearFieldJob, ...importContacts.jobs],
-  reactions: [followRenames],
+  reactions: [followRenames, updateKeyCounts],
 };

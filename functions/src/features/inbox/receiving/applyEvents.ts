@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 import type {Channel} from '@domain/channels/records';
-import {phoneKey} from '@domain/contacts/phones';
 import {groupBy} from '@domain/kernel/lists';
 import type {ChannelEvent} from '@server/core/channels/ChannelEvent';
 import type {Feature} from '@server/core/Feature';
@@ -29,10 +28,7 @@ export async function applyEvents(
     if (!channel || (channel.status === 'disconnected' && event.kind !== 'notice')) {
       return;
     }
-    const commit = () => scope.batch(unit => applyEvent(unit, features, channel, event));
-    // One sender's events with and without a handle are in different groups, but share a contact.
-    const phone = 'customer' in event && event.customer.phone;
-    await (phone ? inTurn(`${scope.workspace.id}/phone/${phoneKey(phone)}`, commit) : commit());
+    await scope.batch(unit => applyEvent(unit, features, channel, event));
   }
 
   async function commitGroup(group: readonly ChannelEvent[]) {

@@ -11,43 +11,56 @@ import {blankContact, type Contact} from '@domain/contacts/records';
 import {stableId} from '@server/core/store/stableId';
 import type {Unit} from '@server/core/store/Unit';
 
-/** A sender's contact is named after their strongest key, so simultaneous creations collide. */
-const keysAndId = (type: ChannelType, sender: Sender) => {
-  const keys = matchKeysOf(identifiersOf(type, sender));
-  const [strongest = ''] = keys;
-  return {keys, strongest, id: stableId(strongest)};
-};
+/** Returns the handle's key, then the phone's, omitting whichever `sender` lacks. */
+const getSenderKeys = (type: ChannelType, sender: Sender) =>
+  matchKeysOf(identifiersOf(type, sender));
+
+/** Derives from the phone, like an imported contact's id, or else from the handle. */
+const getDefaultContactId = (type: ChannelType, sender: Sender) =>
+  stableId(getSenderKeys(type, sender).at(-1) ?? '');
 
 export async function findContact(
   {store}: Unit,
   type: ChannelType,
   sender: Sender,
 ): Promise<Contact | undefined> {
-  const {keys, strongest, id} = keysAndId(type, sender);
-  const aliases = (typesSharingHandles[type] ?? []).map(other =>
-    handleKey(other, sender.handle ?? ''),
+  const aliasKeys = (typesSharingHandles[type] ?? []).map(otherType =>
+    handleKey(otherType, sender.handle ?? ''),
   );
-  // Side by side: one more read for a known sender, and one round trip less for a new one.
-  const [namesake, candidates] = await Promise.all([
-    store.contacts.get(id),
-    store.contacts.find({where: {matchKeys: {containsAny: [...keys, ...aliases]}}, limit: 10}),
+  const keys = [...getSenderKeys(type, sender), ...aliasKeys];
+  const [strongestKey = ''] = keys;
+  const [contactById, keyCounts] = await Promise.all([
+    store.contacts.get(getDefaultContactId(type, sender)),
+    store.contactKeyCounts.getMany(keys.map(key => stableId(key))),
   ]);
-  if (namesake?.matchKeys.includes(strongest)) {
-    return namesake;
+  if (contactById?.matchKeys.includes(strongestKey)) {
+    return contactById;
   }
+  if (!contactById && keyCounts.every(({count}) => count === 0)) {
+    return undefined;
+  }
+  const candidates = await store.contacts.find({
+    where: {matchKeys: {containsAny: keys}},
+    limit: 10,
+  });
   return (
     bestMatch(candidates, type, sender) ??
-    candidates.find(({matchKeys}) => aliases.some(alias => matchKeys.includes(alias)))
+    candidates.find(({matchKeys}) => aliasKeys.some(key => matchKeys.includes(key)))
   );
 }
 
+/** Concurrent creations for one sender conflict: on the contact's id, or on the handle's count. */
 export async function createContact(
   {store, now}: Unit,
   type: ChannelType,
   sender: Sender,
 ): Promise<Contact> {
-  let {id} = keysAndId(type, sender);
-  // The id is taken when an agent has edited this sender's identifiers out of their old contact.
+  const handleCountId = sender.handle && stableId(handleKey(type, sender.handle));
+  if (handleCountId && !(await store.contactKeyCounts.get(handleCountId))) {
+    store.contactKeyCounts.create({id: handleCountId, count: 0});
+  }
+  let id = getDefaultContactId(type, sender);
+  // The id is in use when an agent has removed this sender's identifiers from an earlier contact.
   while (await store.contacts.get(id)) {
     id = stableId(id);
   }
