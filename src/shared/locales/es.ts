@@ -68,7 +68,7 @@ export const es: typeof en = {
     pickFirst: 'O elige el primer día',
     pickLast: 'Ahora elige el último día',
   },
-  offlineBanner: 'Estás sin conexión. Se muestra lo último que se cargó.',
+  offlineBanner: 'Estás sin conexión. Ves lo último que cargó.',
   state: {
     offline: {title: 'Estás sin conexión', hint: 'Se cargará en cuanto vuelvas a conectarte.'},
     error: {title: 'No se pudo cargar', hint: 'Algo falló de nuestro lado.'},

@@ -28,10 +28,12 @@ export function InventoryRow({variant, warehouseId}: Props) {
       leading={<Photo fileId={variant.photo} icon="package" />}
       title={productName}
       subtitle={[optionValues, variant.sku].filter(Boolean).join(' · ')}
-      badges={<>
-        {warehouseId ? levelBadge : <StockBadge variant={variant} />}
-        {heldCount > 0 && <Badge label={t('heldCount', {count: heldCount})} />}
-      </>}
+      badges={
+        <>
+          {warehouseId ? levelBadge : <StockBadge variant={variant} />}
+          {heldCount > 0 && <Badge label={t('heldCount', {count: heldCount})} />}
+        </>
+      }
       onPress={() => navigation.navigate('StockItem', {variantId: variant.id})}
     />
   );

@@ -20,13 +20,18 @@ interface Props {
 
 export function MovementSheet({
   type,
-  variantId: fixedVariantId, warehouseId,
+  variantId: fixedVariantId,
+  warehouseId,
   onClose,
 }: Props & {type: MovementType}) {
   const t = useInventoryText();
   const toast = useToast();
   const form = useCommandForm(moveStock, {
-    defaults: {variantId: fixedVariantId ?? '', ...useMovementDefaults(type, warehouseId), note: ''},
+    defaults: {
+      variantId: fixedVariantId ?? '',
+      ...useMovementDefaults(type, warehouseId),
+      note: '',
+    },
     onDone() {
       onClose();
       toast(t('recorded'));

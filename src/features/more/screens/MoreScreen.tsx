@@ -1,4 +1,4 @@
-import {useNavigationState,CommonActions} from '@react-navigation/native';
+import {useNavigationState, CommonActions} from '@react-navigation/native';
 import {useAppNavigation} from '@core/features/screens';
 import {useMembership} from '@core/session/Membership';
 import {SignOutRow} from '@features/account/components/SignOutRow';

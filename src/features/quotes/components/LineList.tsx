@@ -36,5 +36,7 @@ export function LineList({
   );
 }
 
-const styles = StyleSheet.create({row: {paddingHorizontal: space.lg, paddingVertical: space.md},
-  amount: {marginLeft: 'auto'}});
+const styles = StyleSheet.create({
+  row: {paddingHorizontal: space.lg, paddingVertical: space.md},
+  amount: {marginLeft: 'auto'},
+});
