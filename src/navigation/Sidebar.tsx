@@ -115,7 +115,7 @@ function SidebarLink({
 
 const useStyles = themedStyles(palette => ({
   sidebar: {
-    width: 232,
+    width: 244,
     borderRightWidth: 1,
     borderColor: palette.divider,
     backgroundColor: palette.card,

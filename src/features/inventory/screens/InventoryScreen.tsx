@@ -8,7 +8,6 @@ import {
   ActionSheet,
   Chip,
   ChipBar,
-  FilterChip,
   FloatingButton,
   IconButton,
   noMatches,
@@ -20,8 +19,8 @@ import {
 import {useDisclosure, useSearch} from '@shared/hooks';
 import {commonText} from '@shared/locales';
 import {InventoryRow} from '../components/InventoryRow';
+import {WarehouseFilter} from '../components/WarehouseFilter';
 import {useStockActions} from '../hooks/useStockActions';
-import {useWarehouses} from '../hooks/useWarehouses';
 import {useInventoryText} from '../locales';
 
 export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
@@ -30,7 +29,6 @@ export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
   const [searchText, setSearchText] = useState('');
   const [state, setState] = useState<StockState>();
   const [warehouseId, setWarehouseId] = useState<string>();
-  const {rows: warehouses} = useWarehouses();
   const variants = useSearch('variants', searchText, {
     where: {stockState: state ?? {in: stockStates}},
     orderBy: 'sortName',
@@ -79,15 +77,7 @@ export function InventoryScreen({navigation}: ScreenProps<'Inventory'>) {
         placeholder={catalogueText('search')}
       />
       <ChipBar>
-        {warehouses.length > 1 && (
-          <FilterChip
-            label={t('records.warehouses')}
-            anyLabel={commonText('all')}
-            options={warehouses.map(({id, name}) => ({value: id, label: name}))}
-            value={warehouseId}
-            onChange={setWarehouseId}
-          />
-        )}
+        <WarehouseFilter warehouseId={warehouseId} onChange={setWarehouseId} />
         <Chip label={commonText('all')} isSelected={!state} onPress={() => setState(undefined)} />
         {(['low', 'out'] as const).map(each => (
           <Chip

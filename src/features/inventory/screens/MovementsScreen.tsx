@@ -9,7 +9,7 @@ import {Chip, ChipBar, FilterChip, PagedList, Screen} from '@shared/components';
 import {useDisclosure} from '@shared/hooks';
 import {commonText} from '@shared/locales';
 import {MovementRow} from '../components/MovementRow';
-import {useWarehouses} from '../hooks/useWarehouses';
+import {WarehouseFilter} from '../components/WarehouseFilter';
 import {useInventoryText} from '../locales';
 
 const renderRow = (movement: StockMovement) => <MovementRow movement={movement} />;
@@ -20,7 +20,6 @@ export function MovementsScreen({route}: ScreenProps<'Movements'>) {
   const [type, setType] = useState<MovementType>();
   const [warehouseId, setWarehouseId] = useState<string>();
   const picker = useDisclosure();
-  const {rows: warehouses} = useWarehouses();
   const {record: variant} = useLiveRecord('variants', variantId);
   const movements = useLiveList('stockMovements', {
     where: {
@@ -55,13 +54,7 @@ export function MovementsScreen({route}: ScreenProps<'Movements'>) {
           value={type}
           onChange={setType}
         />
-        <FilterChip
-          label={t('records.warehouses')}
-          anyLabel={commonText('all')}
-          options={warehouses.map(({id, name}) => ({value: id, label: name}))}
-          value={warehouseId}
-          onChange={setWarehouseId}
-        />
+        <WarehouseFilter warehouseId={warehouseId} onChange={setWarehouseId} />
       </ChipBar>
       <PagedList
         list={movements}
