@@ -7,8 +7,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
-  // The Firestore emulator can send a snapshot's read time before a document created earlier, and the
-  // SDK then discards that document as stale. A test that passes on retry is reported as flaky.
+  // Listeners on a member's own documents can miss their creation on the emulator: see LiveDocument.
   retries: 1,
   timeout: 120_000,
   expect: {timeout: 20_000},

@@ -50,12 +50,12 @@ export class LiveCache {
     });
   }
 
-  record(uid: string, path: string, id: string): LiveDocument {
+  record(uid: string, path: string, id: string, {canQuery = false} = {}): LiveDocument {
     return this.shared(
       this.records,
       `${uid}/${path}/${id}`,
       path,
-      options => new LiveDocument(options, doc(this.firestore, path, id)),
+      options => new LiveDocument(options, doc(this.firestore, path, id), canQuery),
     );
   }
 
