@@ -72,3 +72,9 @@ export const definitionOf = (name: CollectionName): CollectionDefinition<StoredR
 
 export const collectionPath = (name: CollectionName, workspaceId: string) =>
   definitionOf(name).global ? name : `workspaces/${workspaceId}/${name}`;
+
+/** True for a workspace collection that members read by role: not server-only, not owner-only. */
+export function isSharedCollection(name: CollectionName): boolean {
+  const {global, readers} = definitionOf(name);
+  return !global && (readers === 'members' || Array.isArray(readers));
+}

@@ -1,4 +1,9 @@
-import {collectionPath, definitionOf, type CollectionName, type RowOf} from '@domain/collections';
+import {
+  collectionPath,
+  isSharedCollection,
+  type CollectionName,
+  type RowOf,
+} from '@domain/collections';
 import {recordId} from '@domain/kernel/fields';
 import {useRuntime} from '../runtime/Runtime';
 import {useMembership} from '../session/Membership';
@@ -13,12 +18,6 @@ export interface LiveRecord<Row> {
   retry(): void;
 }
 
-/** The rules allow only `get` on global collections, and need an owner filter on owned ones. */
-function canQueryById(name: CollectionName): boolean {
-  const {global, readers} = definitionOf(name);
-  return !global && (readers === 'members' || Array.isArray(readers));
-}
-
 /** One live record from the open workspace. Without an id it reads nothing. */
 export function useLiveRecord<Name extends CollectionName>(
   name: Name,
@@ -30,7 +29,7 @@ export function useLiveRecord<Name extends CollectionName>(
   const source =
     id && recordId.safeParse(id).success
       ? live.record(member.uid, collectionPath(name, workspace.id), id, {
-          canQuery: canQueryById(name),
+          canQuery: isSharedCollection(name),
         })
       : null;
   const {status, rows, isCached, retry} = useSource<RowOf<Name>>(source);

@@ -1,5 +1,5 @@
 import {PassThrough, Readable} from 'node:stream';
-import {collectionNames, definitionOf, type CollectionName} from '@domain/collections';
+import {collectionNames, isSharedCollection, type CollectionName} from '@domain/collections';
 import {Refusal} from '@domain/kernel/Refusal';
 import * as commands from '@domain/workspace/commands';
 import {handleInSteps} from '@server/core/commands/handle';
@@ -7,11 +7,7 @@ import {linkToFile} from '@server/core/files/fileLinks';
 import {pagesOf} from '@server/core/store/reading';
 import type {Scope} from '@server/core/store/Unit';
 
-/** Everything that is the business's: not the server's bookkeeping, nor one member's own. */
-const exported = collectionNames.filter(name => {
-  const {global, readers} = definitionOf(name);
-  return !global && (readers === 'members' || Array.isArray(readers));
-});
+const exportedCollections = collectionNames.filter(isSharedCollection);
 
 async function* jsonLines(scope: Scope, name: CollectionName) {
   for await (const rows of pagesOf(scope, name)) {
@@ -28,7 +24,7 @@ async function archiveOf(scope: Scope): Promise<Readable> {
     zip.addReadStreamLazy(path, provide => provide(null, Readable.from(open()).on('error', fail)));
 
   zip.addBuffer(Buffer.from(JSON.stringify(scope.workspace)), 'workspace.json');
-  exported.forEach(name => add(`${name}.jsonl`, () => jsonLines(scope, name)));
+  exportedCollections.forEach(name => add(`${name}.jsonl`, () => jsonLines(scope, name)));
   for await (const files of pagesOf(scope, 'files', {where: {isKept: true}})) {
     files.forEach(file =>
       add(`files/${file.id}-${file.name.replace(/[^\w.-]+/g, '_')}`, () =>
